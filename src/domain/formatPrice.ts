@@ -1,0 +1,26 @@
+import { getPriceConventions, type PriceFormat } from './priceFormat';
+
+/** The country letters of "A$", "JP¥" and "$US". Hermes ignores `narrowSymbol` and leaves them in. */
+const COUNTRY_QUALIFIER = /[A-Z]{1,3}(?=[$£¥])|(?<=[$£¥])\s?[A-Z]{2}\b/;
+
+/** Currencies whose plain symbol includes letters: R$, C$, T$ and E£. */
+const LETTERED_SYMBOL_CURRENCIES = ['BRL', 'NIO', 'TOP', 'EGP'];
+
+/** Returns the price as a board shows it: the plain symbol, the currency's own decimals, never rounded. */
+export function formatPrice(priceCents: number, priceFormat: PriceFormat): string {
+  const { decimalCount, currencyFormatter, fractionFormatter } = getPriceConventions(priceFormat);
+  const needsFraction = decimalCount === 0 && priceCents % 100 !== 0;
+  const text = (needsFraction ? fractionFormatter : currencyFormatter).format(priceCents / 100);
+  return LETTERED_SYMBOL_CURRENCIES.includes(priceFormat.currency)
+    ? text
+    : text.replace(COUNTRY_QUALIFIER, '');
+}
+
+/** Returns the amount with no symbol or grouping, for a text field or a cell. `parsePrice` reads it back. */
+export function formatPriceInput(priceCents: number, priceFormat: PriceFormat): string {
+  const { decimalCount, decimalMark } = getPriceConventions(priceFormat);
+  const wholeUnits = String(Math.floor(priceCents / 100));
+  const cents = priceCents % 100;
+  if (decimalCount === 0 && cents === 0) return wholeUnits;
+  return `${wholeUnits}${decimalMark === ',' ? ',' : '.'}${String(cents).padStart(2, '0')}`;
+}

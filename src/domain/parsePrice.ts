@@ -1,0 +1,95 @@
+import { codes as listCurrencyCodes } from 'currency-codes';
+import { MAX_PRICE_CENTS } from './menuItem';
+import { getPriceConventions, type PriceConventions, type PriceFormat } from './priceFormat';
+
+export type PriceError = 'malformed' | 'ambiguous' | 'tooLarge';
+
+/** `priceCents` is null for empty text. */
+export type PriceResult =
+  { isValid: true; priceCents: number | null } | { isValid: false; error: PriceError };
+
+const MAX_PRICE_TEXT_LENGTH = 40;
+
+/** The code point of zero in each digit set that a locale uses by default. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xed0, 0xf20, 0x1040, 0x17e0];
+
+/** Currency abbreviations written in letters, in lower case and without periods. */
+const CURRENCY_WORDS = new Set([
+  ...listCurrencyCodes().map(code => code.toLowerCase()),
+  ...'kr fr sfr zł zl kč kc ft lei leu лв din дин ден km kn tl руб р грн сом euro euros'.split(' '),
+  ...'r rs rm rp ksh ush tsh s/ bs gs q l dh dhs kd bd sr qr rmb yen baht'.split(' '),
+  ...'円 元 圓 원 đ vnđ บาท रु रू'.split(' '),
+]);
+
+const CURRENCY_SYMBOL = /^(?:[a-z]{0,3}\p{Sc}|\p{Sc}[a-z]{2,3})$/u;
+const PRICE_PARTS = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,:][-–—]{1,2}|[.,])?(\D*)$/u;
+const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}$/;
+
+function convertDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  const zero = ZERO_CODE_POINTS.find(candidate => codePoint >= candidate && codePoint <= candidate + 9);
+  return zero === undefined ? digit : String(codePoint - zero);
+}
+
+/** Maps full-width forms, special spaces, local digits and Arabic separators to ASCII. */
+export function normalizePriceText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/(?![0-9])\p{Nd}/gu, convertDigit)
+    .replace(/٫/g, '.')
+    .replace(/٬/g, "'")
+    .trim();
+}
+
+function toCurrencyKey(text: string): string {
+  return text.toLowerCase().replace(/[.\s]/g, '');
+}
+
+/** Returns whether `text` is a currency symbol, code or abbreviation, such as "€", "A$", "CHF" or "kr.". */
+export function isCurrencyMark(text: string, priceFormat: PriceFormat): boolean {
+  const key = toCurrencyKey(text);
+  if (CURRENCY_SYMBOL.test(key) || CURRENCY_WORDS.has(key)) return true;
+  const sample = normalizePriceText(getPriceConventions(priceFormat).currencyFormatter.format(1));
+  return key === toCurrencyKey(sample.replace(/\d[\d.,]*/, ''));
+}
+
+function combineDigits(wholeText: string, fractionDigits: string): PriceResult {
+  if (!/^\d*$/.test(wholeText) && !GROUPED_DIGITS.test(wholeText))
+    return { isValid: false, error: 'malformed' };
+  const priceCents = Number(wholeText.replace(/\D/g, '') + fractionDigits.padEnd(2, '0'));
+  return priceCents > MAX_PRICE_CENTS ? { isValid: false, error: 'tooLarge' } : { isValid: true, priceCents };
+}
+
+function parseAmount(amount: string, conventions: PriceConventions): PriceResult {
+  const [, wholeText = '', mark, finalDigits = ''] = /^(.*)([.,])(\d+)$/.exec(amount) ?? [];
+  if (mark === undefined) return combineDigits(amount, '');
+  if (finalDigits.length > 3) return { isValid: false, error: 'malformed' };
+  if (finalDigits.length < 3) {
+    return wholeText.includes(mark)
+      ? { isValid: false, error: 'malformed' }
+      : combineDigits(wholeText, finalDigits);
+  }
+  if (mark === conventions.groupingSeparator || conventions.decimalCount === 0)
+    return combineDigits(amount, '');
+
+  const isDecimalMark = mark === normalizePriceText(conventions.decimalMark) && !wholeText.includes(mark);
+  if (conventions.decimalCount === 3 && isDecimalMark && finalDigits.endsWith('0')) {
+    return combineDigits(wholeText, finalDigits.slice(0, 2));
+  }
+  return { isValid: false, error: 'ambiguous' };
+}
+
+/** Reads a price as people type it. The digits are parsed as text, so no amount is rounded. */
+export function parsePrice(text: string, priceFormat: PriceFormat): PriceResult {
+  const normalizedText = normalizePriceText(text);
+  if (normalizedText === '') return { isValid: true, priceCents: null };
+  if (normalizedText.length > MAX_PRICE_TEXT_LENGTH) return { isValid: false, error: 'malformed' };
+
+  const [, prefix = '', amount, suffix = ''] = PRICE_PARTS.exec(normalizedText) ?? [];
+  const hasOnlyCurrencyMarks = [prefix, suffix].every(
+    affix => affix.trim() === '' || isCurrencyMark(affix, priceFormat),
+  );
+  if (amount === undefined || !hasOnlyCurrencyMarks) return { isValid: false, error: 'malformed' };
+  return parseAmount(amount, getPriceConventions(priceFormat));
+}

@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+import { MAX_PAGES_PER_MENU, menuSchema } from '../domain/menu';
+import { itemSizeSchema, MAX_SIZE_COUNT, menuItemSchema } from '../domain/menuItem';
+import { MAX_ITEMS_PER_PAGE, pageSchema } from '../domain/page';
+import { localeSchema } from '../domain/priceFormat';
+import { scheduleDaysSchema, timezoneSchema } from '../domain/schedule';
+import { closedModeSchema, portraitRotationSchema } from '../domain/screen';
+import { createTextSchema } from '../domain/text';
+
+const MAX_PRICE_TEXT_LENGTH = 40;
+
+/** Null exactly when `priceCents` is null. */
+const priceTextSchema = v.nullable(createTextSchema(1, MAX_PRICE_TEXT_LENGTH));
+
+export const payloadSizeSchema = v.object({ ...itemSizeSchema.entries, priceText: priceTextSchema });
+
+export const payloadItemSchema = v.object({
+  ...menuItemSchema.entries,
+  priceText: priceTextSchema,
+  sizes: v.pipe(v.array(payloadSizeSchema), v.maxLength(MAX_SIZE_COUNT)),
+});
+
+export const payloadPageSchema = v.object({
+  ...pageSchema.entries,
+  items: v.pipe(
+    v.array(payloadItemSchema),
+    v.maxLength(MAX_ITEMS_PER_PAGE),
+    v.check(
+      items => items.filter(item => item.fullScreen).length <= 1,
+      'At most one item may have fullScreen set',
+    ),
+  ),
+});
+
+export const payloadMenuSchema = v.object({
+  ...menuSchema.entries,
+  pages: v.pipe(v.array(payloadPageSchema), v.nonEmpty(), v.maxLength(MAX_PAGES_PER_MENU)),
+});
+
+/** The body of `PUT /menu` for a player with the `extendedMenu` capability, and the input of the board. */
+export const menuPayloadSchema = v.object({
+  menu: payloadMenuSchema,
+  schedule: scheduleDaysSchema,
+  timezone: timezoneSchema,
+  closedMode: closedModeSchema,
+  locale: localeSchema,
+  portraitRotation: portraitRotationSchema,
+});
+
+export type PayloadSize = v.InferOutput<typeof payloadSizeSchema>;
+export type PayloadItem = v.InferOutput<typeof payloadItemSchema>;
+export type PayloadPage = v.InferOutput<typeof payloadPageSchema>;
+export type PayloadMenu = v.InferOutput<typeof payloadMenuSchema>;
+export type MenuPayload = v.InferOutput<typeof menuPayloadSchema>;

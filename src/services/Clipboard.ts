@@ -1,0 +1,3 @@
+export interface Clipboard {
+  readText(): Promise<string>;
+}

@@ -1,0 +1,5 @@
+export type HapticEvent = 'selection' | 'lightImpact' | 'mediumImpact' | 'success' | 'error';
+
+export interface Haptics {
+  triggerFeedback(event: HapticEvent): void;
+}
