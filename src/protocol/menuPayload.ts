@@ -20,21 +20,33 @@ export const payloadItemSchema = v.object({
   sizes: v.pipe(v.array(payloadSizeSchema), v.maxLength(MAX_SIZE_COUNT)),
 });
 
-export const payloadPageSchema = v.object({
-  ...pageSchema.entries,
-  items: v.pipe(
-    v.array(payloadItemSchema),
+export function createItemListSchema<Input, Item extends { fullScreen: boolean }>(
+  itemSchema: v.GenericSchema<Input, Item>,
+): v.GenericSchema<Input[], Item[]> {
+  return v.pipe(
+    v.array(itemSchema),
     v.maxLength(MAX_ITEMS_PER_PAGE),
     v.check(
       items => items.filter(item => item.fullScreen).length <= 1,
       'At most one item may have fullScreen set',
     ),
-  ),
+  );
+}
+
+export function createPageListSchema<Input, Page>(
+  schema: v.GenericSchema<Input, Page>,
+): v.GenericSchema<Input[], Page[]> {
+  return v.pipe(v.array(schema), v.nonEmpty(), v.maxLength(MAX_PAGES_PER_MENU));
+}
+
+export const payloadPageSchema = v.object({
+  ...pageSchema.entries,
+  items: createItemListSchema(payloadItemSchema),
 });
 
 export const payloadMenuSchema = v.object({
   ...menuSchema.entries,
-  pages: v.pipe(v.array(payloadPageSchema), v.nonEmpty(), v.maxLength(MAX_PAGES_PER_MENU)),
+  pages: createPageListSchema(payloadPageSchema),
 });
 
 /** The body of `PUT /menu` for a player with the `extendedMenu` capability, and the input of the board. */
