@@ -1,7 +1,9 @@
 import { DEFAULT_GLOW, type MenuAppearance } from './menu';
 import type { MenuDocument, PageDocument } from './menuDocument';
+import { normalizeItem } from './menuEdits';
 import { ITEM_DEFAULTS, type ItemDraft, type MenuItem } from './menuItem';
 import type { PageDraft } from './page';
+import { normalizeText } from './text';
 
 export interface MenuDraft extends Partial<MenuAppearance> {
   name: string;
@@ -17,7 +19,7 @@ export interface DraftContext {
 }
 
 export function createMenuItem(draft: ItemDraft, pageId: string, order: number, id: string): MenuItem {
-  return { ...ITEM_DEFAULTS, ...draft, id, pageId, order };
+  return normalizeItem({ ...ITEM_DEFAULTS, ...draft, id, pageId, order });
 }
 
 export function createPageDocument(
@@ -29,7 +31,7 @@ export function createPageDocument(
   const id = context.createId();
   const items = draft.items.map((item, index) => createMenuItem(item, id, index, context.createId()));
   const defaults = { backgroundImageId: null, timeWindow: null, dwellSeconds: context.dwellSeconds };
-  return { ...defaults, ...draft, id, menuId, order, items };
+  return { ...defaults, ...draft, title: normalizeText(draft.title), id, menuId, order, items };
 }
 
 /** Gives a draft its ids and defaults. The result is not validated. */
@@ -40,6 +42,7 @@ export function createMenuDocument(draft: MenuDraft, context: DraftContext): Men
     glow: DEFAULT_GLOW[draft.styleId],
     orientation: 'landscape',
     ...draft,
+    name: normalizeText(draft.name),
     id,
     createdAt: context.timestamp,
     updatedAt: context.timestamp,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { storableStringSchema } from './text';
 
-export const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(128));
+export const idSchema = v.pipe(storableStringSchema, v.nonEmpty(), v.maxLength(128));
 
 export const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 

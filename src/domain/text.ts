@@ -2,6 +2,9 @@ import * as v from 'valibot';
 
 /** tinybase silently rejects a string that starts with U+FFFD or equals U+FFFC. */
 const RESERVED_CHARACTERS = /[\uFFFC\uFFFD]/g;
+
+export const storableStringSchema = v.pipe(v.string(), v.regex(/^(?![\uFFFC\uFFFD])/));
+
 const CONTROL_CHARACTERS = /[\p{Cc}\u2028\u2029]+/gu;
 
 export function countCodePoints(text: string): number {
@@ -21,7 +24,7 @@ export function isWithinLength(text: string, maxLength: number): boolean {
 /** Accepts `minLength` to `maxLength` code points. */
 export function createTextSchema(minLength: 0 | 1, maxLength: number): v.GenericSchema<string> {
   return v.pipe(
-    v.string(),
+    storableStringSchema,
     v.check(
       text => text.length >= minLength && isWithinLength(text, maxLength),
       issue => `Expected ${minLength} to ${maxLength} code points, received ${countCodePoints(issue.input)}`,

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
+import { createItemListSchema } from '../domain/menuDocument';
 import { menuSchema } from '../domain/menu';
 import { menuItemSchema } from '../domain/menuItem';
 import { pageSchema } from '../domain/page';
-import { createItemListSchema, createPageListSchema, menuPayloadSchema } from './menuPayload';
+import { createPageListSchema, menuPayloadSchema } from './menuPayload';
 
 const basicItemSchema = v.strictObject(v.omit(menuItemSchema, ['soldOut', 'sizes', 'tags']).entries);
 

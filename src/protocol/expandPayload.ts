@@ -1,10 +1,10 @@
 import * as v from 'valibot';
+import { createItemListSchema } from '../domain/menuDocument';
 import { formatPrice } from '../domain/formatPrice';
 import { ITEM_DEFAULTS, MAX_SIZE_COUNT } from '../domain/menuItem';
 import type { PriceFormat } from '../domain/priceFormat';
 import { createDefaultDisplaySettings } from '../domain/screen';
 import {
-  createItemListSchema,
   createPageListSchema,
   menuPayloadSchema,
   payloadItemSchema,

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { MAX_PAGES_PER_MENU, menuSchema } from '../domain/menu';
+import { createItemListSchema } from '../domain/menuDocument';
 import { itemSizeSchema, MAX_SIZE_COUNT, menuItemSchema } from '../domain/menuItem';
-import { MAX_ITEMS_PER_PAGE, pageSchema } from '../domain/page';
+import { pageSchema } from '../domain/page';
 import { localeSchema } from '../domain/priceFormat';
 import { scheduleDaysSchema, timezoneSchema } from '../domain/schedule';
 import { closedModeSchema, portraitRotationSchema } from '../domain/screen';
@@ -19,19 +20,6 @@ export const payloadItemSchema = v.object({
   priceText: priceTextSchema,
   sizes: v.pipe(v.array(payloadSizeSchema), v.maxLength(MAX_SIZE_COUNT)),
 });
-
-export function createItemListSchema<Input, Item extends { fullScreen: boolean }>(
-  itemSchema: v.GenericSchema<Input, Item>,
-): v.GenericSchema<Input[], Item[]> {
-  return v.pipe(
-    v.array(itemSchema),
-    v.maxLength(MAX_ITEMS_PER_PAGE),
-    v.check(
-      items => items.filter(item => item.fullScreen).length <= 1,
-      'At most one item may have fullScreen set',
-    ),
-  );
-}
 
 export function createPageListSchema<Input, Page>(
   schema: v.GenericSchema<Input, Page>,
