@@ -49,8 +49,10 @@ export function hasContent(menu: MenuDocument): boolean {
   return !menu.pages.every(isPageEmpty);
 }
 
+type PageImages = Pick<Page, 'backgroundImageId'> & { items: Pick<MenuItem, 'imageId'>[] };
+
 /** Returns each image id that the menu uses, once, in page order. */
-export function listImageIds(menu: MenuDocument): string[] {
+export function listImageIds(menu: { pages: PageImages[] }): string[] {
   const imageIds = menu.pages.flatMap(page => [
     page.backgroundImageId,
     ...page.items.map(item => item.imageId),

@@ -1,0 +1,105 @@
+import type { Services } from '../../services/Services';
+import { formatAddress } from '../client/playerAddress';
+import type { ScreenRepository } from '../Repository';
+import type { AdvertisementList, ProbeTarget } from './advertisementList';
+import type { Connectivity } from './connectivity';
+import type { PlayerRegistry } from './playerRegistry';
+import type { Prober } from './prober';
+import type { Scanner } from './scanner';
+
+export const POLL_INTERVAL_MS = 10_000;
+
+/** Decides when to scan and to poll. */
+export interface PresenceMonitor {
+  /** Scans and polls if the phone has a local link, now and on each later return to the foreground. */
+  startDiscovery(): void;
+  /** Scans and polls on any network, at the owner's request. Resolves when every probe has settled. */
+  refresh(): Promise<void>;
+  handleNetworkChange(): void;
+  /** Follows the app's lifecycle until the returned function is called. */
+  startMonitoring(): () => void;
+}
+
+export interface PresenceMonitorDependencies extends Pick<Services, 'appLifecycle' | 'clock'> {
+  advertisements: AdvertisementList;
+  connectivity: Connectivity;
+  prober: Prober;
+  registry: PlayerRegistry;
+  repository: ScreenRepository;
+  scanner: Scanner;
+}
+
+export function createPresenceMonitor(dependencies: PresenceMonitorDependencies): PresenceMonitor {
+  const { appLifecycle, clock, advertisements, connectivity, prober, registry, repository, scanner } =
+    dependencies;
+  // The first scan triggers the iOS permission prompt, so a fresh install waits until the owner looks for a TV.
+  let isDiscoveryRequested = false;
+  let cancelPollTimer: (() => void) | undefined;
+
+  function listProbeTargets(): ProbeTarget[] {
+    const saved = repository
+      .listScreens()
+      .map(({ id, host, port }) => ({ playerId: id, address: { host, port } }));
+    const duplicates = [...registry.players.getValue().values()].flatMap(({ id, duplicateAddress }) =>
+      duplicateAddress ? [{ playerId: id, address: duplicateAddress }] : [],
+    );
+    const targets = [...saved, ...advertisements.listTargets(), ...duplicates];
+    const getKey = (target: ProbeTarget): string => `${formatAddress(target.address)} ${target.playerId}`;
+    return [...new Map(targets.map(target => [getKey(target), target])).values()];
+  }
+
+  async function probeAllTargets(): Promise<void> {
+    await Promise.all(listProbeTargets().map(prober.probeTarget));
+  }
+
+  function scanAndProbe(): Promise<void> {
+    advertisements.removeTargets(target => !registry.getPlayer(target.playerId)?.isOnline);
+    scanner.startScan();
+    return probeAllTargets();
+  }
+
+  function updateDiscovery(): void {
+    const isNeeded = isDiscoveryRequested || repository.listScreens().length > 0;
+    if (isNeeded && appLifecycle.isInForeground() && connectivity.hasLocalLink()) void scanAndProbe();
+    else scanner.stopScan();
+  }
+
+  function schedulePoll(): void {
+    registry.expirePlayers();
+    cancelPollTimer = clock.startTimer(() => {
+      if (connectivity.hasLocalLink()) void probeAllTargets();
+      schedulePoll();
+    }, POLL_INTERVAL_MS);
+  }
+
+  function handleLifecycleChange(isInForeground: boolean): void {
+    cancelPollTimer?.();
+    if (isInForeground) schedulePoll();
+    else registry.storeLastSeenTimes();
+    updateDiscovery();
+  }
+
+  return {
+    startDiscovery() {
+      isDiscoveryRequested = true;
+      if (connectivity.hasLocalLink()) updateDiscovery();
+    },
+    refresh() {
+      isDiscoveryRequested = true;
+      return scanAndProbe();
+    },
+    handleNetworkChange() {
+      advertisements.removeTargets(() => true);
+      updateDiscovery();
+    },
+    startMonitoring() {
+      handleLifecycleChange(appLifecycle.isInForeground());
+      const unsubscribe = appLifecycle.subscribe(handleLifecycleChange);
+      return () => {
+        unsubscribe();
+        cancelPollTimer?.();
+        scanner.stopScan();
+      };
+    },
+  };
+}
