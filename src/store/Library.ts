@@ -21,6 +21,6 @@ export interface Library extends Queries, MenuActions, EditActions, ScreenAction
   exportData(): LibraryData;
   /** Replaces everything, or rejects and changes nothing. The image files of `data` must be in place. */
   replaceData(data: LibraryData): Promise<void>;
-  /** Saves pending changes and stops the autosave. */
+  /** Saves pending changes, stops the autosave and waits for every file operation. */
   closeLibrary(): Promise<void>;
 }

@@ -81,7 +81,8 @@ test.each([
 });
 
 test('a photo that only a save from an earlier launch refers to is kept', async () => {
-  const { services, menuId, listImageFiles } = await openLibraryWithPhoto();
+  const { library, services, menuId, listImageFiles } = await openLibraryWithPhoto();
+  await library.closeLibrary();
   const restartedLibrary = await openTestLibrary(services);
 
   restartedLibrary.deleteMenu(menuId);
@@ -91,7 +92,8 @@ test('a photo that only a save from an earlier launch refers to is kept', async 
 });
 
 test('no photo is deleted after a recovery', async () => {
-  const { services, listImageFiles } = await openLibraryWithPhoto();
+  const { library, services, listImageFiles } = await openLibraryWithPhoto();
+  await library.closeLibrary();
   await services.fileSystem.writeText('/documents/images/unknown.jpg', 'photo');
   await services.fileSystem.writeText('/documents/library/library-2.json', '');
 

@@ -101,6 +101,8 @@ async function createLibrary(
     async closeLibrary() {
       autosave.stopAutosave();
       await autosave.flushChanges();
+      // Waits for the clean-up that the save has queued.
+      await enqueueTask(async () => {});
     },
   };
 }
