@@ -129,6 +129,7 @@ describe('PUT /menu', () => {
     ['an unknown style', JSON.stringify(createPayload(2, { styleId: 'glass' })), /^menu\.styleId:/],
     ['no pages', JSON.stringify(createPayload(2, { pages: [] })), /^menu\.pages:/],
     ['an unknown time zone', JSON.stringify({ ...createPayload(2), timezone: 'Mars/Base' }), /^timezone:/],
+    ['a malformed locale', JSON.stringify({ ...createPayload(2), locale: 'en-a' }), /^locale:/],
     [
       'a missing image',
       JSON.stringify(

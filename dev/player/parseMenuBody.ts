@@ -9,11 +9,21 @@ import { RequestError } from './RequestError';
 /** Applies when a payload has no `locale` or `priceText`. */
 const PLAYER_PRICE_FORMAT: PriceFormat = { locale: 'en-US', currency: 'USD' };
 
+function assertValidLocale(locale: string): void {
+  try {
+    Intl.getCanonicalLocales(locale);
+  } catch {
+    throw new RequestError(400, `locale: Expected a BCP 47 language tag, received "${locale}"`);
+  }
+}
+
 /** Returns the body of `PUT /menu` in the extended form, or throws a 400. */
 export function parseMenuBody(body: unknown, hasExtendedMenu: boolean): MenuPayload {
   const payload = parseRequestValue(hasExtendedMenu ? partialPayloadSchema : basicPayloadSchema, body);
   if (!IANAZone.isValidZone(payload.timezone)) {
     throw new RequestError(400, `timezone: Expected an IANA time zone, received "${payload.timezone}"`);
   }
-  return expandPayload(payload, PLAYER_PRICE_FORMAT);
+  const expandedPayload = expandPayload(payload, PLAYER_PRICE_FORMAT);
+  assertValidLocale(expandedPayload.locale);
+  return expandedPayload;
 }

@@ -5,5 +5,15 @@ export interface BoardWords {
   soldOut: string;
   closed: string;
   openAgain: string;
+  /** The title of an upcoming page that has none. */
+  menu: string;
+  /** A template with `{time}`, shown under the title of an upcoming page. */
+  fromTime: string;
+  /** A template with `{day}` and `{time}`. `{day}` is `today`, `tomorrow` or one of `weekdays`. */
+  dayAtTime: string;
+  today: string;
+  tomorrow: string;
+  /** Monday first, inflected for `dayAtTime`. */
+  weekdays: [string, string, string, string, string, string, string];
   tags: Record<DietaryTag, string>;
 }
