@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  MenuList: undefined;
+  ScreenList: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  MenuEditor: { menuId: string };
+  ScreenDetail: { screenId: string };
+  Schedule: { screenId: string };
+};
+
+export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+// Types every useNavigation() call, as the React Navigation documentation describes.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

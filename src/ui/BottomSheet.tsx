@@ -1,0 +1,122 @@
+import X from 'lucide-react-native/icons/x';
+import { useImperativeHandle, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { SheetModal, type SheetModalProps } from './SheetModal';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { RADIUS, SPACING } from './tokens';
+import { useLayout } from './useLayout';
+import { useSheet } from './useSheet';
+
+const HANDLE_WIDTH = 36;
+const HANDLE_HEIGHT = 4;
+
+interface BottomSheetProps extends Omit<SheetModalProps, 'accessibilityLabel'> {
+  /** Also names the sheet for screen readers. */
+  title: string;
+  subtitle?: string;
+  /** False when the content shows the title itself. */
+  hasHeader?: boolean;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  isFullHeight?: boolean;
+  /** False when the content is a virtualized list, which must not be nested in a scroll view. */
+  isScrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** A modal sheet as tall as its content. Mount it while it is open. */
+export function BottomSheet({
+  ref,
+  title,
+  subtitle,
+  hasHeader = true,
+  footer,
+  isFullHeight = false,
+  isScrollable = true,
+  contentStyle,
+  onClose,
+  onCloseRequest,
+  children,
+}: BottomSheetProps): ReactElement {
+  const styles = useStyles();
+  const { sheetRef, closeSheet } = useSheet();
+  useImperativeHandle(ref, () => ({ close: closeSheet }), [closeSheet]);
+
+  const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - SPACING.control;
+  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+  const paddingBottom = Math.max(useLayout().bottomPadding, keyboardHeight + SPACING.group);
+
+  return (
+    <SheetModal ref={sheetRef} accessibilityLabel={title} onClose={onClose} onCloseRequest={onCloseRequest}>
+      <View style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}>
+        <View style={styles.handle} />
+        {hasHeader && (
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <Text role="heading" variant="title1" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="callout" color="textSecondary">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <IconButton
+              icon={X}
+              accessibilityLabel="Close"
+              background="fill"
+              onPress={onCloseRequest ?? closeSheet}
+            />
+          </View>
+        )}
+        {isScrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.shrinkable, contentStyle]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </SheetModal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  handle: {
+    width: HANDLE_WIDTH,
+    height: HANDLE_HEIGHT,
+    alignSelf: 'center',
+    marginVertical: SPACING.control,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.borderStrong,
+    opacity: 0.45,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.group,
+    paddingHorizontal: SPACING.margin,
+    paddingTop: SPACING.tiny,
+    paddingBottom: SPACING.tiny,
+  },
+  titles: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.group,
+    paddingHorizontal: SPACING.margin,
+    paddingTop: SPACING.control,
+    paddingBottom: SPACING.tiny,
+  },
+  shrinkable: { flexShrink: 1 },
+  footer: { gap: SPACING.tiny, paddingHorizontal: SPACING.margin, paddingTop: SPACING.control },
+}));

@@ -1,0 +1,70 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Icon, ICON_SIZE } from './Icon';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { OUTLINE_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from './tokens';
+import { Touchable } from './Touchable';
+import { useHaptics } from './useHaptics';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  /** Omit it for a suggestion, which is a button and not a toggle. */
+  isSelected?: boolean;
+  /** Adds a check while selected. */
+  hasCheck?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  isSelected,
+  hasCheck = false,
+  style,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const triggerHaptic = useHaptics();
+  const isSuggestion = isSelected === undefined;
+  const unselectedColor = isSuggestion ? 'textPrimary' : 'textSecondary';
+  return (
+    <Touchable
+      role={isSuggestion ? 'button' : 'checkbox'}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={() => {
+        triggerHaptic('selection');
+        onPress();
+      }}
+      style={[styles.chip, isSuggestion && styles.suggestion, isSelected && styles.selected, style]}
+    >
+      {isSelected && hasCheck && (
+        <Icon icon={Check} size={ICON_SIZE.tiny} strokeWidth={3} color="onPrimary" />
+      )}
+      <Text variant="label" color={isSelected ? 'onPrimary' : unselectedColor} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  chip: {
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.group,
+    borderRadius: RADIUS.round,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: colors.track,
+  },
+  suggestion: { backgroundColor: colors.fill, borderColor: colors.fill },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ColorToken } from './colors';
+import { Icon } from './Icon';
+import { useColors } from './theme';
+import { RADIUS, TOUCH_TARGET_SIZE } from './tokens';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  accessibilityLabel: string;
+  onPress: () => void;
+  background?: 'transparent' | 'fill' | 'previewFill';
+  color?: ColorToken;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  background = 'transparent',
+  color,
+  isDisabled,
+  style,
+}: IconButtonProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      role="button"
+      aria-label={accessibilityLabel}
+      isDisabled={isDisabled}
+      feedback={background === 'transparent' ? 'dim' : 'scale'}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
+    >
+      <Icon icon={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+  disabled: { opacity: 0.35 },
+});

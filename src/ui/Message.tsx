@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { SPACING } from './tokens';
+
+interface MessageProps {
+  picture?: ReactNode;
+  title: string;
+  message: ReactNode;
+}
+
+/** A centred picture, title and explanation: the body of a dialog, an empty state or an error state. */
+export function Message({ picture, title, message }: MessageProps): ReactElement {
+  return (
+    <View style={styles.message}>
+      {picture ? <View style={styles.picture}>{picture}</View> : null}
+      <Text role="heading" variant="title1" align="center" style={styles.text}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center" style={styles.text}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'center', gap: SPACING.control, paddingVertical: SPACING.group },
+  picture: { marginBottom: SPACING.group },
+  text: { alignSelf: 'stretch', paddingHorizontal: SPACING.control },
+});

@@ -1,0 +1,32 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { SPACING, TOUCH_TARGET_SIZE } from './tokens';
+
+interface NavigationHeaderProps {
+  title: string;
+  onBack: () => void;
+}
+
+export function NavigationHeader({ title, onBack }: NavigationHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronLeft} accessibilityLabel="Back" background="fill" onPress={onBack} />
+      <Text role="heading" variant="title3" align="center" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.margin,
+    paddingVertical: SPACING.small,
+  },
+  title: { flex: 1, marginRight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.control },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getBoardRadius } from './BoardFrame';
+import { SelectionRing } from './SelectionRing';
+import { Text } from './Text';
+import { SPACING } from './tokens';
+import { Touchable } from './Touchable';
+import { useHaptics } from './useHaptics';
+
+interface StyleOptionProps {
+  label: string;
+  /** The width of the picture. */
+  width: number;
+  isSelected: boolean;
+  onPress: () => void;
+  /** The picture, in a `BoardFrame`. */
+  children: ReactNode;
+}
+
+export function StyleOption({ label, width, isSelected, onPress, children }: StyleOptionProps): ReactElement {
+  const triggerHaptic = useHaptics();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => {
+        triggerHaptic('selection');
+        onPress();
+      }}
+      style={[styles.option, { width }]}
+    >
+      <View aria-hidden>
+        {children}
+        {isSelected && <SelectionRing radius={getBoardRadius(width)} />}
+      </View>
+      <Text
+        variant="footnote"
+        weight={isSelected ? 'bold' : 'medium'}
+        color={isSelected ? 'textPrimary' : 'textSecondary'}
+        align="center"
+        numberOfLines={1}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ option: { gap: SPACING.control } });

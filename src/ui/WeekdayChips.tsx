@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { WEEKDAYS } from '../domain/weekTime';
+import { Chip } from './Chip';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { getWeekdayName } from './timeText';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from './tokens';
+import { useLayout } from './useLayout';
+
+interface WeekdayChipsProps {
+  selectedWeekdays: readonly number[];
+  /** Receives the new selection, from Monday to Sunday. */
+  onChange: (weekdays: number[]) => void;
+  /** A day that keeps its position in the row but cannot be toggled. */
+  fixedWeekday?: number;
+}
+
+export function WeekdayChips({ selectedWeekdays, onChange, fixedWeekday }: WeekdayChipsProps): ReactElement {
+  const styles = useStyles();
+  const { contentWidth, isLargeText } = useLayout();
+  const isOneRow = !isLargeText && contentWidth >= WEEKDAYS.length * TOUCH_TARGET_SIZE;
+
+  function toggleWeekday(toggledWeekday: number): void {
+    onChange(WEEKDAYS.filter(weekday => selectedWeekdays.includes(weekday) !== (weekday === toggledWeekday)));
+  }
+
+  return (
+    <View style={isOneRow ? styles.row : styles.wrappedRows}>
+      {WEEKDAYS.map(weekday => {
+        const name = getWeekdayName(weekday);
+        const label = name.slice(0, 2);
+        return weekday === fixedWeekday ? (
+          <View key={weekday} aria-hidden style={styles.fixedDay}>
+            <Text variant="label" color="textSecondary">
+              {label}
+            </Text>
+          </View>
+        ) : (
+          <Chip
+            key={weekday}
+            label={label}
+            accessibilityLabel={name}
+            isSelected={selectedWeekdays.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+            style={styles.chip}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  wrappedRows: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.control },
+  chip: { paddingHorizontal: SPACING.small },
+  fixedDay: {
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.fill,
+  },
+}));
