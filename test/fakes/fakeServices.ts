@@ -61,7 +61,10 @@ export function createFakeServices(overrides = {}) {
     clipboard: { readText: jest.fn(async () => '') },
     clock: createFakeClock(),
     discovery: createFakeDiscovery(),
-    documentPicker: { pickDocument: jest.fn(async () => ({ status: 'cancelled' })) },
+    documentPicker: {
+      pickDocument: jest.fn(async () => ({ status: 'cancelled' })),
+      saveDocument: jest.fn(async () => 'cancelled'),
+    },
     fallbackFonts: { listFonts: () => [] },
     fileSystem: createMemoryFileSystem(),
     haptics: { triggerFeedback: jest.fn() },

@@ -1,0 +1,6 @@
+import SystemClipboard from '@react-native-clipboard/clipboard';
+import type { Clipboard } from '../Clipboard';
+
+export const nativeClipboard: Clipboard = {
+  readText: () => SystemClipboard.getString(),
+};
