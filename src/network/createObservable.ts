@@ -1,3 +1,5 @@
+import { createEmitter } from '../services/createEmitter';
+
 /** An immutable value in the shape that `useSyncExternalStore` reads. */
 export interface Observable<Value> {
   getValue(): Value;
@@ -11,17 +13,14 @@ export interface WritableObservable<Value> extends Observable<Value> {
 
 export function createObservable<Value>(initialValue: Value): WritableObservable<Value> {
   let currentValue = initialValue;
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createEmitter();
   return {
     getValue: () => currentValue,
     setValue(value) {
       if (value === currentValue) return;
       currentValue = value;
-      [...listeners].forEach(listener => listener());
+      notifyListeners();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -50,7 +50,7 @@ export function createPlayerNetwork(
   const queue = createPublishQueue({ ...parts, fileSystem, createId, onJobEnd: handleJobEnd });
 
   function handleJobEnd(screenId: string, outcome: PublishOutcome): void {
-    void repository.flush();
+    void repository.flushChanges();
     const address = registry.getAddress(screenId);
     // New hours can change the TV's state, and an unreachable TV may have a new address.
     if (outcome.status === 'done' && address) void prober.probeTarget({ playerId: screenId, address });

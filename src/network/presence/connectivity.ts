@@ -1,5 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import type { NetworkState, NetworkStatus } from '../../services/NetworkStatus';
 import { createObservable, type Observable } from '../createObservable';
+
+type ChangeListener = (change: { isLinkLost: boolean }) => void;
 
 export interface Connectivity {
   /** True with a local link, or once a TV has answered since the last network change (a hotspot host). */
@@ -8,8 +11,10 @@ export interface Connectivity {
   hasLocalLink(): boolean;
   getWifiAddress(): string | null;
   recordAnswer(): void;
+  /** Reads the state again. Android sends no event when Wi-Fi without internet connects behind cellular. */
+  updateState(): Promise<void>;
   /** Calls `onChange` with each distinct state, the first included. Returns the stop function. */
-  startMonitoring(onChange: (change: { isLinkLost: boolean }) => void): () => void;
+  startMonitoring(onChange: ChangeListener): () => void;
 }
 
 function isLocalLink(state: NetworkState | null): boolean {
@@ -21,32 +26,32 @@ export function createConnectivity(networkStatus: NetworkStatus): Connectivity {
   let currentState: NetworkState | null = null;
   // Starts true, so that the Wi-Fi banner does not flash while the first state loads.
   const isAvailable = createObservable(true);
+  let changeListener: ChangeListener | null = null;
+
+  function applyState(state: NetworkState): void {
+    if (!changeListener || isEqual(state, currentState)) return;
+    const isLinkLost = isLocalLink(currentState) && !isLocalLink(state);
+    currentState = state;
+    isAvailable.setValue(isLocalLink(state));
+    changeListener({ isLinkLost });
+  }
+
+  async function updateState(): Promise<void> {
+    applyState(await networkStatus.getState());
+  }
 
   return {
     isAvailable,
     hasLocalLink: () => isLocalLink(currentState),
     getWifiAddress: () => currentState?.wifiAddress ?? null,
     recordAnswer: () => isAvailable.setValue(true),
+    updateState,
     startMonitoring(onChange) {
-      let isMonitoring = true;
-
-      function applyState(state: NetworkState): void {
-        const isUnchanged =
-          state.connectionType === currentState?.connectionType &&
-          state.wifiAddress === currentState.wifiAddress;
-        if (isUnchanged) return;
-        const isLinkLost = isLocalLink(currentState) && !isLocalLink(state);
-        currentState = state;
-        isAvailable.setValue(isLocalLink(state));
-        onChange({ isLinkLost });
-      }
-
+      changeListener = onChange;
       const unsubscribe = networkStatus.subscribe(applyState);
-      void networkStatus.getState().then(state => {
-        if (isMonitoring && currentState === null) applyState(state);
-      });
+      void updateState();
       return () => {
-        isMonitoring = false;
+        changeListener = null;
         unsubscribe();
       };
     },

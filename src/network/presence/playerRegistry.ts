@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { formatTimestamp } from '../../domain/primitives';
 import { getPayloadForm } from '../../protocol/playerInfo';
 import type { Clock } from '../../services/Clock';
@@ -36,7 +37,7 @@ export function createPlayerRegistry(repository: ScreenRepository, clock: Clock)
   const isExpired = (lastSeenTime: number): boolean => clock.getTime() - lastSeenTime >= OFFLINE_TIMEOUT_MS;
 
   function setPlayer(player: Player): void {
-    if (JSON.stringify(player) === JSON.stringify(getPlayer(player.id))) return;
+    if (isEqual(player, getPlayer(player.id))) return;
     players.setValue(new Map(players.getValue()).set(player.id, player));
   }
 
@@ -65,8 +66,8 @@ export function createPlayerRegistry(repository: ScreenRepository, clock: Clock)
     },
 
     recordAdvertisement({ id, name, address, isCompatible }) {
-      if (getPlayer(id)) return updatePlayer(id, { isAdvertised: true });
-      const isNew = repository.getScreen(id) === null;
+      if (getPlayer(id)) return updatePlayer(id, { isAdvertised: true, isCompatible });
+      const isNew = repository.getScreen(id) === undefined;
       if (isNew) lastSeenTimes.set(id, clock.getTime());
       setPlayer({ ...createPlayer(id, address), name, isCompatible, isAdvertised: true, isOnline: isNew });
     },

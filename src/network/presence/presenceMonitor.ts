@@ -74,9 +74,10 @@ export function createPresenceMonitor(dependencies: PresenceMonitorDependencies)
 
   function handleLifecycleChange(isInForeground: boolean): void {
     cancelPollTimer?.();
-    if (isInForeground) schedulePoll();
-    else registry.storeLastSeenTimes();
     updateDiscovery();
+    if (!isInForeground) return registry.storeLastSeenTimes();
+    schedulePoll();
+    void connectivity.updateState();
   }
 
   return {
@@ -84,16 +85,17 @@ export function createPresenceMonitor(dependencies: PresenceMonitorDependencies)
       isDiscoveryRequested = true;
       if (connectivity.hasLocalLink()) updateDiscovery();
     },
-    refresh() {
+    async refresh() {
       isDiscoveryRequested = true;
-      return scanAndProbe();
+      await connectivity.updateState();
+      await scanAndProbe();
     },
     handleNetworkChange() {
       advertisements.removeTargets(() => true);
       updateDiscovery();
     },
     startMonitoring() {
-      handleLifecycleChange(appLifecycle.isInForeground());
+      if (appLifecycle.isInForeground()) schedulePoll();
       const unsubscribe = appLifecycle.subscribe(handleLifecycleChange);
       return () => {
         unsubscribe();

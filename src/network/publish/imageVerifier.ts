@@ -1,4 +1,5 @@
 import { getImageLocalPath } from '../../domain/image';
+import { createTaskQueue } from '../../services/createTaskQueue';
 import type { FileSystem } from '../../services/FileSystem';
 
 export interface VerifiedImage {
@@ -21,13 +22,12 @@ async function verifyImageFile(fileSystem: FileSystem, imageId: string): Promise
  */
 export function createImageVerifier(fileSystem: FileSystem): ImageVerifier {
   const results = new Map<string, Promise<VerifiedImage | null>>();
-  let lastResult: Promise<VerifiedImage | null> = Promise.resolve(null);
+  const enqueueTask = createTaskQueue();
 
   return imageId => {
-    const existingResult = results.get(imageId);
-    if (existingResult) return existingResult;
-    lastResult = lastResult.then(() => verifyImageFile(fileSystem, imageId)).catch(() => null);
-    results.set(imageId, lastResult);
-    return lastResult;
+    const result =
+      results.get(imageId) ?? enqueueTask(() => verifyImageFile(fileSystem, imageId)).catch(() => null);
+    results.set(imageId, result);
+    return result;
   };
 }

@@ -1,5 +1,6 @@
-import type { PriceFormat } from '../../domain/priceFormat';
+import isEqual from 'fast-deep-equal';
 import { listImageIds } from '../../domain/menuDocument';
+import type { PriceFormat } from '../../domain/priceFormat';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import type { FileSystem } from '../../services/FileSystem';
 import type { PlayerClient } from '../client/playerClient';
@@ -56,7 +57,7 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
     const { id: menuId, version: menuVersion } = payload.menu;
     if (previousRun?.jobId !== id || previousRun.state.status !== state.status) {
       const error = state.status === 'failed' ? state.reason : null;
-      repository.saveJob({ id, screenId, menuId, menuVersion, state: state.status, error });
+      repository.setPublishJob({ id, screenId, menuId, menuVersion, state: state.status, error });
     }
     runs.setValue(new Map(runs.getValue()).set(screenId, { jobId: id, menuId, state }));
   }
@@ -68,7 +69,7 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
 
   async function runJob(job: Job, verifyImage: ImageVerifier): Promise<PublishOutcome> {
     const { screenId, payload, priceFormat } = job;
-    await repository.flush();
+    await repository.flushChanges();
     const result = await sendMenu({
       client,
       prober,
@@ -77,7 +78,7 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
       payload,
       signal: job.controller.signal,
       onProgress(progress) {
-        const isScreenForgotten = repository.getScreen(screenId) === null;
+        const isScreenForgotten = repository.getScreen(screenId) === undefined;
         if (isScreenForgotten) abortJob(job, 'stopped');
         else if (unfinishedJobs.has(job)) setJobState(job, { status: 'sending', progress });
       },
@@ -85,15 +86,16 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
     if (result.status === 'failed') return { ...result, reason: job.abortReason ?? result.reason };
 
     prober.invalidateReport(screenId);
-    repository.recordPublish(screenId, { payload, form: result.form, priceFormat }, job.shouldAssign);
+    const assignedMenuId = repository.getScreen(screenId)?.assignedMenuId ?? null;
+    repository.recordPublish(screenId, { payload, form: result.form, priceFormat });
+    if (!job.shouldAssign) repository.updateScreen(screenId, { assignedMenuId });
     return { status: 'done' };
   }
 
   function enqueueRequest(request: PublishRequest, verifyImage: ImageVerifier): Promise<PublishOutcome> {
     const [lastJob, lastOutcome] =
       [...unfinishedJobs].findLast(([job]) => job.screenId === request.screenId) ?? [];
-    const isRepeated =
-      lastJob?.abortReason === null && JSON.stringify(lastJob.payload) === JSON.stringify(request.payload);
+    const isRepeated = lastJob?.abortReason === null && isEqual(lastJob.payload, request.payload);
     if (isRepeated && lastOutcome) return lastOutcome;
 
     const job: Job = { ...request, id: createId(), controller: new AbortController(), abortReason: null };
