@@ -49,7 +49,7 @@ export function hasContent(menu: MenuDocument): boolean {
   return !menu.pages.every(isPageEmpty);
 }
 
-type PageImages = Pick<Page, 'backgroundImageId'> & { items: Pick<MenuItem, 'imageId'>[] };
+type PageImages = Pick<PageDocument, 'backgroundImageId'> & { items: Pick<MenuItem, 'imageId'>[] };
 
 /** Returns each image id that the menu uses, once, in page order. */
 export function listImageIds(menu: { pages: PageImages[] }): string[] {
