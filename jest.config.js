@@ -16,7 +16,26 @@ const TRANSFORMED_PACKAGES = [
 
 const transformIgnorePatterns = [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`];
 
+/** Runs the component tests with the modules that Metro resolves for `platform`. */
+function createComponentProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    setupFiles: ['<rootDir>/test/setup/setUpComponentTests.ts'],
+    // Library animations would otherwise update state between assertions.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+    transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+    transformIgnorePatterns,
+  };
+}
+
 module.exports = {
+  // The first test of a file also pays for loading React Native's lazily required modules.
+  testTimeout: 60_000,
   projects: [
     {
       displayName: 'logic',
@@ -24,5 +43,7 @@ module.exports = {
       testEnvironment: 'node',
       transformIgnorePatterns,
     },
+    createComponentProject('ios'),
+    createComponentProject('android'),
   ],
 };

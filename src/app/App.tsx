@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Services } from '../services/Services';
 import { DeviceProviders } from './DeviceProviders';
-import { RootNavigator } from './RootNavigator';
+import { Startup } from './Startup';
 
 export function App({ services }: { services: Services }): ReactElement {
   return (
     <DeviceProviders services={services}>
-      <RootNavigator />
+      <Startup />
     </DeviceProviders>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
   ScrollView,
   StatusBar,
@@ -14,6 +14,9 @@ import { useTabBarPadding } from './TabBar';
 import { useColors, useIsDarkTheme } from './theme';
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
 import { useLayout } from './useLayout';
+
+/** A notice that every route shows above its header. */
+export const RouteNoticeContext = createContext<ReactNode>(null);
 
 interface RouteContainerProps {
   header?: ReactNode;
@@ -40,6 +43,7 @@ export function RouteContainer({
   children,
 }: RouteContainerProps): ReactElement {
   const colors = useColors();
+  const notice = useContext(RouteNoticeContext);
   const insets = useSafeAreaInsets();
   const hasDarkBackground = useIsDarkTheme() || background === 'previewBackground';
   const tabBarPadding = useTabBarPadding();
@@ -51,7 +55,10 @@ export function RouteContainer({
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors[background] }]}>
       <StatusBar barStyle={hasDarkBackground ? 'light-content' : 'dark-content'} />
       <View style={[styles.fill, safeAreaStyle]}>
-        <View style={styles.column}>{header}</View>
+        <View style={styles.column}>
+          {notice}
+          {header}
+        </View>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -12,6 +12,7 @@ import {
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { useServices } from '../services/ServicesContext';
 import { createThemedStyles } from './theme';
 import { DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPRING } from './tokens';
 
@@ -51,6 +52,7 @@ export function SheetModal({
   children,
 }: SheetModalProps): ReactElement {
   const styles = useStyles();
+  const { clock } = useServices();
   const sheetRef = useRef<GorhomBottomSheet>(null);
   const followUpRef = useRef<() => void>(undefined);
   const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('open');
@@ -62,6 +64,11 @@ export function SheetModal({
     Keyboard.dismiss();
     sheetRef.current?.forceClose(CLOSE_TIMING);
   }
+
+  // The library reports no close for a sheet that it has not measured yet.
+  useEffect(() => {
+    if (phase === 'closing') return clock.startTimer(() => setPhase('closed'), CLOSE_TIMING.duration);
+  }, [clock, phase]);
 
   function finishClosing(): void {
     onClose();

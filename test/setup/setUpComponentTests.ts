@@ -1,0 +1,34 @@
+import 'react-native-gesture-handler/jestSetup';
+import '@shopify/react-native-skia/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The library's mock never reports a close.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+  class BottomSheet extends libraryMock.default {
+    forceClose() {
+      this.props.onClose();
+    }
+  }
+  return { ...libraryMock, __esModule: true, default: BottomSheet };
+});
+
+// The preset's mock never calls onDismiss, which iOS does once the modal is hidden.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  const { Platform } = require('react-native');
+  function Modal({ visible = true, onDismiss, ...props }) {
+    const handleDismiss = useEffectEvent(() => Platform.OS === 'ios' && onDismiss?.());
+    useEffect(() => {
+      if (!visible) handleDismiss();
+    }, [visible]);
+    return visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});
