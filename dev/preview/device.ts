@@ -1,0 +1,46 @@
+import { DEFAULT_DEVICE_STATE, DEVICE_STATE_KEY, type DeviceState } from './deviceState';
+
+function readStoredState(): DeviceState {
+  return { ...DEFAULT_DEVICE_STATE, ...JSON.parse(localStorage.getItem(DEVICE_STATE_KEY) ?? '{}') };
+}
+
+let currentState = readStoredState();
+const listeners = new Set<() => void>();
+
+function reloadState(): void {
+  currentState = readStoredState();
+  for (const listener of [...listeners]) listener();
+}
+
+window.addEventListener('storage', reloadState);
+
+/** The device state, shared by the control panel and the phone's frame through `localStorage`. */
+export const device = {
+  getState: (): DeviceState => currentState,
+  updateState(changes: Partial<DeviceState>): void {
+    localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify({ ...readStoredState(), ...changes }));
+    reloadState();
+  },
+  subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  },
+};
+
+/** Calls `listener` when the selected value changes. Returns the unsubscribe function. */
+export function subscribeToDeviceValue<Value>(
+  selectValue: (state: DeviceState) => Value,
+  listener: (value: Value) => void,
+): () => void {
+  let previousValue = selectValue(currentState);
+  return device.subscribe(() => {
+    const value = selectValue(currentState);
+    if (value === previousValue) return;
+    previousValue = value;
+    listener(value);
+  });
+}
+
+export function canReachLocalNetwork(state: DeviceState): boolean {
+  return state.connectionType === 'wifi' && state.isLocalNetworkAllowed;
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { DEVICE_MODELS } from './dev/preview/deviceModels';
+import { getLaunchOptions } from './dev/preview/driver/getLaunchOptions';
+
+const { width, height } = DEVICE_MODELS.phone;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: require.resolve('./test/e2e/support/globalSetup'),
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // The timeouts allow for software WebGL on two slow cores. No test asserts a duration.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width, height },
+    actionTimeout: 30_000,
+    launchOptions: getLaunchOptions(),
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+  },
+});

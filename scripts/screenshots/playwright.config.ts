@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { DEVICE_MODELS, LARGE_FONT_SCALE, type DeviceModel } from '../../dev/preview/deviceModels';
+import baseConfig from '../../playwright.config';
+import type { PreviewFixtures } from '../../test/e2e/support/fixtures';
+
+function createProject(name: string, model: DeviceModel, fontScale = 1): { name: string; use: object } {
+  const { width, height, safeAreaInsets, keyboardHeight } = model;
+  return {
+    name,
+    use: {
+      viewport: { width, height },
+      deviceScaleFactor: model === DEVICE_MODELS.tablet ? 1 : 2,
+      colorScheme: name === 'dark' ? 'dark' : 'light',
+      initialDeviceState: { safeAreaInsets, keyboardHeight, fontScale },
+    },
+  };
+}
+
+export default defineConfig<PreviewFixtures>(baseConfig, {
+  testDir: '.',
+  testMatch: '*.scenes.ts',
+  outputDir: '../../test-results/screenshots',
+  projects: [
+    createProject('light', DEVICE_MODELS.phone),
+    createProject('dark', DEVICE_MODELS.phone),
+    { ...createProject('small', DEVICE_MODELS.small), default: false },
+    { ...createProject('tablet', DEVICE_MODELS.tablet), default: false },
+    { ...createProject('large-text', DEVICE_MODELS.phone, LARGE_FONT_SCALE), default: false },
+  ],
+});
