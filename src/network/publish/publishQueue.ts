@@ -9,7 +9,7 @@ import type { Prober } from '../presence/prober';
 import type { Repository } from '../Repository';
 import { createImageVerifier, type ImageVerifier } from './imageVerifier';
 import type { PublishOutcome, PublishRun, PublishState } from './publishRun';
-import { sendMenu } from './sendMenu';
+import { CONNECTING_PROGRESS, sendMenu } from './sendMenu';
 
 export interface PublishRequest {
   screenId: string;
@@ -52,14 +52,11 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
   const unfinishedJobs = new Map<Job, Promise<PublishOutcome>>();
 
   function setJobState({ id, screenId, payload }: Job, state: PublishState): void {
-    const previousRun = runs.getValue().get(screenId);
-    if (state.status !== 'queued' && previousRun?.jobId !== id) return;
     const { id: menuId, version: menuVersion } = payload.menu;
-    if (previousRun?.jobId !== id || previousRun.state.status !== state.status) {
-      const error = state.status === 'failed' ? state.reason : null;
-      repository.setPublishJob({ id, screenId, menuId, menuVersion, state: state.status, error });
-    }
-    runs.setValue(new Map(runs.getValue()).set(screenId, { jobId: id, menuId, state }));
+    const error = state.status === 'failed' ? state.reason : null;
+    repository.setPublishJob({ id, screenId, menuId, menuVersion, state: state.status, error });
+    const isMostRecent = state.status === 'queued' || runs.getValue().get(screenId)?.jobId === id;
+    if (isMostRecent) runs.setValue(new Map(runs.getValue()).set(screenId, { jobId: id, menuId, state }));
   }
 
   function abortJob(job: Job, reason: AbortReason): void {
@@ -69,6 +66,7 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
 
   async function runJob(job: Job, verifyImage: ImageVerifier): Promise<PublishOutcome> {
     const { screenId, payload, priceFormat } = job;
+    setJobState(job, { status: 'sending', progress: CONNECTING_PROGRESS });
     await repository.flushChanges();
     const result = await sendMenu({
       client,

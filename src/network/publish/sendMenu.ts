@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { listImageIds } from '../../domain/menuDocument';
 import { basicPayloadSchema } from '../../protocol/basicPayload';
 import { convertToBasicPayload } from '../../protocol/convertToBasicPayload';
-import { listImageIds } from '../../domain/menuDocument';
 import { menuPayloadSchema, type MenuPayload } from '../../protocol/menuPayload';
 import { getPayloadForm } from '../../protocol/playerInfo';
 import type { PayloadForm } from '../../protocol/publishedSnapshot';
@@ -12,7 +12,9 @@ import type { ImageVerifier } from './imageVerifier';
 import { createFailure, type PublishFailure, type PublishOutcome, type PublishProgress } from './publishRun';
 
 /** The share of the progress bar that is full when each step starts. */
-const STEP_START_FRACTIONS = { connecting: 0.05, image: 0.1, menu: 0.95 };
+const STEP_START_FRACTIONS = { image: 0.1, menu: 0.95 };
+
+export const CONNECTING_PROGRESS: PublishProgress = { step: 'connecting', fraction: 0.05 };
 
 export interface MenuTransfer {
   client: PlayerClient;
@@ -63,7 +65,6 @@ async function uploadImages(
 export async function sendMenu(transfer: MenuTransfer): Promise<TransferResult> {
   const { client, prober, screenId, payload, signal, onProgress } = transfer;
 
-  onProgress({ step: 'connecting', fraction: STEP_START_FRACTIONS.connecting });
   const reply = await prober.connectToPlayer(screenId, signal);
   if (reply.kind === 'incompatible') return createFailure('protocolMismatch');
   if (reply.kind === 'failed') {
@@ -74,9 +75,8 @@ export async function sendMenu(transfer: MenuTransfer): Promise<TransferResult> 
   const form = getPayloadForm(reply.info);
   const body = form === 'extended' ? payload : convertToBasicPayload(payload);
   if (body.menu.pages.length === 0) return createFailure('nothingToShow');
-  if (!v.is(form === 'extended' ? menuPayloadSchema : basicPayloadSchema, body)) {
-    return createFailure('invalidPayload');
-  }
+  const isValid = v.is(menuPayloadSchema, payload) && (form === 'extended' || v.is(basicPayloadSchema, body));
+  if (!isValid) return createFailure('invalidPayload');
 
   const storedImageIds = new Set(reply.info.images);
   const missingImageIds = listImageIds(body.menu).filter(imageId => !storedImageIds.has(imageId));
