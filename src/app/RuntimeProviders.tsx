@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { PlayerNetworkContext } from '../network/PlayerNetworkContext';
 import { LibraryContext } from '../store/LibraryContext';
 import type { AppRuntime } from './createAppRuntime';
 import { SaveFailureProvider } from './SaveFailureProvider';
@@ -11,7 +12,9 @@ interface RuntimeProvidersProps {
 export function RuntimeProviders({ runtime, children }: RuntimeProvidersProps): ReactElement {
   return (
     <LibraryContext value={runtime.library}>
-      <SaveFailureProvider>{children}</SaveFailureProvider>
+      <PlayerNetworkContext value={runtime.network}>
+        <SaveFailureProvider>{children}</SaveFailureProvider>
+      </PlayerNetworkContext>
     </LibraryContext>
   );
 }
