@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { DEVICE_MODELS } from './dev/preview/deviceModels';
+import { DEFAULT_DEVICE_STATE } from './dev/preview/deviceState';
 import { getLaunchOptions } from './dev/preview/driver/getLaunchOptions';
 
 const { width, height } = DEVICE_MODELS.phone;
@@ -15,6 +16,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     viewport: { width, height },
+    timezoneId: DEFAULT_DEVICE_STATE.deviceLocale.timezone,
     actionTimeout: 30_000,
     launchOptions: getLaunchOptions(),
     permissions: ['clipboard-read', 'clipboard-write'],

@@ -1,6 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** A rectangle in window coordinates. */
+export interface WindowFrame {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 export type TabParams = {
   MenuList: undefined;
   ScreenList: undefined;
@@ -9,7 +17,8 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  MenuEditor: { menuId: string };
+  /** `thumbnailFrame` is where the preview grows from. */
+  MenuEditor: { menuId: string; thumbnailFrame?: WindowFrame };
   ScreenDetail: { screenId: string };
   Schedule: { screenId: string };
 };
