@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { subtle } from 'node:crypto';
 import { constants, existsSync, mkdirSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { join } from 'node:path';
@@ -45,8 +45,8 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     listDirectory: path => fs.readdir(path),
     getFileSize: async path => (existsSync(path) ? (await fs.stat(path)).size : null),
     async hashFile(path) {
-      const bytes = await fs.readFile(path);
-      return createHash('sha256').update(bytes).digest('hex');
+      // `subtle` hashes off the JavaScript thread, as the native adapter does.
+      return Buffer.from(await subtle.digest('SHA-256', await fs.readFile(path))).toString('hex');
     },
     getFileUri: async path => pathToFileURL(path).href,
     async getFreeByteCount() {

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { createPlayerNetwork } from '../network/createPlayerNetwork';
+import { createPlayerNetwork, type NetworkServices } from '../network/createPlayerNetwork';
 import type { PlayerNetwork } from '../network/PlayerNetwork';
 import type { Repository } from '../network/Repository';
 import type { Services } from '../services/Services';
@@ -15,9 +15,11 @@ export interface AppRuntime {
   stopRuntime(): Promise<void>;
 }
 
+export type RuntimeServices = NetworkServices & Pick<Services, 'localization'>;
+
 export type StartupResult = { status: 'ready'; runtime: AppRuntime; wasRecovered: boolean } | LoadFailure;
 
-function createRepository(library: Library, { localization }: Services): Repository {
+function createRepository(library: Library, { localization }: RuntimeServices): Repository {
   return {
     ...library,
     getPriceFormat: () => getPriceFormat(library.getSettings(), localization.getDeviceLocale()),
@@ -26,7 +28,10 @@ function createRepository(library: Library, { localization }: Services): Reposit
   };
 }
 
-export async function createAppRuntime(services: Services, options?: LoadOptions): Promise<StartupResult> {
+export async function createAppRuntime(
+  services: RuntimeServices,
+  options?: LoadOptions,
+): Promise<StartupResult> {
   const result = await openLibrary(services, options);
   if (result.status !== 'ready') return result;
 
