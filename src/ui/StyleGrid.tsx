@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { STYLE_IDS, type StyleId } from '../domain/menu';
+import { STYLE_NAMES } from './styleNames';
+import { StyleOption } from './StyleOption';
+import { SPACING } from './tokens';
+import { useLayout } from './useLayout';
+
+const COLUMN_COUNT = 3;
+const LARGE_TEXT_COLUMN_COUNT = 2;
+
+interface StyleGridProps {
+  accessibilityLabel: string;
+  selectedStyleId: StyleId;
+  onSelect: (styleId: StyleId) => void;
+  /** Returns a board in a `BoardFrame` of this width. */
+  renderPicture: (styleId: StyleId, width: number) => ReactNode;
+}
+
+/** Every style as one choice, across the width between the margins. */
+export function StyleGrid({
+  accessibilityLabel,
+  selectedStyleId,
+  onSelect,
+  renderPicture,
+}: StyleGridProps): ReactElement {
+  const { contentWidth, isLargeText } = useLayout();
+  const columnCount = isLargeText ? LARGE_TEXT_COLUMN_COUNT : COLUMN_COUNT;
+  const width = Math.floor((contentWidth - (columnCount - 1) * SPACING.group) / columnCount);
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.grid}>
+      {STYLE_IDS.map(styleId => (
+        <StyleOption
+          key={styleId}
+          label={STYLE_NAMES[styleId]}
+          width={width}
+          isSelected={styleId === selectedStyleId}
+          onPress={() => onSelect(styleId)}
+        >
+          {renderPicture(styleId, width)}
+        </StyleOption>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.group },
+});
