@@ -26,6 +26,12 @@ test.each([
   ['ja-JP', 'JPY', '１，４００円', 140000],
   ['ar-EG', 'EGP', '١٢٫٥٠', 1250],
   ['en-KW', 'KWD', '1.250', 125],
+  ['fr-FR', 'EUR', '3€50', 350],
+  ['en-GB', 'GBP', '80p', 80],
+  ['en-US', 'USD', '50¢', 50],
+  ['id-ID', 'IDR', 'Rp 22,5k', 2250000],
+  ['en-IN', 'INR', '120/-', 12000],
+  ['en-ZA', 'ZAR', 'R45', 4500],
   ['en-US', 'USD', '  ', null],
 ])('%s %s reads "%s" as %s', (locale, currency, text, expectedCents) => {
   expect(parsePrice(text, { locale, currency })).toEqual({ isValid: true, priceCents: expectedCents });
@@ -39,6 +45,8 @@ test.each([
   ['en-US', 'USD', '-5', 'malformed'],
   ['en-US', 'USD', '12 18', 'malformed'],
   ['en-US', 'USD', '330ml', 'malformed'],
+  ['de-DE', 'EUR', '0,5 l', 'malformed'],
+  ['en-US', 'USD', '1 cup', 'malformed'],
   ['en-US', 'USD', '1e3', 'malformed'],
   ['en-US', 'USD', 'free', 'malformed'],
   ['en-US', 'USD', '10000000', 'tooLarge'],

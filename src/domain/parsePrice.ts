@@ -1,4 +1,4 @@
-import { codes as listCurrencyCodes } from 'currency-codes';
+import { isCurrencyMark } from './currencyMarks';
 import { MAX_PRICE_CENTS } from './menuItem';
 import { getPriceConventions, type PriceConventions, type PriceFormat } from './priceFormat';
 
@@ -13,16 +13,7 @@ const MAX_PRICE_TEXT_LENGTH = 40;
 /** The code point of zero in each digit set that a locale uses by default. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xed0, 0xf20, 0x1040, 0x17e0];
 
-/** Currency abbreviations written in letters, in lower case and without periods. */
-const CURRENCY_WORDS = new Set([
-  ...listCurrencyCodes().map(code => code.toLowerCase()),
-  ...'kr fr sfr zł zl kč kc ft lei leu лв din дин ден km kn tl руб р грн сом euro euros'.split(' '),
-  ...'r rs rm rp ksh ush tsh s/ bs gs q l dh dhs kd bd sr qr rmb yen baht'.split(' '),
-  ...'円 元 圓 원 đ vnđ บาท रु रू'.split(' '),
-]);
-
-const CURRENCY_SYMBOL = /^(?:[a-z]{0,3}\p{Sc}|\p{Sc}[a-z]{2,3})$/u;
-const PRICE_PARTS = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,:][-–—]{1,2}|[.,])?(\D*)$/u;
+const PRICE_PARTS = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,:/][-–—=]{1,2}|[.,])?(\D*)$/u;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}$/;
 
 function convertDigit(digit: string): string {
@@ -42,16 +33,15 @@ export function normalizePriceText(text: string): string {
     .trim();
 }
 
-function toCurrencyKey(text: string): string {
-  return text.toLowerCase().replace(/[.\s]/g, '');
-}
-
-/** Returns whether `text` is a currency symbol, code or abbreviation, such as "€", "A$", "CHF" or "kr.". */
-export function isCurrencyMark(text: string, priceFormat: PriceFormat): boolean {
-  const key = toCurrencyKey(text);
-  if (CURRENCY_SYMBOL.test(key) || CURRENCY_WORDS.has(key)) return true;
-  const sample = normalizePriceText(getPriceConventions(priceFormat).currencyFormatter.format(1));
-  return key === toCurrencyKey(sample.replace(/\d[\d.,]*/, ''));
+/** Rewrites "3€50", "80p" and "45k" as plain amounts. */
+function expandShorthand(text: string): string {
+  return text
+    .replace(/^(\d+) ?€ ?(\d\d)$/, '$1.$2')
+    .replace(/^(\d\d?) ?(?:p|c|ct|¢)$/, (_, cents: string) => `0.${cents.padStart(2, '0')}`)
+    .replace(
+      /(?<![\d.,])(\d+)(?:[.,](\d))?[kK]$/,
+      (_, thousands: string, hundreds = '0') => `${thousands}${hundreds}00`,
+    );
 }
 
 function combineDigits(wholeText: string, fractionDigits: string): PriceResult {
@@ -86,7 +76,7 @@ export function parsePrice(text: string, priceFormat: PriceFormat): PriceResult 
   if (normalizedText === '') return { isValid: true, priceCents: null };
   if (normalizedText.length > MAX_PRICE_TEXT_LENGTH) return { isValid: false, error: 'malformed' };
 
-  const [, prefix = '', amount, suffix = ''] = PRICE_PARTS.exec(normalizedText) ?? [];
+  const [, prefix = '', amount, suffix = ''] = PRICE_PARTS.exec(expandShorthand(normalizedText)) ?? [];
   const hasOnlyCurrencyMarks = [prefix, suffix].every(
     affix => affix.trim() === '' || isCurrencyMark(affix, priceFormat),
   );

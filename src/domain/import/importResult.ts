@@ -1,0 +1,53 @@
+import type { ItemFields } from '../menuItem';
+import type { ImportColumn } from './table/importColumn';
+
+export interface SourceLine {
+  /** Counts from 1. For a table row that spans lines, the number of its first line. */
+  lineNumber: number;
+  text: string;
+}
+
+export type SkipReason =
+  // The whole line is left out.
+  | 'notUnderstood'
+  | 'extraCells'
+  | 'nameTooLong'
+  | 'emptyHeading'
+  | 'aboveHeader'
+  | 'archived'
+  | 'draft'
+  | 'modifier'
+  | 'unavailable'
+  // The item or page is imported without the part that the reason names.
+  | 'ambiguousPrice'
+  | 'invalidPrice'
+  | 'tooManySizes'
+  | 'descriptionTooLong'
+  | 'titleTooLong'
+  | 'unknownTag';
+
+export interface SkippedLine extends SourceLine {
+  reason: SkipReason;
+  /** Set for a row that its export marks as not for sale. */
+  itemName?: string;
+}
+
+export type ImportedItem = Omit<ItemFields, 'imageId' | 'fullScreen'>;
+
+export interface ImportedPage {
+  title: string;
+  items: ImportedItem[];
+}
+
+export interface ImportResult {
+  /** Every page is within the item and text limits. The page count is not limited. */
+  pages: ImportedPage[];
+  /** In line order. */
+  skippedLines: SkippedLine[];
+  /** Null when the input was read as free text. */
+  columns: ImportColumn[] | null;
+}
+
+export function countItems(pages: ImportedPage[]): number {
+  return pages.reduce((itemCount, page) => itemCount + page.items.length, 0);
+}

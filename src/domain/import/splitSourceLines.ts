@@ -1,0 +1,12 @@
+import type { SourceLine } from './importResult';
+
+/** Converts every line terminator to LF, the only one that a text field and the line numbers use. */
+export function normalizeLineBreaks(text: string): string {
+  return text.replace(/^\uFEFF/, '').replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
+}
+
+export function splitSourceLines(text: string): SourceLine[] {
+  return normalizeLineBreaks(text)
+    .split('\n')
+    .map((lineText, index) => ({ lineNumber: index + 1, text: lineText }));
+}

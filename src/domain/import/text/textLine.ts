@@ -1,0 +1,27 @@
+import type { SourceLine } from '../importResult';
+import type { MarkedText } from '../vocabulary/extractMarkers';
+import type { CleanLine } from './cleanLine';
+import type { SizeHeader } from './parseSizeHeader';
+import type { LineEntry } from './splitPricedLine';
+
+export type LineKind =
+  /** Text without a price: a heading, a name, a description or a note. */
+  | 'text'
+  /** Prices without a name. */
+  | 'prices'
+  | 'item'
+  | 'sizeHeader'
+  | 'notice';
+
+/** A line that has a letter or a digit. */
+export interface TextLine extends CleanLine, MarkedText {
+  kind: LineKind;
+  source: SourceLine;
+  /** Empty unless `kind` is `prices` or `item`. */
+  entries: LineEntry[];
+  /** The line that each price was read from, where it is not `source`. */
+  priceSources?: SourceLine[];
+  sizeHeader: SizeHeader | null;
+  indentWidth: number;
+  isAfterBlankLine: boolean;
+}
