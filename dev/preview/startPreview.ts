@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { createViteConfig } from './build/createViteConfig';
-import { PROJECT_DIRECTORY } from './build/directories';
+import { createViteConfig } from './vite/createViteConfig';
+import { PROJECT_DIRECTORY } from './vite/directories';
 import { StandInTv } from './server/StandInTv';
 import { startPreviewServer } from './server/startPreviewServer';
 

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { PROJECT_DIRECTORY } from '../../dev/preview/build/directories';
+import { PROJECT_DIRECTORY } from '../../dev/preview/vite/directories';
 import { findForbiddenSources } from './findForbiddenSources';
 
 export type PhonePlatform = 'ios' | 'android';

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { PROJECT_DIRECTORY } from '../../dev/preview/build/directories';
+import { PROJECT_DIRECTORY } from '../../dev/preview/vite/directories';
 import { expect, test } from '../../test/e2e/support/fixtures';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/screenshots');

@@ -1,5 +1,5 @@
 import { chromium, type Page } from '@playwright/test';
-import { buildPreview } from '../build/buildPreview';
+import { buildPreview } from '../vite/buildPreview';
 import { DEVICE_MODELS } from '../deviceModels';
 import { getLaunchOptions } from './getLaunchOptions';
 import { PhoneDriver } from './PhoneDriver';

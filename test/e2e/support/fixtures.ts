@@ -1,5 +1,5 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
-import { SITE_DIRECTORY } from '../../../dev/preview/build/directories';
+import { SITE_DIRECTORY } from '../../../dev/preview/vite/directories';
 import type { DeviceState } from '../../../dev/preview/deviceState';
 import { PhoneDriver } from '../../../dev/preview/driver/PhoneDriver';
 import { startTestVenue, type TestVenue } from '../../../dev/preview/driver/TestVenue';

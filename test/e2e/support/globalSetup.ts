@@ -1,4 +1,4 @@
-import { buildPreview } from '../../../dev/preview/build/buildPreview';
+import { buildPreview } from '../../../dev/preview/vite/buildPreview';
 
 export default async function setUpRun(): Promise<void> {
   await buildPreview();
