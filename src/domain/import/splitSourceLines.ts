@@ -10,3 +10,15 @@ export function splitSourceLines(text: string): SourceLine[] {
     .split('\n')
     .map((lineText, index) => ({ lineNumber: index + 1, text: lineText }));
 }
+
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+/** Returns the UTF-16 offsets of the line `lineNumber` in `text`, whose line terminators must be LF. */
+export function findLineRange(text: string, lineNumber: number): TextRange {
+  const lines = text.split('\n', lineNumber);
+  const end = lines.join('\n').length;
+  return { start: end - (lines.at(-1)?.length ?? 0), end };
+}

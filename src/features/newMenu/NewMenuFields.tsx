@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { TextField } from '../../ui/TextField';
+import { ImportSourceEditor } from '../import/ImportSourceEditor';
+import type { ImportFlow } from '../import/useImportFlow';
+import { BlankMenuNote } from './BlankMenuNote';
+import { StarterGrid } from './StarterGrid';
+import { StyleCarousel } from './StyleCarousel';
+import type { NewMenuForm, NewMenuMode } from './useNewMenuForm';
+
+const MODE_OPTIONS: { value: NewMenuMode; label: string }[] = [
+  { value: 'blank', label: 'Blank' },
+  { value: 'starter', label: 'Starter menu' },
+  { value: 'import', label: 'Paste or import' },
+];
+
+/** Below this window height, the keyboard would cover the name field under the carousel. */
+const MIN_HEIGHT_FOR_CAROUSEL_AND_KEYBOARD = 800;
+
+interface NewMenuFieldsProps {
+  form: NewMenuForm;
+  flow: ImportFlow;
+}
+
+export function NewMenuFields({ form, flow }: NewMenuFieldsProps): ReactElement {
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_CAROUSEL_AND_KEYBOARD;
+  const [isNameFocused, setIsNameFocused] = useState(false);
+  const [isTextFocused, setIsTextFocused] = useState(false);
+  // The text box takes all the height that the keyboard leaves.
+  const isTextExpanded = form.mode === 'import' && isTextFocused && flow.source.isEditable && !form.nameError;
+  return (
+    <>
+      {!isTextExpanded && !(isNameFocused && isShortWindow) && (
+        <StyleCarousel draft={form.draft} onChange={form.setStyleId} />
+      )}
+      {!isTextExpanded && (
+        <>
+          <TextField
+            label="Name"
+            placeholder="Dinner, Drinks, Specials…"
+            value={form.name}
+            error={form.nameError}
+            autoCapitalize="sentences"
+            returnKeyType="done"
+            selectTextOnFocus={!form.hasTypedName}
+            onChangeText={form.setName}
+            onFocus={() => setIsNameFocused(true)}
+            onBlur={() => {
+              setIsNameFocused(false);
+              if (form.hasTypedName) form.validateName();
+            }}
+          />
+          <SegmentedControl
+            accessibilityLabel="Start from"
+            options={MODE_OPTIONS}
+            value={form.mode}
+            onChange={form.setMode}
+          />
+        </>
+      )}
+      {form.mode === 'blank' && <BlankMenuNote />}
+      {form.mode === 'starter' && <StarterGrid selectedId={form.starterId} onSelect={form.selectStarter} />}
+      {form.mode === 'import' && <ImportSourceEditor flow={flow} onFocusChange={setIsTextFocused} />}
+    </>
+  );
+}
