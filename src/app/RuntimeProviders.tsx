@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { BoardProvider } from '../board/components/BoardProvider';
 import { PlayerNetworkContext } from '../network/PlayerNetworkContext';
 import { LibraryContext } from '../store/LibraryContext';
 import type { AppRuntime } from './createAppRuntime';
@@ -13,7 +14,9 @@ export function RuntimeProviders({ runtime, children }: RuntimeProvidersProps): 
   return (
     <LibraryContext value={runtime.library}>
       <PlayerNetworkContext value={runtime.network}>
-        <SaveFailureProvider>{children}</SaveFailureProvider>
+        <BoardProvider>
+          <SaveFailureProvider>{children}</SaveFailureProvider>
+        </BoardProvider>
       </PlayerNetworkContext>
     </LibraryContext>
   );

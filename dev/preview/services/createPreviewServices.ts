@@ -1,6 +1,7 @@
 import { systemClock } from '../../../src/services/Clock';
 import type { NetworkState } from '../../../src/services/NetworkStatus';
 import type { Services } from '../../../src/services/Services';
+import { browserFallbackFonts } from '../../fonts/browserFallbackFonts';
 import { device, subscribeToDeviceValue } from '../device';
 import { showSystemNotice } from '../shell/showSystemNotice';
 import { browserAppLifecycle } from './browserAppLifecycle';
@@ -24,7 +25,7 @@ export function createPreviewServices(): Services {
     clock: { ...systemClock, getTime: () => systemClock.getTime() + device.getState().clockOffsetMs },
     discovery: relayedDiscovery,
     documentPicker: browserDocumentPicker,
-    fallbackFonts: { listFonts: () => [] },
+    fallbackFonts: browserFallbackFonts,
     fileSystem: browserFileSystem,
     haptics: { triggerFeedback: event => console.debug(`Haptic feedback: ${event}`) },
     imageCompressor: browserImageCompressor,

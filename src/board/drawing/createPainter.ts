@@ -1,0 +1,69 @@
+import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
+import type { DisposalScope } from './DisposalScope';
+import type { DrawingResources } from './DrawingResources';
+import type { Painter, PaintSpec } from './Painter';
+import { createLayerPaint, createPhotoPaint, createShapePaint } from './paints';
+import { INTERSECT_CLIP, LINEAR_FILTER, LINEAR_MIPMAP } from './skiaEnums';
+
+/** Creates a painter on `canvas`. The Skia objects that it makes go into `scope`. */
+export function createPainter(canvas: SkCanvas, resources: DrawingResources, scope: DisposalScope): Painter {
+  const { skia, typesetter } = resources;
+
+  // A spec that is reused for many shapes, such as the leaders of a list, becomes one Skia paint.
+  const paints = new Map<PaintSpec, SkPaint>();
+
+  function getPaint(spec: PaintSpec): SkPaint {
+    const paint = paints.get(spec) ?? createShapePaint(spec, resources, scope);
+    paints.set(spec, paint);
+    return paint;
+  }
+
+  function parsePath(pathData: string): SkPath {
+    const path = skia.Path.MakeFromSVGString(pathData);
+    if (!path) throw new SyntaxError(`pathData must be SVG path data, received "${pathData}"`);
+    return scope.add(path);
+  }
+
+  return {
+    measurer: typesetter,
+    drawRect(rect, paint, cornerRadius = 0) {
+      if (cornerRadius === 0) canvas.drawRect(rect, getPaint(paint));
+      else canvas.drawRRect({ rect, rx: cornerRadius, ry: cornerRadius }, getPaint(paint));
+    },
+    drawCircle: (center, radius, paint) => canvas.drawCircle(center.x, center.y, radius, getPaint(paint)),
+    drawLine: (start, end, paint) => canvas.drawLine(start.x, start.y, end.x, end.y, getPaint(paint)),
+    drawPath: (path, paint) => canvas.drawPath(parsePath(path), getPaint(paint)),
+    drawText: (text, paint) => typesetter.drawText(canvas, text, paint),
+    drawAsset(asset, destination, paint = {}) {
+      const image = resources.getAssetImage(asset);
+      const source = { x: 0, y: 0, width: image.width(), height: image.height() };
+      canvas.drawImageRectOptions(image, source, destination, LINEAR_FILTER, LINEAR_MIPMAP, getPaint(paint));
+    },
+    drawPhoto(photo, destination, options = {}) {
+      const image = resources.getPhoto(photo);
+      if (image)
+        canvas.drawRect(destination, createPhotoPaint(image, destination, options, resources, scope));
+    },
+    drawTransformed({ offset, rotation, pivot = { x: 0, y: 0 }, scale }, draw) {
+      canvas.save();
+      if (offset) canvas.translate(offset.x, offset.y);
+      if (rotation) canvas.rotate(rotation, pivot.x, pivot.y);
+      if (scale) canvas.scale(scale.x, scale.y);
+      draw();
+      canvas.restore();
+    },
+    drawClipped(clip, draw) {
+      canvas.save();
+      if (typeof clip === 'string') canvas.clipPath(parsePath(clip), INTERSECT_CLIP, true);
+      else canvas.clipRect(clip, INTERSECT_CLIP, true);
+      draw();
+      canvas.restore();
+    },
+    drawLayer(layer, draw) {
+      if (layer.opacity === 0) return;
+      canvas.saveLayer(createLayerPaint(layer, skia, scope), layer.bounds ?? null);
+      draw();
+      canvas.restore();
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { FOOTER_FONT_SIZE } from '../layout/layoutFooter';
+import type { FooterLayout } from '../layout/SlideLayout';
+import { placeTextByMiddle, wrapText } from '../layout/textBlock';
+import type { BoardStyle } from '../styles/BoardStyle';
+import { drawTagBadge } from './drawBadges';
+import type { Painter } from './Painter';
+
+const MAX_MARK_COUNT = 6;
+const MARK_PITCH = 30;
+const MARK_HALF_WIDTH = 11;
+
+/** A slide's index among the slides that rotate. */
+export interface SlidePosition {
+  index: number;
+  count: number;
+}
+
+function drawPageMarks(
+  painter: Painter,
+  footer: FooterLayout,
+  { index, count }: SlidePosition,
+  style: BoardStyle,
+): void {
+  const anchor = footer.pageMarkAnchor;
+  if (count > MAX_MARK_COUNT) {
+    const counter = wrapText(
+      painter.measurer.shapeText(`${index + 1} / ${count}`, style.fonts.legend),
+      FOOTER_FONT_SIZE,
+    );
+    painter.drawText(placeTextByMiddle(counter, 'caption', anchor, 'right'), {
+      color: style.colors.description,
+    });
+    return;
+  }
+  for (let markIndex = 0; markIndex < count; markIndex++) {
+    const x = anchor.x - MARK_HALF_WIDTH - MARK_PITCH * (count - 1 - markIndex);
+    style.drawPageMark(painter, { x, y: anchor.y }, markIndex === index);
+  }
+}
+
+export function drawFooter(
+  painter: Painter,
+  footer: FooterLayout,
+  position: SlidePosition | null,
+  style: BoardStyle,
+): void {
+  for (const { badge, label } of footer.legend) {
+    drawTagBadge(painter, badge, style);
+    painter.drawText(label, { color: style.colors.description });
+  }
+  if (position && position.count > 1) drawPageMarks(painter, footer, position, style);
+}

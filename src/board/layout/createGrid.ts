@@ -1,0 +1,120 @@
+import { excludeFooter } from './boardGeometry';
+import { clampNumber, type Rect } from './geometry';
+import { getTextSizes, type TextSizes } from './getTextSizes';
+import {
+  CELL_PADDING,
+  MIN_NAME_WIDTH,
+  NAME_TO_PRICE_GAP,
+  PHOTO_GAP,
+  type PriceColumns,
+  type RowSpec,
+} from './RowSpec';
+import type { ShapedList } from './shapeList';
+
+const GUTTER = { ratio: 2.1, min: 64, max: 120 };
+const COLUMN_WIDTH_LIMIT = { ratio: 19, min: 1240 };
+const COMPACT_GAP_FACTOR = 0.55;
+const PRICE_LABEL_GAP = 0.45;
+const MAX_LEADING_PRICE_SHARE = 0.4;
+
+export const MAX_PHOTO_SIZE = 260;
+const MIN_PHOTO_SIZE = 110;
+const MAX_PHOTO_SHARE = 0.34;
+const PRICE_BELOW_PHOTO = { minPhotoSize: 170, maxColumnWidth: 1000 };
+
+/** One way to set a list, which the fit accepts or rejects. */
+export interface GridChoice {
+  titleScale: number;
+  /** The minimum gap between rows, in name sizes. */
+  gapRatio: number;
+  nameSize: number;
+  columnCount: number;
+  slideCount: number;
+}
+
+/** The measures that follow from a choice, before any item is wrapped. */
+export interface Grid extends GridChoice {
+  area: Rect;
+  gutter: number;
+  minGap: number;
+  /** The height of the price labels above each column. */
+  labelHeight: number;
+  /** The height available to the items of a column. */
+  columnHeight: number;
+  row: RowSpec;
+}
+
+function getColumnWidth(list: ShapedList, choice: GridChoice, area: Rect, gutter: number): number {
+  const width = (area.width - gutter * (choice.columnCount - 1)) / choice.columnCount;
+  if (!list.context.style.hasColumnWidthLimit) return width;
+  return Math.min(width, Math.max(COLUMN_WIDTH_LIMIT.min, COLUMN_WIDTH_LIMIT.ratio * choice.nameSize));
+}
+
+function getMinGap(list: ShapedList, { gapRatio, nameSize }: GridChoice): number {
+  const isCompact = list.descriptionCount < list.items.length / 2 && list.photoCount === 0;
+  return gapRatio * nameSize * (isCompact ? COMPACT_GAP_FACTOR : 1);
+}
+
+function measurePriceColumns(list: ShapedList, sizes: TextSizes): PriceColumns | null {
+  const count = list.priceLabels.length;
+  if (count === 0) return null;
+  const contentWidth = Math.max(
+    list.maxPriceWidth * sizes.cellPrice,
+    list.maxPriceLabelWidth * sizes.priceLabel,
+  );
+  const pitch = contentWidth + CELL_PADDING * sizes.base;
+  return { count, contentWidth, pitch, width: contentWidth + (count - 1) * pitch };
+}
+
+function measureLabelHeight(list: ShapedList, sizes: TextSizes): number {
+  if (list.priceLabels.length === 0) return 0;
+  const textHeight = Math.max(...list.priceLabels.map(label => label.breakLines(Infinity).height));
+  return textHeight * sizes.priceLabel + PRICE_LABEL_GAP * sizes.base;
+}
+
+/** Sizes the photos to fill the rows of the fullest column. */
+function getPhotoSize(list: ShapedList, grid: Omit<Grid, 'row'>, columnWidth: number): number {
+  if (list.photoCount === 0) return 0;
+  const rowCount = Math.ceil(list.items.length / (grid.slideCount * grid.columnCount));
+  const rowHeight = Math.floor((grid.columnHeight - grid.minGap * (rowCount - 1)) / rowCount);
+  return clampNumber(rowHeight, MIN_PHOTO_SIZE, Math.min(MAX_PHOTO_SIZE, MAX_PHOTO_SHARE * columnWidth));
+}
+
+function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoSize: number): RowSpec {
+  const priceColumns = measurePriceColumns(list, sizes);
+  const priceWidth = list.maxPriceWidth * sizes.price;
+  const canPricesLead = list.arrangement === 'priceFirst' && priceWidth <= MAX_LEADING_PRICE_SHARE * width;
+  const hasLargePhotos =
+    list.photoCount === list.items.length &&
+    photoSize >= PRICE_BELOW_PHOTO.minPhotoSize &&
+    width < PRICE_BELOW_PHOTO.maxColumnWidth;
+  return {
+    arrangement: list.arrangement,
+    sizes,
+    width,
+    hasLeaders: list.context.style.hasLeaders && list.arrangement === 'priceLast',
+    isPriceBelow: list.items.length === 1 || (hasLargePhotos && !priceColumns),
+    photoSize,
+    leadingPriceWidth: canPricesLead ? priceWidth : 0,
+    priceColumns,
+  };
+}
+
+export function createGrid(list: ShapedList, choice: GridChoice): Grid {
+  const { box, title, context } = list;
+  const sizes = getTextSizes(choice.nameSize, context);
+  const area = excludeFooter(context.style.getBody({ box, title, titleScale: choice.titleScale }), box);
+  const gutter = clampNumber(GUTTER.ratio * choice.nameSize, GUTTER.min, GUTTER.max);
+  const labelHeight = measureLabelHeight(list, sizes);
+  const minGap = getMinGap(list, choice);
+  const grid = { ...choice, area, gutter, minGap, labelHeight, columnHeight: area.height - labelHeight };
+  const width = getColumnWidth(list, choice, area, gutter);
+  return { ...grid, row: createRowSpec(list, sizes, width, getPhotoSize(list, grid, width)) };
+}
+
+/** True if the photos and price columns leave the names a usable width. */
+export function hasRoomForNames({ row, nameSize }: Grid): boolean {
+  const photoWidth = row.photoSize > 0 ? row.photoSize + PHOTO_GAP * nameSize : 0;
+  const pricesWidth = row.priceColumns ? row.priceColumns.width + NAME_TO_PRICE_GAP * nameSize : 0;
+  return row.width - photoWidth - pricesWidth >= MIN_NAME_WIDTH * nameSize;
+}

@@ -1,0 +1,38 @@
+import type { LayoutContext } from './LayoutContext';
+
+export const MIN_NAME_SIZE = 30;
+const MIN_SMALL_TEXT_SIZE = 22;
+const MIN_TAG_HEIGHT = 27;
+
+/** The font sizes of an item, in board pixels. */
+export interface TextSizes {
+  /** The name size before the style's ratio. Spacing is a multiple of it. */
+  base: number;
+  name: number;
+  description: number;
+  price: number;
+  cellPrice: number;
+  priceLabel: number;
+  sizeLine: number;
+  soldOut: number;
+  tagHeight: number;
+}
+
+/** Derives every size from the name size. Small text grows more slowly than names and has a minimum. */
+export function getTextSizes(nameSize: number, { style, textScale }: LayoutContext): TextSizes {
+  const { name, description, price } = style.fonts;
+  const minSmallSize = MIN_SMALL_TEXT_SIZE * textScale;
+  const descriptionSize = Math.max(minSmallSize, Math.min(0.62 * nameSize, 18 * textScale + 0.3 * nameSize));
+  const priceRatio = price.sizeRatio ?? 1;
+  return {
+    base: nameSize,
+    name: nameSize * (name.sizeRatio ?? 1),
+    description: descriptionSize * (description.sizeRatio ?? 1),
+    price: nameSize * priceRatio,
+    cellPrice: Math.min(nameSize, Math.max(MIN_NAME_SIZE * textScale, 0.9 * nameSize)) * priceRatio,
+    priceLabel: Math.max(minSmallSize, 0.5 * nameSize),
+    sizeLine: Math.max(descriptionSize, 0.72 * nameSize) * priceRatio,
+    soldOut: Math.max(MIN_SMALL_TEXT_SIZE * Math.min(1, textScale), 0.46 * nameSize),
+    tagHeight: Math.max(MIN_TAG_HEIGHT * Math.min(1, textScale), 0.6 * nameSize),
+  };
+}

@@ -1,0 +1,80 @@
+import { excludeFooter } from './boardGeometry';
+import { getBottom, type Rect } from './geometry';
+import { getTextSizes, MIN_NAME_SIZE } from './getTextSizes';
+import { placeItem } from './placeItem';
+import { planItem, type ItemPlan } from './planItem';
+import { createLoneRowSpec, type RowSpec } from './RowSpec';
+import type { ShapedList } from './shapeList';
+import type { ColumnLayout, ListLayout } from './SlideLayout';
+
+export const CARD_TITLE_SCALE = 0.8;
+const MAX_CARD_COUNT = 3;
+const MAX_CARD_WIDTH = 900;
+const GUTTER = 72;
+const TOP_MARGIN = 12;
+const MAX_NAME_SIZE = 50;
+const MIN_UNWRAPPED_NAME_SIZE = 40;
+const MAX_TEXT_SHARE = 0.42;
+
+/** The space between a photo and its name, in name sizes. */
+const PHOTO_TO_NAME_GAP = 0.6;
+
+interface CardFit {
+  spec: RowSpec;
+  plans: ItemPlan[];
+  textHeight: number;
+}
+
+function canUseCards({ items, photoCount, context }: ShapedList): boolean {
+  const hasSizes = items.some(({ price }) => price.kind === 'cells' || price.kind === 'sizeLine');
+  return (
+    context.orientation === 'landscape' &&
+    items.length <= MAX_CARD_COUNT &&
+    photoCount === items.length &&
+    !hasSizes
+  );
+}
+
+/** Returns the largest text that leaves the photos most of the height. Larger text scales may take more. */
+function fitCards({ items, context }: ShapedList, width: number, height: number): CardFit | null {
+  const { textScale } = context;
+  for (let size = Math.round(MAX_NAME_SIZE * textScale); size >= MIN_NAME_SIZE * textScale; size--) {
+    const spec = createLoneRowSpec('centered', getTextSizes(size, context), width);
+    const plans = items.map(item => planItem(item, spec));
+    const textHeight = Math.max(...plans.map(plan => plan.height));
+    const shouldUnwrap =
+      size > MIN_UNWRAPPED_NAME_SIZE * textScale && plans.some(plan => plan.name.lineCount > 1);
+    if (textHeight <= MAX_TEXT_SHARE * textScale * height && !shouldUnwrap)
+      return { spec, plans, textHeight };
+  }
+  return null;
+}
+
+function placeCard(plan: ItemPlan, { spec, textHeight }: CardFit, bounds: Rect): ColumnLayout {
+  const textTop = getBottom(bounds) - textHeight;
+  // Giving every card the full text height puts the prices on one line.
+  const priceGap = textHeight - plan.height;
+  const item = placeItem(plan, spec, { x: bounds.x, y: textTop }, priceGap);
+  const { imageId } = plan.item;
+  const photoHeight = textTop - PHOTO_TO_NAME_GAP * spec.sizes.base - bounds.y;
+  const photo = imageId ? { ...bounds, height: photoHeight, imageId } : null;
+  return { bounds, priceLabels: [], items: [{ ...item, bounds, photo }], rowGaps: [] };
+}
+
+/** Lays out up to three items as photos with text below. Returns null if the page does not suit cards. */
+export function layoutCards(list: ShapedList): ListLayout | null {
+  if (!canUseCards(list)) return null;
+  const { box, title, items, context } = list;
+  const area = excludeFooter(context.style.getBody({ box, title, titleScale: CARD_TITLE_SCALE }), box);
+  const guttersWidth = GUTTER * (items.length - 1);
+  const width = Math.min(MAX_CARD_WIDTH, (area.width - guttersWidth) / items.length);
+  const fit = fitCards(list, width, area.height);
+  if (!fit) return null;
+
+  const left = area.x + (area.width - guttersWidth - width * items.length) / 2;
+  const columns = fit.plans.map((plan, index) => {
+    const x = left + index * (width + GUTTER);
+    return placeCard(plan, fit, { x, y: area.y + TOP_MARGIN, width, height: area.height - TOP_MARGIN });
+  });
+  return { kind: 'cards', nameSize: fit.spec.sizes.base, isCentered: true, area, columns, gutters: [] };
+}

@@ -1,0 +1,86 @@
+import type { DietaryTag } from '../../domain/menuItem';
+import { excludeFooter, isNarrowBox } from './boardGeometry';
+import { getBottom, getCenter, getRight, insetEdges, sumNumbers, type Point, type Rect } from './geometry';
+import type { LayoutContext } from './LayoutContext';
+import { mirrorLegend } from './mirrorLayout';
+import type { FooterLayout, LegendEntry } from './SlideLayout';
+import { getBadgeWidth } from './tagBadges';
+import { placeText, wrapText, type TextBlock } from './textBlock';
+import { isMostlyRightToLeft } from './textDirection';
+
+export const FOOTER_FONT_SIZE = 22;
+const CENTER_LINE_OFFSET = 16;
+const LINE_PITCH = 36;
+const MAX_LINE_COUNT = 2;
+const BADGE_HEIGHT = 27;
+const BADGE_TO_LABEL_GAP = 10;
+const ENTRY_GAP = 28;
+const PAGE_MARKS_WIDTH = 190;
+
+interface MeasuredEntry {
+  tag: DietaryTag;
+  label: TextBlock;
+  width: number;
+}
+
+function measureLine(entries: MeasuredEntry[]): number {
+  return sumNumbers(entries.map(entry => entry.width)) + ENTRY_GAP * (entries.length - 1);
+}
+
+function breakIntoLines(entries: MeasuredEntry[], maxWidth: number): MeasuredEntry[][] {
+  const lines: MeasuredEntry[][] = [];
+  for (const entry of entries) {
+    const line = lines.at(-1);
+    if (line && measureLine([...line, entry]) <= maxWidth) line.push(entry);
+    else lines.push([entry]);
+  }
+  return lines;
+}
+
+/** Breaks the legend into at most two lines, shrinking its text if a language needs more. */
+function fitLegend(tags: DietaryTag[], maxWidth: number, context: LayoutContext): MeasuredEntry[][] {
+  const { measurer, style, words } = context;
+  for (let fontSize = FOOTER_FONT_SIZE; ; fontSize--) {
+    const entries = tags.map(tag => {
+      const label = wrapText(measurer.shapeText(words.tags[tag], style.fonts.legend), fontSize);
+      return { tag, label, width: getBadgeWidth(tag, BADGE_HEIGHT) + BADGE_TO_LABEL_GAP + label.width };
+    });
+    const lines = breakIntoLines(entries, maxWidth);
+    if (lines.length <= MAX_LINE_COUNT || fontSize === 1) return lines;
+  }
+}
+
+/** `start` is the left end of the line's middle. */
+function placeLine(entries: MeasuredEntry[], start: Point): LegendEntry[] {
+  let x = start.x;
+  return entries.map(({ tag, label, width }) => {
+    const badgeWidth = getBadgeWidth(tag, BADGE_HEIGHT);
+    const badge = { tag, x, y: start.y - BADGE_HEIGHT / 2, width: badgeWidth, height: BADGE_HEIGHT };
+    x += width + ENTRY_GAP;
+    const anchor = { x: getRight(badge) + BADGE_TO_LABEL_GAP, y: start.y - label.height / 2 };
+    return { badge, label: placeText(label, 'caption', anchor) };
+  });
+}
+
+/** Lays out the legend of `tags` at the bottom of `body`, clear of the page marks. */
+export function layoutFooter(
+  tags: DietaryTag[],
+  body: Rect,
+  box: Rect,
+  context: LayoutContext,
+): FooterLayout {
+  const bounds = insetEdges(body, { top: excludeFooter(body, box).height });
+  const isCentered = context.style.legendAlign === 'center' && !isNarrowBox(box);
+  const legendArea = insetEdges(bounds, { left: isCentered ? PAGE_MARKS_WIDTH : 0, right: PAGE_MARKS_WIDTH });
+  const centerY = getBottom(bounds) - CENTER_LINE_OFFSET;
+
+  const lines = fitLegend(tags, legendArea.width, context);
+  const legend = lines.flatMap((entries, lineIndex) => {
+    const width = measureLine(entries);
+    const x = legendArea.x + (isCentered ? (legendArea.width - width) / 2 : 0);
+    const line = placeLine(entries, { x, y: centerY - LINE_PITCH * (lines.length - 1 - lineIndex) });
+    const isMirrored = isMostlyRightToLeft(line.map(entry => entry.label.text));
+    return isMirrored ? mirrorLegend(line, getCenter({ ...legendArea, x, width }).x) : line;
+  });
+  return { bounds, legend, pageMarkAnchor: { x: getRight(bounds), y: centerY } };
+}

@@ -1,0 +1,78 @@
+import { DIETARY_TAGS, type DietaryTag } from '../../domain/menuItem';
+import { PANEL_TEXT_BOXES, TEXT_BOXES } from './boardGeometry';
+import { getCenter, insetRect, type Rect } from './geometry';
+import type { LayoutContext } from './LayoutContext';
+import { layoutFooter } from './layoutFooter';
+import { layoutFullScreenSlide } from './layoutFullScreenSlide';
+import { layoutItems } from './layoutItems';
+import { layoutStandaloneTitle, layoutTitle } from './layoutTitle';
+import { mirrorList } from './mirrorLayout';
+import type { ItemContent, PageContent } from './PageContent';
+import type { Backdrop, ListLayout, ListSlideLayout, SlideLayout } from './SlideLayout';
+import { isMostlyRightToLeft } from './textDirection';
+
+const STANDALONE_TITLE_SCALE = 1.5;
+const PANEL_OUTSET = { x: 82, y: 48 };
+
+function getBackdrop(imageId: string | null, box: Rect, isOnPanel: boolean): Backdrop {
+  if (imageId === null) return { kind: 'texture' };
+  if (!isOnPanel) return { kind: 'scrim', imageId };
+  return { kind: 'panel', imageId, panel: insetRect(box, -PANEL_OUTSET.x, -PANEL_OUTSET.y) };
+}
+
+function listShownTags(list: ListLayout): DietaryTag[] {
+  const badges = list.columns.flatMap(column => column.items).flatMap(item => item.tags);
+  return DIETARY_TAGS.filter(tag => badges.some(badge => badge.tag === tag));
+}
+
+function layoutSlideWithoutItems(
+  { title, backgroundImageId }: PageContent,
+  context: LayoutContext,
+): ListSlideLayout {
+  const { style, measurer, orientation } = context;
+  const box = (backgroundImageId ? PANEL_TEXT_BOXES : TEXT_BOXES)[orientation];
+  const header = { box, title, titleScale: STANDALONE_TITLE_SCALE, centerY: getCenter(box).y };
+  const isPhotoAlone = backgroundImageId !== null && title === '';
+  return {
+    kind: 'list',
+    backdrop: isPhotoAlone
+      ? { kind: 'photo', imageId: backgroundImageId }
+      : getBackdrop(backgroundImageId, box, true),
+    box,
+    titleScale: STANDALONE_TITLE_SCALE,
+    title: title === '' ? null : layoutStandaloneTitle(header, style, measurer),
+    list: null,
+    footer: layoutFooter([], style.getBody({ ...header, title: '' }), box, context),
+  };
+}
+
+function layoutListSlides(page: PageContent, context: LayoutContext): ListSlideLayout[] {
+  const { box, isOnPanel, titleScale, lists } = layoutItems(page, context);
+  const header = { box, title: page.title, titleScale };
+  const title = layoutTitle(header, context.style, context.measurer);
+  const body = context.style.getBody(header);
+  const isMirrored = isMostlyRightToLeft(page.items.map(item => item.name));
+  return lists.map(list => ({
+    kind: 'list',
+    backdrop: getBackdrop(page.backgroundImageId, box, isOnPanel),
+    box,
+    titleScale,
+    title,
+    list: isMirrored ? mirrorList(list, getCenter(list.area).x) : list,
+    footer: layoutFooter(listShownTags(list), body, box, context),
+  }));
+}
+
+function hasFullScreenSlide(item: ItemContent): item is ItemContent & { imageId: string } {
+  return item.fullScreen && item.imageId !== null && !item.soldOut;
+}
+
+/** Returns a page's slides in order: its list, on as many slides as it needs, then its full-screen item. */
+export function layoutPage(page: PageContent, context: LayoutContext): SlideLayout[] {
+  if (page.items.length === 0) return [layoutSlideWithoutItems(page, context)];
+  const fullScreenItem = page.items.find(hasFullScreenSlide);
+  if (!fullScreenItem) return layoutListSlides(page, context);
+
+  const fullScreenSlide = layoutFullScreenSlide(fullScreenItem, page.items.indexOf(fullScreenItem), context);
+  return page.items.length === 1 ? [fullScreenSlide] : [...layoutListSlides(page, context), fullScreenSlide];
+}

@@ -1,0 +1,60 @@
+import { MAX_PHOTO_SIZE, type Grid } from './createGrid';
+import type { ItemPlan } from './planItem';
+import type { ShapedList } from './shapeList';
+
+const SHORT_LIST_LENGTH = 12;
+const WIDE_AREA_WIDTH = 1200;
+
+const FACTORS = {
+  unevenColumns: 0.85,
+  longColumns: 0.85,
+  wrappedNames: 0.86,
+  wrappedNameShare: 0.3,
+  brokenWords: 0.6,
+  tagsOnOwnLine: 0.78,
+  tagsAfterDescription: 0.93,
+  unevenDescriptions: 0.92,
+  longDescriptionShare: 0.12,
+  photoSizeExponent: 0.7,
+};
+
+/** Returns the part of the score that needs no wrapped text. It bounds the score of the grid from above. */
+export function scoreGrid(list: ShapedList, grid: Grid): number {
+  const itemCount = list.items.length;
+  const totalColumnCount = grid.columnCount * grid.slideCount;
+  let score = grid.nameSize * list.context.style.extraColumnFactor ** (grid.columnCount - 1);
+  if (itemCount < SHORT_LIST_LENGTH && itemCount % grid.columnCount !== 0) score *= FACTORS.unevenColumns;
+  if (itemCount / totalColumnCount > SHORT_LIST_LENGTH && grid.area.width > WIDE_AREA_WIDTH) {
+    score *= FACTORS.longColumns;
+  }
+  return score;
+}
+
+/** True if the name, its price and its tags take more lines than they would in a wider column. */
+function isHeadingWrapped({ item, name, price, tagPlacement }: ItemPlan, grid: Grid): boolean {
+  const hasDroppedPrice =
+    price?.placement === 'below' && item.price.kind !== 'sizeLine' && !grid.row.isPriceBelow;
+  return name.lineCount > 1 || hasDroppedPrice || tagPlacement === 'ownLine';
+}
+
+/** Returns a factor of at most 1 for what makes a list look untidy. */
+export function scoreTidiness(plans: ItemPlan[], grid: Grid): number {
+  const getShare = (predicate: (plan: ItemPlan) => boolean): number =>
+    plans.filter(predicate).length / plans.length;
+  const wrappedShare = getShare(plan => isHeadingWrapped(plan, grid));
+  const descriptionLineCounts = new Set(plans.map(plan => plan.description?.lineCount));
+  descriptionLineCounts.delete(undefined);
+
+  let factor = 1 - FACTORS.longDescriptionShare * getShare(plan => (plan.description?.lineCount ?? 0) > 2);
+  if (wrappedShare > 0) factor *= FACTORS.wrappedNames - FACTORS.wrappedNameShare * wrappedShare;
+  if (plans.some(plan => plan.name.breaks.hasBrokenWord || plan.description?.breaks.hasBrokenWord)) {
+    factor *= FACTORS.brokenWords;
+  }
+  if (plans.some(plan => plan.tagPlacement === 'ownLine')) factor *= FACTORS.tagsOnOwnLine;
+  if (grid.row.arrangement !== 'centered' && plans.some(plan => plan.tagPlacement === 'description')) {
+    factor *= FACTORS.tagsAfterDescription;
+  }
+  if (descriptionLineCounts.size > 1) factor *= FACTORS.unevenDescriptions;
+  if (grid.row.photoSize > 0) factor *= (grid.row.photoSize / MAX_PHOTO_SIZE) ** FACTORS.photoSizeExponent;
+  return factor;
+}

@@ -1,0 +1,64 @@
+import { findPriceLabels } from './findPriceLabels';
+import type { Rect } from './geometry';
+import type { LayoutContext } from './LayoutContext';
+import type { ItemArrangement } from './LayoutStyle';
+import type { PageContent } from './PageContent';
+import { shapeItem, type ShapedItem } from './shapeItem';
+import type { ShapedText } from './TextMeasurer';
+
+/** A page's items with the facts about them that hold at every size. */
+export interface ShapedList {
+  context: LayoutContext;
+  title: string;
+  /** The box that holds all of the page's text. */
+  box: Rect;
+  items: ShapedItem[];
+  arrangement: ItemArrangement;
+  priceLabels: ShapedText[];
+  /** The widths of the widest price and the widest price label, in em. */
+  maxPriceWidth: number;
+  maxPriceLabelWidth: number;
+  photoCount: number;
+  descriptionCount: number;
+}
+
+function measureWidest(texts: (ShapedText | null)[]): number {
+  return Math.max(0, ...texts.map(text => text?.breakLines(Infinity).width ?? 0));
+}
+
+function listPrices({ price }: ShapedItem): (ShapedText | null)[] {
+  if (price.kind === 'cells') return price.cells;
+  return price.kind === 'single' ? [price.text] : [];
+}
+
+function chooseArrangement(
+  items: ShapedItem[],
+  hasPriceColumns: boolean,
+  context: LayoutContext,
+): ItemArrangement {
+  if (hasPriceColumns || items.some(item => item.imageId)) return 'priceLast';
+  return items.length === 1 ? 'centered' : context.style.getArrangement(items.length);
+}
+
+export function shapeList(
+  page: PageContent,
+  box: Rect,
+  context: LayoutContext,
+  canUsePriceColumns: boolean,
+): ShapedList {
+  const labels = canUsePriceColumns ? findPriceLabels(page.items) : [];
+  const items = page.items.map((item, itemIndex) => shapeItem(item, itemIndex, labels, context));
+  const priceLabels = labels.map(label => context.measurer.shapeText(label, context.style.fonts.label));
+  return {
+    context,
+    title: page.title,
+    box,
+    items,
+    arrangement: chooseArrangement(items, labels.length > 0, context),
+    priceLabels,
+    maxPriceWidth: measureWidest(items.flatMap(listPrices)),
+    maxPriceLabelWidth: measureWidest(priceLabels),
+    photoCount: items.filter(item => item.imageId).length,
+    descriptionCount: items.filter(item => item.description).length,
+  };
+}

@@ -1,0 +1,24 @@
+import type { ItemLayout, SlideLayout, TextBox } from './SlideLayout';
+
+export function listSlideItems(slide: SlideLayout): ItemLayout[] {
+  if (slide.kind === 'fullScreen') return [slide.item];
+  return slide.list?.columns.flatMap(column => column.items) ?? [];
+}
+
+function listItemTexts(item: ItemLayout): TextBox[] {
+  return item.soldOutBadge ? [...item.texts, item.soldOutBadge.label] : item.texts;
+}
+
+/** Returns the slide's text in reading order. The title's rectangle encloses it after rotation. */
+export function listSlideTexts(slide: SlideLayout): TextBox[] {
+  if (slide.kind === 'fullScreen') return listItemTexts(slide.item);
+  const { title, list, footer } = slide;
+  return [
+    ...(title ? [{ ...title.text, ...title.bounds }] : []),
+    ...(list?.columns ?? []).flatMap(column => [
+      ...column.priceLabels,
+      ...column.items.flatMap(listItemTexts),
+    ]),
+    ...footer.legend.map(entry => entry.label),
+  ];
+}

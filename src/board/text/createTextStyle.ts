@@ -1,0 +1,44 @@
+import type { SkTextStyle } from '@shopify/react-native-skia';
+import type { FontSpec } from '../layout/TextMeasurer';
+
+/** Every string is shaped at this size, then scaled. Line breaks therefore depend only on the width in em. */
+export const REFERENCE_SIZE = 100;
+
+/** Arabic, the Indic scripts, Thai, Lao and Khmer: their letters join or stack above and below the line. */
+const COMPLEX_SCRIPT = /[\u0600-\u08FF\u0900-\u0EFF\u1780-\u17FF\uFB50-\uFDFF\uFE70-\uFEFC]/;
+const COMPLEX_SCRIPT_LINE_HEIGHT = 1.45;
+
+/** Hangul, kana and ideographs fill the whole em square, so their lines need more space than Latin ones. */
+const FULL_HEIGHT_SCRIPT = /[\u3040-\u9FFF\uAC00-\uD7AF]/;
+const FULL_HEIGHT_SCRIPT_LINE_HEIGHT = 1.25;
+
+function getMinLineHeight(text: string): number {
+  if (COMPLEX_SCRIPT.test(text)) return COMPLEX_SCRIPT_LINE_HEIGHT;
+  return FULL_HEIGHT_SCRIPT.test(text) ? FULL_HEIGHT_SCRIPT_LINE_HEIGHT : 0;
+}
+
+/** Returns the characters to draw for the owner's `text`. */
+export function getDisplayText(text: string, font: FontSpec, locale: string): string {
+  // The payload of another phone may hold line feeds, which the layout does not expect.
+  const line = text.replace(/[\p{Cc}\u2028\u2029]/gu, ' ');
+  return font.letterCase === 'upper' ? line.toLocaleUpperCase(locale) : line;
+}
+
+export function createTextStyle(
+  text: string,
+  font: FontSpec,
+  fontFamilies: string[],
+  locale: string,
+): SkTextStyle {
+  const smallCaps = font.letterCase === 'smallCaps' ? [{ name: 'smcp', value: 1 }] : [];
+  return {
+    fontFamilies,
+    fontSize: REFERENCE_SIZE,
+    fontFeatures: [{ name: 'lnum', value: 1 }, ...smallCaps],
+    heightMultiplier: Math.max(font.lineHeight, getMinLineHeight(text)),
+    halfLeading: true,
+    letterSpacing: COMPLEX_SCRIPT.test(text) ? 0 : (font.tracking ?? 0) * REFERENCE_SIZE,
+    wordSpacing: (font.wordSpacing ?? 0) * REFERENCE_SIZE,
+    locale,
+  };
+}

@@ -1,0 +1,86 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { LRUCache } from 'lru-cache';
+import type { FileSystem } from '../../services/FileSystem';
+import type { BoardEngine } from '../engine/BoardEngine';
+import type { Scene } from '../scenes/Scene';
+import type { IdleQueue } from './createIdleQueue';
+
+/** Increment after any change to how boards look, so that phones discard their cached thumbnails. */
+const RENDERER_VERSION = 1;
+
+export const MAX_THUMBNAIL_COUNT = 300;
+
+export interface ThumbnailRequest {
+  scene: Scene;
+  /** Pixels per board pixel. */
+  scale: number;
+}
+
+export interface ThumbnailCache {
+  /** Returns the URI of a thumbnail that has been loaded since launch. */
+  findUri(request: ThumbnailRequest): string | null;
+  /** Renders the thumbnail unless its file exists. Resolves to null if `signal` aborts first. */
+  loadUri(request: ThumbnailRequest, signal: AbortSignal): Promise<string | null>;
+}
+
+export function getThumbnailKey({ scene, scale }: ThumbnailRequest): string {
+  return `${RENDERER_VERSION} ${scale} ${scene.contentKey}`;
+}
+
+/** Keeps rendered scenes as JPEG files, named by their content, in the cache directory. */
+export function createThumbnailCache(
+  engine: Pick<BoardEngine, 'encodeScene'>,
+  fileSystem: FileSystem,
+  idleQueue: IdleQueue,
+): ThumbnailCache {
+  const directory = `${fileSystem.cacheDirectory}/thumbnails`;
+  const temporaryPath = `${directory}/partial`;
+  const urisByKey = new LRUCache<string, string>({ max: MAX_THUMBNAIL_COUNT });
+  const usedFileNames = new LRUCache<string, true>({ max: MAX_THUMBNAIL_COUNT });
+
+  /** Deletes the files over the limit: first those unused since launch, then the least recently used. */
+  async function pruneFiles(): Promise<void> {
+    const fileNames = await fileSystem.listDirectory(directory);
+    const unusedFileNames = fileNames.filter(fileName => !usedFileNames.has(fileName));
+    const excessCount = Math.max(0, fileNames.length - MAX_THUMBNAIL_COUNT);
+    await Promise.all(
+      unusedFileNames
+        .slice(0, excessCount)
+        .map(fileName => fileSystem.deletePath(`${directory}/${fileName}`)),
+    );
+  }
+
+  async function hasFile(path: string): Promise<boolean> {
+    return (await fileSystem.getFileSize(path)) !== null;
+  }
+
+  async function renderFile({ scene, scale }: ThumbnailRequest, path: string): Promise<void> {
+    // An earlier task in the queue may have had the same content.
+    if (await hasFile(path)) return;
+    const bytes = await engine.encodeScene(scene, 'jpeg', scale);
+    await fileSystem.createDirectory(directory);
+    await fileSystem.writeBytes(temporaryPath, bytes);
+    await fileSystem.moveFile(temporaryPath, path);
+    await pruneFiles();
+  }
+
+  return {
+    findUri: request => urisByKey.get(getThumbnailKey(request)) ?? null,
+    async loadUri(request, signal) {
+      const key = getThumbnailKey(request);
+      const fileName = `${bytesToHex(sha256(utf8ToBytes(key)))}.jpg`;
+      const path = `${directory}/${fileName}`;
+      usedFileNames.set(fileName, true);
+      // The system may clear the cache directory at any time, so a remembered URI is checked too.
+      if (!(await hasFile(path))) {
+        urisByKey.delete(key);
+        await idleQueue.runTask(() => renderFile(request, path), signal);
+      }
+      if (signal.aborted) return null;
+      const uri = urisByKey.get(key) ?? (await fileSystem.getFileUri(path));
+      urisByKey.set(key, uri);
+      return uri;
+    },
+  };
+}
