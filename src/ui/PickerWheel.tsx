@@ -1,14 +1,15 @@
-import WheelPicker from '@quidone/react-native-wheel-picker';
-import type { ReactElement } from 'react';
+import WheelPicker, { type RenderItemContainer } from '@quidone/react-native-wheel-picker';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from './Text';
-import { TOUCH_TARGET_SIZE } from './tokens';
-import { MAX_COMPACT_FONT_SCALE } from './typography';
+import { PickerWheelRow, WHEEL_ROW_HEIGHT } from './PickerWheelRow';
 import { useHaptics } from './useHaptics';
 
-export const WHEEL_ROW_HEIGHT = TOUCH_TARGET_SIZE;
 const WHEEL_WIDTH = 72;
 const VISIBLE_ROW_COUNT = 3;
+
+/** The library sizes itself for rows on a cylinder, which needs two more to hold the visible flat ones. */
+const LIBRARY_ROW_COUNT = VISIBLE_ROW_COUNT + 2;
+
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface WheelOption {
@@ -23,16 +24,6 @@ interface PickerWheelProps {
   onChange: (value: number) => void;
 }
 
-function renderOption({ item }: { item: WheelOption }): ReactElement {
-  return (
-    <View style={styles.row}>
-      <Text variant="headline" isTabular maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.label}>
-        {item.label}
-      </Text>
-    </View>
-  );
-}
-
 /** One column of a picker. Screen readers adjust it one option at a time. */
 export function PickerWheel({
   accessibilityLabel,
@@ -42,6 +33,20 @@ export function PickerWheel({
 }: PickerWheelProps): ReactElement {
   const triggerHaptic = useHaptics();
   const selectedIndex = options.findIndex(option => option.value === value);
+  const [initialIndex] = useState(selectedIndex);
+  const renderRow = useCallback<RenderItemContainer<WheelOption>>(
+    ({ key, item, index, listRef }) => (
+      <PickerWheelRow
+        key={key}
+        label={item.label}
+        index={index}
+        isInitial={index === initialIndex}
+        scrollToRow={animated => listRef.current?.scrollToIndex({ index, animated })}
+      />
+    ),
+    [initialIndex],
+  );
+
   return (
     <View
       accessible
@@ -53,15 +58,15 @@ export function PickerWheel({
         const option = options[selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)];
         if (option) onChange(option.value);
       }}
+      style={styles.viewport}
     >
       <WheelPicker
         data={options}
         value={value}
         width={WHEEL_WIDTH}
         itemHeight={WHEEL_ROW_HEIGHT}
-        visibleItemCount={VISIBLE_ROW_COUNT}
-        enableScrollByTapOnItem
-        renderItem={renderOption}
+        visibleItemCount={LIBRARY_ROW_COUNT}
+        renderItemContainer={renderRow}
         renderOverlay={null}
         onValueChanging={() => triggerHaptic('selection')}
         onValueChanged={({ item }) => onChange(item.value)}
@@ -71,6 +76,5 @@ export function PickerWheel({
 }
 
 const styles = StyleSheet.create({
-  row: { height: WHEEL_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  label: { fontSize: 20, lineHeight: 26 },
+  viewport: { height: VISIBLE_ROW_COUNT * WHEEL_ROW_HEIGHT, justifyContent: 'center', overflow: 'hidden' },
 });

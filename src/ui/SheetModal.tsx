@@ -9,9 +9,10 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useServices } from '../services/ServicesContext';
 import { createThemedStyles } from './theme';
 import { DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPRING } from './tokens';
@@ -53,6 +54,8 @@ export function SheetModal({
 }: SheetModalProps): ReactElement {
   const styles = useStyles();
   const { clock } = useServices();
+  // The library misplaces a sheet whose container and content resize together, so this height ignores the keyboard.
+  const columnHeight = Math.max(useWindowDimensions().height, useSafeAreaFrame().height);
   const sheetRef = useRef<GorhomBottomSheet>(null);
   const followUpRef = useRef<() => void>(undefined);
   const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('open');
@@ -106,7 +109,7 @@ export function SheetModal({
             style={styles.root}
           />
         </Animated.View>
-        <View onAccessibilityEscape={requestClose} style={styles.column}>
+        <View onAccessibilityEscape={requestClose} style={[styles.column, { height: columnHeight }]}>
           <GorhomBottomSheet
             ref={sheetRef}
             accessible={false}
@@ -115,6 +118,7 @@ export function SheetModal({
             animationConfigs={SHEET_SPRING}
             enablePanDownToClose={!onCloseRequest}
             enableOverDrag={false}
+            overDragResistanceFactor={0}
             activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
             failOffsetX={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
             handleComponent={null}
@@ -139,7 +143,8 @@ const useStyles = createThemedStyles(colors => ({
   inactive: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   column: {
-    flex: 1,
+    position: 'absolute',
+    bottom: 0,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatTimeOfDay, MINUTES_PER_HOUR, parseTimeOfDay } from '../domain/weekTime';
-import { PickerWheel, WHEEL_ROW_HEIGHT, type WheelOption } from './PickerWheel';
+import { PickerWheel, type WheelOption } from './PickerWheel';
+import { WHEEL_ROW_HEIGHT } from './PickerWheelRow';
 import { createThemedStyles } from './theme';
 import { HOURS_PER_HALF_DAY } from './timeText';
 import { RADIUS } from './tokens';

@@ -128,3 +128,12 @@ body > div[style*='safe-area-inset-top'] {
     sans-serif;
   pointer-events: none;
 }
+
+/* react-native-web ignores snapToOffsets, which aligns a picker wheel's rows. */
+div:has(> div > [data-testid='wheel-row']) {
+  scroll-snap-type: y mandatory;
+}
+
+[data-testid='wheel-row'] {
+  scroll-snap-align: center;
+}
