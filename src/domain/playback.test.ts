@@ -56,6 +56,12 @@ describe('time windows', () => {
     expect(getPlaybackState(createPlaylist({ pages }), getTimeMs(time))).toMatchObject({ slideIndex });
   });
 
+  test('the position counts only the slides that rotate', () => {
+    const playlist = createPlaylist({ pages, pageIndexes: [0, 1, 1] });
+
+    expect(getPlaybackState(playlist, getTimeMs('17:00:10')).position).toEqual({ index: 1, count: 2 });
+  });
+
   test("a window is evaluated in the payload's time zone", () => {
     const playlist = createPlaylist({ pages, timezone: 'Australia/Sydney' });
 

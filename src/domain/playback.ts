@@ -24,7 +24,8 @@ export interface Playlist {
 }
 
 type PlaybackContent =
-  | { kind: 'menu'; slideIndex: number }
+  /** `position` counts only the slides whose pages are in their time windows. */
+  | { kind: 'menu'; slideIndex: number; position: { index: number; count: number } }
   | { kind: 'blank' }
   | { kind: 'closed'; nextOpening: DateTime | null }
   | { kind: 'upcoming'; pageIndex: number; startTime: DateTime };
@@ -78,12 +79,13 @@ export function getPlaybackState(playlist: Playlist, timeMs: number): PlaybackSt
   }
 
   const activeSlides = listActiveSlides(playlist, localTime);
-  const position = getRotationPosition(activeSlides, timeMs - appliedAtMs);
-  const slide = activeSlides[position.slideIndex];
+  const rotation = getRotationPosition(activeSlides, timeMs - appliedAtMs);
+  const slide = activeSlides[rotation.slideIndex];
   if (!slide) return { ...findUpcomingPage(payload, schedule, localTime), remainingMs };
   return {
     kind: 'menu',
     slideIndex: slide.slideIndex,
-    remainingMs: Math.min(remainingMs, position.remainingMs),
+    position: { index: rotation.slideIndex, count: activeSlides.length },
+    remainingMs: Math.min(remainingMs, rotation.remainingMs),
   };
 }

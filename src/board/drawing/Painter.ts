@@ -14,7 +14,7 @@ export type Gradient = { colors: string[]; positions?: number[] } & (
 export interface PaintSpec {
   color?: string;
   gradient?: Gradient;
-  /** A gray image, tiled mirrored, whose brightness becomes the paint's opacity. */
+  /** An image with an alpha channel, tiled mirrored, that replaces the paint's color. */
   mask?: ImageAssetName;
   opacity?: number;
   strokeWidth?: number;

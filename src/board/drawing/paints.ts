@@ -37,7 +37,6 @@ export function createShapePaint(
     const { mirror } = TILE_MODES;
     const image = resources.getAssetImage(spec.mask);
     paint.setShader(scope.add(image.makeShaderOptions(mirror, mirror, LINEAR_FILTER, LINEAR_MIPMAP)));
-    paint.setColorFilter(scope.add(skia.ColorFilter.MakeLumaColorFilter()));
   }
   if (spec.strokeWidth !== undefined) {
     paint.setStyle(STROKE_STYLE);

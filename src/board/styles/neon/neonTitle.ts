@@ -1,0 +1,91 @@
+import type { Painter } from '../../drawing/Painter';
+import { isNarrowBox } from '../../layout/boardGeometry';
+import { getCenter, insetRect, type Rect } from '../../layout/geometry';
+import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
+import type { TitleLayout } from '../../layout/SlideLayout';
+import type { FontSpec } from '../../layout/TextMeasurer';
+import type { Stage } from '../BoardStyle';
+import { getScriptTilt } from '../shared/header';
+import { createStarPath } from '../shared/paths';
+import { drawRotatedTitle } from '../shared/textEffects';
+import { drawPathTube, drawTextTube, GASES } from './tubes';
+
+export const SCRIPT_FONT: FontSpec = {
+  asset: 'sacramento/400Regular/Sacramento_400Regular.ttf',
+  lineHeight: 0.92,
+};
+export const ROUND_FONT: FontSpec = {
+  asset: 'comfortaa/700Bold/Comfortaa_700Bold.ttf',
+  lineHeight: 1.22,
+  capHeight: 0.78,
+};
+
+export const HEADER = { scaledHeight: 236, margin: 30 };
+
+/** `fontSize` applies at title scale 1, and `tubeWidth` is in em. */
+const SCRIPT_TITLE = { fontSize: 236, tubeWidth: 0.054 };
+const ROUND_TITLE = { fontSize: 126, tubeWidth: 0.1 };
+
+/** Lengths at title scale 1. `side` is -1 for the left of the title. */
+const STARS = [
+  { side: -1, distance: 62, drop: 17, radius: 32 },
+  { side: 1, distance: 56, drop: -14, radius: 44 },
+];
+const STAR_ROOM = 110;
+
+const STAR_TUBE_WIDTH = 5.5;
+const STAR_ASPECT_RATIO = 0.82;
+const SLOT_INSET = 44;
+
+/** Sacramento covers Latin-1, Latin Extended-A and typographic punctuation. */
+const SCRIPT_CHARACTERS = /^[ -\u017E\u2013-\u2026]*$/;
+
+/** A longer title needs two lines in a narrow box, where the script's loops would collide. */
+const MAX_NARROW_SCRIPT_LENGTH = 20;
+
+function isScriptTitle(title: string, box: Rect): boolean {
+  if (isNarrowBox(box) && title.length > MAX_NARROW_SCRIPT_LENGTH) return false;
+  return SCRIPT_CHARACTERS.test(title) && title !== title.toUpperCase();
+}
+
+export function getTitleSlot({ box, title, titleScale }: HeaderInput): TitleSlot {
+  const inset = SLOT_INSET + (isNarrowBox(box) ? 0 : STAR_ROOM * titleScale);
+  const bounds = insetRect({ ...box, height: HEADER.scaledHeight * titleScale + HEADER.margin }, inset, 0);
+  return isScriptTitle(title, box)
+    ? {
+        font: SCRIPT_FONT,
+        fontSize: SCRIPT_TITLE.fontSize * titleScale,
+        bounds,
+        align: 'center',
+        getTilt: getScriptTilt,
+      }
+    : { font: ROUND_FONT, fontSize: ROUND_TITLE.fontSize * titleScale, bounds, align: 'center' };
+}
+
+function hasStars({ bounds, titleScale }: TitleLayout, box: Rect): boolean {
+  return bounds.width / 2 + STAR_ROOM * titleScale + SLOT_INSET <= box.width / 2;
+}
+
+/** Returns the width of the title together with its stars. */
+export function getSignWidth(title: TitleLayout, box: Rect): number {
+  return title.bounds.width + (hasStars(title, box) ? 2 * STAR_ROOM * title.titleScale : 0);
+}
+
+/** Returns one path for each star that the box has room for. */
+export function listStarPaths(title: TitleLayout, box: Rect): string[] {
+  if (!hasStars(title, box)) return [];
+  const { bounds, titleScale } = title;
+  const center = getCenter(bounds);
+  return STARS.map(({ side, distance, drop, radius }) => {
+    const x = center.x + side * (bounds.width / 2 + distance * titleScale);
+    const y = center.y + drop * titleScale;
+    return createStarPath({ x, y }, STAR_ASPECT_RATIO * radius * titleScale, radius * titleScale);
+  });
+}
+
+export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: Stage): void {
+  for (const path of listStarPaths(title, box))
+    drawPathTube(painter, path, STAR_TUBE_WIDTH, GASES.amber, glow);
+  const { tubeWidth } = title.text.font === SCRIPT_FONT ? SCRIPT_TITLE : ROUND_TITLE;
+  drawRotatedTitle(painter, title, () => drawTextTube(painter, title.text, tubeWidth, GASES.magenta, glow));
+}
