@@ -22,14 +22,19 @@ export type PublishProgress =
   | { step: 'connecting' | 'menu'; fraction: number }
   | { step: 'image'; fraction: number; imageIndex: number; imageCount: number };
 
-export type PublishState =
-  | { status: 'queued' }
-  | { status: 'sending'; progress: PublishProgress }
-  | { status: 'done' }
-  /** `mayHaveApplied` is set if the TV received the menu and no valid answer came back. */
-  | { status: 'failed'; reason: PublishFailure; mayHaveApplied: boolean };
+export interface FailedOutcome {
+  status: 'failed';
+  reason: PublishFailure;
+  /** Set if the menu was sent and no valid answer came back. */
+  mayHaveApplied: boolean;
+  /** The image that caused `imageMissing`. */
+  imageId?: string;
+}
 
-export type PublishOutcome = Extract<PublishState, { status: 'done' | 'failed' }>;
+export type PublishOutcome = { status: 'done' } | FailedOutcome;
+
+export type PublishState =
+  { status: 'queued' } | { status: 'sending'; progress: PublishProgress } | PublishOutcome;
 
 /** The live state of a `PublishJob`. */
 export interface PublishRun {
@@ -42,9 +47,6 @@ export function isRunActive({ state }: PublishRun): boolean {
   return state.status === 'queued' || state.status === 'sending';
 }
 
-export function createFailure(
-  reason: PublishFailure,
-  mayHaveApplied = false,
-): Extract<PublishState, { status: 'failed' }> {
+export function createFailure(reason: PublishFailure, mayHaveApplied = false): FailedOutcome {
   return { status: 'failed', reason, mayHaveApplied };
 }

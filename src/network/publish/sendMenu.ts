@@ -9,7 +9,7 @@ import type { PlayerClient, WriteResult } from '../client/playerClient';
 import type { PlayerRoute } from '../client/sendPlayerRequest';
 import type { Prober } from '../presence/prober';
 import type { ImageVerifier } from './imageVerifier';
-import { createFailure, type PublishFailure, type PublishOutcome, type PublishProgress } from './publishRun';
+import { createFailure, type FailedOutcome, type PublishFailure, type PublishProgress } from './publishRun';
 
 /** The share of the progress bar that is full when each step starts. */
 const STEP_START_FRACTIONS = { image: 0.1, menu: 0.95 };
@@ -26,8 +26,7 @@ export interface MenuTransfer {
   onProgress(progress: PublishProgress): void;
 }
 
-export type TransferResult =
-  { status: 'done'; form: PayloadForm } | Exclude<PublishOutcome, { status: 'done' }>;
+export type TransferResult = { status: 'done'; form: PayloadForm } | FailedOutcome;
 
 function getFailureReason(result: Exclude<WriteResult, 'done'>): PublishFailure {
   return result === 'aborted' ? 'stopped' : result;
@@ -38,7 +37,7 @@ async function uploadImages(
   { client, verifyImage, signal, onProgress }: MenuTransfer,
   route: PlayerRoute,
   imageIds: string[],
-): Promise<PublishFailure | null> {
+): Promise<FailedOutcome | null> {
   const imageCount = imageIds.length;
   const fractionPerImage = (STEP_START_FRACTIONS.menu - STEP_START_FRACTIONS.image) / imageCount;
   // Later files are hashed while earlier ones upload.
@@ -51,12 +50,12 @@ async function uploadImages(
     };
     reportProgress(0);
     const image = await verifyImage(imageId);
-    if (!image) return 'imageMissing';
+    if (!image) return { ...createFailure('imageMissing'), imageId };
     const result = await client.putImage(route, imageId, image.path, {
       signal,
       onUploadProgress: sentByteCount => reportProgress(Math.min(1, sentByteCount / image.byteCount)),
     });
-    if (result !== 'done') return getFailureReason(result);
+    if (result !== 'done') return createFailure(getFailureReason(result));
   }
   return null;
 }
@@ -81,7 +80,7 @@ export async function sendMenu(transfer: MenuTransfer): Promise<TransferResult> 
   const storedImageIds = new Set(reply.info.images);
   const missingImageIds = listImageIds(body.menu).filter(imageId => !storedImageIds.has(imageId));
   const uploadFailure = await uploadImages(transfer, reply.route, missingImageIds);
-  if (uploadFailure) return createFailure(uploadFailure);
+  if (uploadFailure) return uploadFailure;
 
   onProgress({ step: 'menu', fraction: STEP_START_FRACTIONS.menu });
   if (signal.aborted) return createFailure('stopped');

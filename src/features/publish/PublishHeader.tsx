@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { MenuPayload } from '../../protocol/menuPayload';
+import { BoardFrame } from '../../ui/BoardFrame';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import type { SheetText } from './getSheetText';
+import { MenuPicture } from './MenuPicture';
+
+interface PublishHeaderProps extends SheetText {
+  payload: MenuPayload;
+  boardWidth: number;
+}
+
+export function PublishHeader({ payload, boardWidth, title, message }: PublishHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View aria-hidden style={styles.board}>
+        <BoardFrame width={boardWidth} hasShadow>
+          <MenuPicture payload={payload} width={boardWidth} />
+        </BoardFrame>
+      </View>
+      <Text role="heading" variant="title1" align="center" numberOfLines={2}>
+        {title}
+      </Text>
+      {message !== null && (
+        <Text variant="callout" color="textSecondary" align="center">
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.hairline, paddingBottom: SPACING.small },
+  board: { alignSelf: 'center', marginBottom: SPACING.padding },
+});

@@ -1,0 +1,301 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { addTestImage } from '../../../test/factories/library';
+import { createMenuDraft } from '../../../test/factories/menus';
+import { createFakePlayers } from '../../../test/fakes/fakePlayers';
+import { CELLULAR_STATE, createFakeServices } from '../../../test/fakes/fakeServices';
+import { createTestApp, flushUpdates } from '../../../test/renderApp';
+import { PublishSheet } from './PublishSheet';
+import { STOP_DELAY_MS } from './usePublishSession';
+
+async function createScenario(draftOverrides = {}) {
+  const services = createFakeServices();
+  const { addPlayer } = createFakePlayers(services);
+  const app = await createTestApp(services);
+  const { library } = app;
+  const menuId = library.createMenu(createMenuDraft(draftOverrides));
+  const itemId = library.getMenu(menuId).pages[0].items[0]?.id;
+  const onClose = jest.fn();
+  return {
+    ...app,
+    menuId,
+    itemId,
+    onClose,
+    addPlayer,
+    addScreen: (name, overrides = {}) => addPlayer({ name, ...overrides }).saveTo(library),
+    addPhoto: () =>
+      addTestImage(library, services.fileSystem, 1, imageId =>
+        library.updateItem(menuId, itemId, { imageId }),
+      ),
+    openSheet: (props = {}) =>
+      app.renderElement(<PublishSheet menuId={menuId} onClose={onClose} {...props} />),
+  };
+}
+
+const getRow = name => screen.getByRole('checkbox', { name: new RegExp(`^${name},`) });
+
+async function press(element) {
+  fireEvent.press(element);
+  await flushUpdates();
+}
+
+const pressButton = name => press(screen.getByRole('button', { name }));
+
+describe('the checklist', () => {
+  test('preselects the screen that the owner came from', async () => {
+    const { library, menuId, addScreen, openSheet } = await createScenario();
+    library.updateScreen(addScreen('Front Bar').id, { assignedMenuId: menuId });
+
+    await openSheet({ screenId: addScreen('Window').id });
+
+    expect(getRow('Window')).toBeChecked();
+    expect(getRow('Front Bar')).not.toBeChecked();
+  });
+
+  test('otherwise preselects the screens assigned to the menu', async () => {
+    const { library, menuId, addScreen, openSheet } = await createScenario();
+    library.updateScreen(addScreen('Front Bar').id, { assignedMenuId: menuId });
+    addScreen('Window');
+
+    await openSheet();
+
+    expect(getRow('Front Bar')).toBeChecked();
+    expect(getRow('Window')).not.toBeChecked();
+  });
+
+  test('disables Publish until a screen is selected', async () => {
+    const { addScreen, openSheet } = await createScenario();
+    ['Front Bar', 'Window'].forEach(name => addScreen(name));
+
+    await openSheet();
+
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+
+  test('names the menu that a selected screen would lose', async () => {
+    const { library, network, addScreen, openSheet } = await createScenario();
+    const tv = addScreen('Window');
+    await network.publishMenu(library.createMenu(createMenuDraft({ name: 'Brunch' })), [tv.id]);
+
+    await openSheet();
+
+    expect(screen.getByText('Replaces Brunch')).toBeOnTheScreen();
+  });
+
+  test('does not offer a TV of another protocol', async () => {
+    const { addScreen, openSheet } = await createScenario();
+    addScreen('Back Bar', { proto: 2 });
+
+    await openSheet();
+
+    expect(screen.getByRole('checkbox', { name: /Update the TV app first/ })).toBeDisabled();
+    expect(getRow('Back Bar')).not.toBeChecked();
+  });
+
+  test('names what a basic player cannot show', async () => {
+    const { addScreen, openSheet } = await createScenario({ orientation: 'portrait' });
+    addScreen('Front Bar', { hasExtendedMenu: false });
+
+    await openSheet();
+
+    expect(screen.getByText('Can’t show portrait')).toBeOnTheScreen();
+  });
+
+  test('preselects a screen whose last publish of the menu failed', async () => {
+    const { network, menuId, addScreen, openSheet } = await createScenario();
+    addScreen('Front Bar');
+    await network.publishMenu(menuId, [addScreen('Window', { isOn: false }).id]);
+
+    await openSheet();
+
+    expect(screen.getByRole('checkbox', { name: /Window.*Last publish didn’t finish/ })).toBeChecked();
+  });
+
+  test('keeps a newly found TV in its position when publishing saves it', async () => {
+    const { addPlayer, openSheet } = await createScenario();
+    addPlayer({ name: 'First TV' });
+    addPlayer({ name: 'Second TV' }).holdRequests('/menu');
+    await openSheet();
+    await press(getRow('Second TV'));
+
+    await pressButton('Publish to 1 screen');
+
+    expect(screen.getAllByText(/ TV$/).map(text => text.props.children)).toEqual(['First TV', 'Second TV']);
+  });
+});
+
+describe('when publishing is not possible', () => {
+  test('without Wi-Fi, Publish is disabled and the banner opens the settings', async () => {
+    const { services, addScreen, openSheet } = await createScenario();
+    addScreen('Front Bar', { isOn: false });
+    services.networkStatus.setState(CELLULAR_STATE);
+    await openSheet();
+
+    await pressButton('Open Wi-Fi settings');
+
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+    expect(services.systemSettings.openWifiSettings).toHaveBeenCalled();
+  });
+
+  test('a denied local network permission links to the app’s settings', async () => {
+    const { services, openSheet } = await createScenario();
+    services.discovery.checkLocalNetworkAccess.mockResolvedValue('denied');
+    await openSheet();
+
+    await pressButton('Open phone settings');
+
+    expect(services.systemSettings.openAppSettings).toHaveBeenCalled();
+  });
+
+  test('without screens, the sheet offers to find a TV', async () => {
+    const { openSheet } = await createScenario();
+
+    await openSheet();
+
+    expect(screen.getByText('Set up a TV to show Dinner on.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Find my TV' })).toBeEnabled();
+  });
+
+  test('an empty menu says what to add', async () => {
+    const { addScreen, openSheet } = await createScenario({ pages: [{ title: '', items: [] }] });
+    addScreen('Front Bar');
+
+    await openSheet();
+
+    expect(screen.getByRole('heading', { name: 'Nothing to show yet' })).toBeOnTheScreen();
+  });
+});
+
+describe('sending', () => {
+  test('a lone newly found TV goes live in one tap', async () => {
+    const { services, addPlayer, openSheet } = await createScenario();
+    const tv = addPlayer();
+    await openSheet();
+
+    await pressButton('Publish to 1 screen');
+
+    expect(tv.payload.menu.name).toBe('Dinner');
+    expect(screen.getByRole('heading', { name: 'Dinner is live' })).toBeOnTheScreen();
+    expect(services.haptics.triggerFeedback).toHaveBeenLastCalledWith('success');
+  });
+
+  test('a TV on the phone’s hotspot can be published to', async () => {
+    const { services, addScreen, openSheet } = await createScenario();
+    const tv = addScreen('Truck', { isAdvertised: false });
+    services.networkStatus.setState(CELLULAR_STATE);
+
+    await openSheet({ screenId: tv.id, autoStart: 'menu' });
+
+    expect(tv.payload.menu.name).toBe('Dinner');
+  });
+
+  test('new hours can be sent without the menu’s later edits', async () => {
+    const { library, network, menuId, addScreen, openSheet } = await createScenario();
+    const tv = addScreen('Front Bar');
+    await network.publishMenu(menuId, [tv.id]);
+    library.renameMenu(menuId, 'Supper');
+    library.updateScreen(tv.id, { closedMode: 'blank' });
+
+    await openSheet({ screenId: tv.id, autoStart: 'displaySettings' });
+
+    expect(tv.payload).toMatchObject({ closedMode: 'blank', menu: { name: 'Dinner' } });
+    expect(screen.getByRole('heading', { name: 'New hours are live' })).toBeOnTheScreen();
+  });
+
+  async function startStalledPublish() {
+    const scenario = await createScenario();
+    await scenario.addPhoto();
+    const tv = scenario.addScreen('Front Bar');
+    const releaseRequests = tv.holdRequests('/images');
+    scenario.addScreen('Window');
+    await scenario.openSheet({ screenId: tv.id });
+    await pressButton('Publish to 1 screen');
+    return { ...scenario, tv, releaseRequests };
+  }
+
+  test('each row shows its own progress', async () => {
+    await startStalledPublish();
+
+    expect(screen.getByText('Sending photo 1 of 1')).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Sending to Front Bar' })).toBeOnTheScreen();
+    expect(screen.getByText('Not included')).toBeOnTheScreen();
+  });
+
+  test('Stop sending ends the job and offers a retry', async () => {
+    const { advanceTime } = await startStalledPublish();
+    await advanceTime(STOP_DELAY_MS);
+
+    await pressButton('Stop sending');
+
+    expect(screen.getByText('Stopped')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retry Front Bar' })).toBeEnabled();
+  });
+
+  test('the second tap of a double tap does not stop the publish', async () => {
+    await startStalledPublish();
+
+    await pressButton('Stop sending');
+
+    expect(screen.getByRole('heading', { name: 'Sending Dinner…' })).toBeOnTheScreen();
+  });
+
+  test('reopening the sheet shows a publish that is still running', async () => {
+    const { openSheet, releaseRequests } = await startStalledPublish();
+    screen.unmount();
+    await openSheet();
+
+    await act(async () => releaseRequests());
+    await flushUpdates();
+
+    expect(screen.getByRole('heading', { name: 'Dinner is live' })).toBeOnTheScreen();
+  });
+});
+
+describe('results', () => {
+  async function publishWithOneTvOff() {
+    const scenario = await createScenario();
+    const frontBar = scenario.addScreen('Front Bar');
+    const garden = scenario.addScreen('Beer Garden', { isOn: false });
+    await scenario.openSheet({ screenId: frontBar.id });
+    await press(getRow('Beer Garden'));
+    await pressButton('Publish to 2 screens');
+    return { ...scenario, frontBar, garden };
+  }
+
+  test('a partial result is announced with the reason for each failure', async () => {
+    const { services } = await publishWithOneTvOff();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Live on 1 of 2 screens\nBeer Garden: Unreachable. Is it on?\nNothing changed on Beer Garden.',
+    );
+    expect(services.haptics.triggerFeedback).toHaveBeenLastCalledWith('error');
+  });
+
+  test('a retry sends to the failed screen alone', async () => {
+    const { frontBar, garden } = await publishWithOneTvOff();
+    garden.isOn = true;
+
+    await pressButton('Try again');
+
+    expect(screen.getByText(/showing on Front Bar and Beer Garden/)).toBeOnTheScreen();
+    expect(frontBar.requests.filter(request => request === 'PUT /menu')).toHaveLength(1);
+  });
+
+  test('a missing photo is named by its item', async () => {
+    const { library, services, addPhoto, addScreen, openSheet } = await createScenario();
+    await services.fileSystem.deletePath(library.getImagePath(await addPhoto()));
+
+    await openSheet({ screenId: addScreen('Front Bar').id, autoStart: 'menu' });
+
+    expect(screen.getByText('The photo for Steak is missing. Add it again.')).toBeOnTheScreen();
+  });
+
+  test('a lost reply does not claim that the TV kept its menu', async () => {
+    const { addScreen, openSheet } = await createScenario();
+    const intercept = ({ path }) => (path === '/menu' ? Promise.reject(new Error('ECONNRESET')) : undefined);
+
+    await openSheet({ screenId: addScreen('Front Bar', { intercept }).id, autoStart: 'menu' });
+
+    expect(screen.getByText('Retry to be sure that it reached Front Bar.')).toBeOnTheScreen();
+  });
+});
