@@ -3,6 +3,7 @@ import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import TvMinimal from 'lucide-react-native/icons/tv-minimal';
 import type { ReactElement } from 'react';
+import { MenuListRoute } from '../features/menus/MenuListRoute';
 import type { TabParams } from '../features/routes';
 import { RouteContainer } from '../ui/RouteContainer';
 import { TabBar } from '../ui/TabBar';
@@ -33,7 +34,7 @@ function EmptyRoute({ route }: { route: { name: string } }): ReactElement {
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="MenuList" component={EmptyRoute} />
+      <Tab.Screen name="MenuList" component={MenuListRoute} />
 
       <Tab.Screen name="ScreenList" component={EmptyRoute} />
 

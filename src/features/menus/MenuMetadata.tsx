@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import type { MenuDocument } from '../../domain/menuDocument';
+import { Text } from '../../ui/Text';
+import { formatRelativeTime } from '../../ui/timeText';
+import { useCurrentTime } from '../../ui/useCurrentTime';
+import { formatCount } from '../../ui/wording';
+
+interface MenuMetadataProps {
+  menu: MenuDocument;
+  /** Leaves out the word "Edited", for a narrow card. */
+  isCompact?: boolean;
+}
+
+/** Shows the page count and the time of the last edit. */
+export function MenuMetadata({ menu, isCompact = false }: MenuMetadataProps): ReactElement {
+  const time = formatRelativeTime(menu.updatedAt, useCurrentTime());
+  const editText = isCompact ? time.charAt(0).toUpperCase() + time.slice(1) : `Edited ${time}`;
+  return (
+    <Text variant="footnote" color="textSecondary">
+      {`${formatCount(menu.pages.length, 'page')} · ${editText}`}
+    </Text>
+  );
+}
