@@ -50,7 +50,7 @@ export interface LayoutStyle {
   hasColumnWidthLimit: boolean;
   /** True if dots lead from a name to its price in the `priceLast` arrangement. */
   hasLeaders: boolean;
-  /** Applies in a wide box. A narrow box always starts the legend at its edge. */
+  /** A legend too long to be centered clear of the page marks starts at the left in every style. */
   legendAlign: 'left' | 'center';
   getArrangement(itemCount: number): ItemArrangement;
   /** Returns the part of the box that the header leaves for the items and the footer. */

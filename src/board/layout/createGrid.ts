@@ -101,9 +101,12 @@ function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoS
 }
 
 export function createGrid(list: ShapedList, choice: GridChoice): Grid {
-  const { box, title, context } = list;
+  const { box, page, context } = list;
   const sizes = getTextSizes(choice.nameSize, context);
-  const area = excludeFooter(context.style.getBody({ box, title, titleScale: choice.titleScale }), box);
+  const area = excludeFooter(
+    context.style.getBody({ box, title: page.title, titleScale: choice.titleScale }),
+    box,
+  );
   const gutter = clampNumber(GUTTER.ratio * choice.nameSize, GUTTER.min, GUTTER.max);
   const labelHeight = measureLabelHeight(list, sizes);
   const minGap = getMinGap(list, choice);

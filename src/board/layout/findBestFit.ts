@@ -15,7 +15,13 @@ export interface Tier {
   weight: number;
 }
 
+export interface FitLimits {
+  maxSlideCount: number;
+  maxColumnCount?: number;
+}
+
 export interface ListFit {
+  list: ShapedList;
   grid: Grid;
   plans: ItemPlan[];
 }
@@ -24,9 +30,19 @@ interface ScoredFit extends ListFit {
   score: number;
 }
 
+/** A quick test that rejects most grids without wrapping any text. */
+function hasRoomWithoutWrapping(list: ShapedList, grid: Grid): boolean {
+  const { name, description } = grid.row.sizes;
+  const totalColumnCount = grid.columnCount * grid.slideCount;
+  const textHeight = list.unwrappedNamesHeight * name + list.unwrappedDescriptionsHeight * description;
+  return (
+    textHeight + (list.items.length - totalColumnCount) * grid.minGap <= totalColumnCount * grid.columnHeight
+  );
+}
+
 /** Fills the columns in order. Returns null as soon as an item finds no room. */
-export function tryGrid(list: ShapedList, grid: Grid): ListFit | null {
-  if (!hasRoomForNames(grid)) return null;
+function tryGrid(list: ShapedList, grid: Grid): ListFit | null {
+  if (!hasRoomForNames(grid) || !hasRoomWithoutWrapping(list, grid)) return null;
   const plans: ItemPlan[] = [];
   let emptyColumnCount = grid.columnCount * grid.slideCount - 1;
   let top = 0;
@@ -40,11 +56,11 @@ export function tryGrid(list: ShapedList, grid: Grid): ListFit | null {
     top += plan.height + grid.minGap;
     plans.push(plan);
   }
-  return { grid, plans };
+  return { list, grid, plans };
 }
 
 /** Returns the column counts that leave no column empty, and no slide with a few items spread thin. */
-export function listColumnCounts(list: ShapedList, slideCount: number): number[] {
+function listColumnCounts(list: ShapedList, slideCount: number): number[] {
   const itemsPerSlide = list.items.length / slideCount;
   return (isNarrowBox(list.box) ? [1, 2] : [1, 2, 3]).filter(columnCount => {
     const minItemCount =
@@ -103,8 +119,7 @@ function searchSizes(
 export function findBestFit(
   list: ShapedList,
   tiers: Tier[],
-  maxSlideCount: number,
-  maxColumnCount = Infinity,
+  { maxSlideCount, maxColumnCount = Infinity }: FitLimits,
 ): ListFit | null {
   for (let slideCount = 1; slideCount <= maxSlideCount; slideCount++) {
     const columnCounts = listColumnCounts(list, slideCount).filter(count => count <= maxColumnCount);

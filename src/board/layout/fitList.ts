@@ -1,8 +1,8 @@
 import { createGrid } from './createGrid';
-import { findBestFit, type ListFit, type Tier } from './findBestFit';
+import { findBestFit, type FitLimits, type ListFit, type Tier } from './findBestFit';
 import { MIN_NAME_SIZE } from './getTextSizes';
 import { planItem } from './planItem';
-import type { ShapedList } from './shapeList';
+import { shapeList, type ShapedList } from './shapeList';
 
 const DENSE_TIER: Tier = {
   titleScale: 0.62,
@@ -21,40 +21,65 @@ const TIERS: Tier[] = [
 /** Enlarged text may fall this far short of its target if that saves a slide. */
 const MIN_TARGET_SHARE = 0.85;
 
+/** The step by which enlarged text falls back when one item alone is too tall for a slide. */
+const FALLBACK_SIZE_STEP = 4;
+
 function setTextScale(list: ShapedList, textScale: number): ShapedList {
   return { ...list, context: { ...list.context, textScale } };
 }
 
-/** Refits a list at its text scale, keeping the header that it has at scale 1. */
-function applyTextScale(list: ShapedList, { grid }: ListFit, maxSlideCount: number): ListFit | null {
-  const { textScale } = list.context;
-  const target = Math.round(grid.nameSize * textScale);
-  const tier = { titleScale: grid.titleScale, gapRatio: grid.gapRatio, maxNameSize: target, weight: 1 };
-  if (textScale < 1)
-    return findBestFit(list, [{ ...tier, minNameSize: target }], maxSlideCount, grid.columnCount);
-
-  const minSize = Math.round(Math.max(MIN_NAME_SIZE * textScale, grid.nameSize, MIN_TARGET_SHARE * target));
-  const enlargedTier = { ...tier, gapRatio: DENSE_TIER.gapRatio, minNameSize: minSize };
-  // A very long item can be too tall for a slide at the target size. It then grows as far as it can.
-  return (
-    findBestFit(list, [enlargedTier], maxSlideCount) ??
-    findBestFit(list, [{ ...enlargedTier, minNameSize: grid.nameSize }], maxSlideCount)
-  );
+function removePriceColumns({ page, box, context }: ShapedList): ShapedList {
+  return shapeList(page, box, context, { canUsePriceColumns: false });
 }
 
-/** Chooses the sizes, columns and slides of a list. Returns null if it needs more than `maxSlideCount` slides. */
+/** Writes the sizes out on a line if their columns leave the names no room. */
+function findFit(list: ShapedList, tiers: Tier[], limits: FitLimits): ListFit | null {
+  const fit = findBestFit(list, tiers, limits);
+  return fit || list.priceLabels.length === 0 ? fit : findBestFit(removePriceColumns(list), tiers, limits);
+}
+
+function shrinkText(list: ShapedList, { grid }: ListFit): ListFit | null {
+  const { titleScale, gapRatio, columnCount, slideCount } = grid;
+  const size = Math.round(grid.nameSize * list.context.textScale);
+  const tier = { titleScale, gapRatio, minNameSize: size, maxNameSize: size, weight: 1 };
+  return findFit(list, [tier], { maxSlideCount: slideCount, maxColumnCount: columnCount });
+}
+
+function enlargeText(list: ShapedList, { grid }: ListFit, maxSlideCount: number): ListFit | null {
+  const { textScale } = list.context;
+  const target = Math.round(grid.nameSize * textScale);
+  const tier = { titleScale: grid.titleScale, gapRatio: DENSE_TIER.gapRatio, maxNameSize: target, weight: 1 };
+  let minNameSize = Math.round(Math.max(MIN_NAME_SIZE * textScale, grid.nameSize, MIN_TARGET_SHARE * target));
+  const canFallBack = maxSlideCount === list.items.length;
+  do {
+    const fit = findFit(list, [{ ...tier, minNameSize }], { maxSlideCount });
+    if (fit) return fit;
+    minNameSize -= FALLBACK_SIZE_STEP;
+  } while (canFallBack && minNameSize >= MIN_NAME_SIZE);
+  return null;
+}
+
+/**
+ * Chooses the sizes, columns and slides of a list. The text scale multiplies the size that suits the page and
+ * keeps its header. Returns null if the list needs more than `maxSlideCount` slides.
+ */
 export function fitList(list: ShapedList, maxSlideCount: number): ListFit | null {
-  const unscaledFit = findBestFit(setTextScale(list, 1), TIERS, maxSlideCount);
-  if (!unscaledFit || list.context.textScale === 1) return unscaledFit;
-  return applyTextScale(list, unscaledFit, maxSlideCount);
+  const { textScale } = list.context;
+  const unscaledFit = findFit(setTextScale(list, 1), TIERS, { maxSlideCount });
+  if (!unscaledFit || textScale === 1) return unscaledFit;
+  const scaledList = setTextScale(unscaledFit.list, textScale);
+  return textScale < 1
+    ? shrinkText(scaledList, unscaledFit)
+    : enlargeText(scaledList, unscaledFit, maxSlideCount);
 }
 
 /** Fits a list with an item that overflows a slide at the minimum size: one item a slide, as large as fits. */
-export function fitOversizedList(list: ShapedList): ListFit {
+export function fitOversizedList(oversizedList: ShapedList): ListFit {
+  const list = removePriceColumns(oversizedList);
   const choice = { ...DENSE_TIER, columnCount: 1, slideCount: list.items.length };
   for (let nameSize = MIN_NAME_SIZE; ; nameSize--) {
     const grid = createGrid(setTextScale(list, nameSize / MIN_NAME_SIZE), { ...choice, nameSize });
     const plans = list.items.map(item => planItem(item, grid.row));
-    if (nameSize === 1 || plans.every(plan => plan.height <= grid.columnHeight)) return { grid, plans };
+    if (nameSize === 1 || plans.every(plan => plan.height <= grid.columnHeight)) return { list, grid, plans };
   }
 }

@@ -64,8 +64,11 @@ function placeCard(plan: ItemPlan, { spec, textHeight }: CardFit, bounds: Rect):
 /** Lays out up to three items as photos with text below. Returns null if the page does not suit cards. */
 export function layoutCards(list: ShapedList): ListLayout | null {
   if (!canUseCards(list)) return null;
-  const { box, title, items, context } = list;
-  const area = excludeFooter(context.style.getBody({ box, title, titleScale: CARD_TITLE_SCALE }), box);
+  const { box, page, items, context } = list;
+  const area = excludeFooter(
+    context.style.getBody({ box, title: page.title, titleScale: CARD_TITLE_SCALE }),
+    box,
+  );
   const guttersWidth = GUTTER * (items.length - 1);
   const width = Math.min(MAX_CARD_WIDTH, (area.width - guttersWidth) / items.length);
   const fit = fitCards(list, width, area.height);

@@ -1,6 +1,6 @@
 import type { DietaryTag } from '../../domain/menuItem';
-import { excludeFooter, isNarrowBox } from './boardGeometry';
-import { getBottom, getCenter, getRight, insetEdges, sumNumbers, type Point, type Rect } from './geometry';
+import { excludeFooter } from './boardGeometry';
+import { getBottom, getRight, insetEdges, sumNumbers, type Point, type Rect } from './geometry';
 import type { LayoutContext } from './LayoutContext';
 import { mirrorLegend } from './mirrorLayout';
 import type { FooterLayout, LegendEntry } from './SlideLayout';
@@ -70,17 +70,20 @@ export function layoutFooter(
   context: LayoutContext,
 ): FooterLayout {
   const bounds = insetEdges(body, { top: excludeFooter(body, box).height });
-  const isCentered = context.style.legendAlign === 'center' && !isNarrowBox(box);
-  const legendArea = insetEdges(bounds, { left: isCentered ? PAGE_MARKS_WIDTH : 0, right: PAGE_MARKS_WIDTH });
+  const maxWidth = bounds.width - PAGE_MARKS_WIDTH;
   const centerY = getBottom(bounds) - CENTER_LINE_OFFSET;
 
-  const lines = fitLegend(tags, legendArea.width, context);
+  const lines = fitLegend(tags, maxWidth, context);
+  const canCenter =
+    lines.length === 1 && lines.every(line => measureLine(line) <= maxWidth - PAGE_MARKS_WIDTH);
+  const isCentered = context.style.legendAlign === 'center' && canCenter;
   const legend = lines.flatMap((entries, lineIndex) => {
     const width = measureLine(entries);
-    const x = legendArea.x + (isCentered ? (legendArea.width - width) / 2 : 0);
+    const x = bounds.x + (isCentered ? (bounds.width - width) / 2 : 0);
     const line = placeLine(entries, { x, y: centerY - LINE_PITCH * (lines.length - 1 - lineIndex) });
-    const isMirrored = isMostlyRightToLeft(line.map(entry => entry.label.text));
-    return isMirrored ? mirrorLegend(line, getCenter({ ...legendArea, x, width }).x) : line;
+    return isMostlyRightToLeft(line.map(entry => entry.label.text))
+      ? mirrorLegend(line, x + width / 2)
+      : line;
   });
   return { bounds, legend, pageMarkAnchor: { x: getRight(bounds), y: centerY } };
 }

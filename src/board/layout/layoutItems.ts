@@ -19,16 +19,16 @@ export interface ItemsLayout {
   lists: ListLayout[];
 }
 
-function placeRows(list: ShapedList, fit: ListFit): ItemsLayout {
-  return { box: list.box, isOnPanel: false, titleScale: fit.grid.titleScale, lists: placeList(list, fit) };
+function placeRows(fit: ListFit): ItemsLayout {
+  return { box: fit.list.box, isOnPanel: false, titleScale: fit.grid.titleScale, lists: placeList(fit) };
 }
 
 /** A short page with a background photo goes on a panel, which leaves the photo's subject in view. */
-function tryPanel(page: PageContent, context: LayoutContext): ItemsLayout | null {
-  const list = shapeList(page, PANEL_TEXT_BOXES[context.orientation], context, true);
-  const fit = fitList(list, 1);
-  if (!fit || fit.grid.nameSize < MIN_PANEL_NAME_SIZE * context.textScale) return null;
-  return { ...placeRows(list, fit), isOnPanel: true };
+function tryPanel(list: ShapedList): ItemsLayout | null {
+  const { orientation, textScale } = list.context;
+  const fit = fitList({ ...list, box: PANEL_TEXT_BOXES[orientation] }, 1);
+  if (!fit || fit.grid.nameSize < MIN_PANEL_NAME_SIZE * textScale) return null;
+  return { ...placeRows(fit), isOnPanel: true };
 }
 
 function tryCards(list: ShapedList): ItemsLayout | null {
@@ -36,21 +36,9 @@ function tryCards(list: ShapedList): ItemsLayout | null {
   return cards && { box: list.box, isOnPanel: false, titleScale: CARD_TITLE_SCALE, lists: [cards] };
 }
 
-function tryRows(list: ShapedList): ItemsLayout | null {
-  const fit = fitList(list, list.items.length);
-  return fit && placeRows(list, fit);
-}
-
-/** Writes sizes out on a line, for prices too wide to stand in columns beside the names. */
-function layoutWithoutPriceColumns(page: PageContent, box: Rect, context: LayoutContext): ItemsLayout {
-  const list = shapeList(page, box, context, false);
-  return tryRows(list) ?? placeRows(list, fitOversizedList(list));
-}
-
 /** Lays out a page's items in the first form that suits them. The page must have an item. */
 export function layoutItems(page: PageContent, context: LayoutContext): ItemsLayout {
-  const box = TEXT_BOXES[context.orientation];
-  const list = shapeList(page, box, context, true);
-  const featuredLayout = page.backgroundImageId ? tryPanel(page, context) : tryCards(list);
-  return featuredLayout ?? tryRows(list) ?? layoutWithoutPriceColumns(page, box, context);
+  const list = shapeList(page, TEXT_BOXES[context.orientation], context, { canUsePriceColumns: true });
+  const featuredLayout = page.backgroundImageId ? tryPanel(list) : tryCards(list);
+  return featuredLayout ?? placeRows(fitList(list, page.items.length) ?? fitOversizedList(list));
 }

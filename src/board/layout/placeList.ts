@@ -65,7 +65,7 @@ function placeSlide(list: ShapedList, grid: Grid, columnPlans: ItemPlan[][]): Li
 }
 
 /** Positions a fitted list. Returns one layout for each slide. */
-export function placeList(list: ShapedList, { grid, plans }: ListFit): ListLayout[] {
+export function placeList({ list, grid, plans }: ListFit): ListLayout[] {
   const { columnCount, slideCount, columnHeight, minGap } = grid;
   const columns = splitIntoColumns(plans, {
     columnCount: columnCount * slideCount,

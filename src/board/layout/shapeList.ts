@@ -1,5 +1,5 @@
 import { findPriceLabels } from './findPriceLabels';
-import type { Rect } from './geometry';
+import { sumNumbers, type Rect } from './geometry';
 import type { LayoutContext } from './LayoutContext';
 import type { ItemArrangement } from './LayoutStyle';
 import type { PageContent } from './PageContent';
@@ -9,7 +9,7 @@ import type { ShapedText } from './TextMeasurer';
 /** A page's items with the facts about them that hold at every size. */
 export interface ShapedList {
   context: LayoutContext;
-  title: string;
+  page: PageContent;
   /** The box that holds all of the page's text. */
   box: Rect;
   items: ShapedItem[];
@@ -18,12 +18,19 @@ export interface ShapedList {
   /** The widths of the widest price and the widest price label, in em. */
   maxPriceWidth: number;
   maxPriceLabelWidth: number;
+  /** The total heights of the names and of the descriptions when none wraps, in em. */
+  unwrappedNamesHeight: number;
+  unwrappedDescriptionsHeight: number;
   photoCount: number;
   descriptionCount: number;
 }
 
 function measureWidest(texts: (ShapedText | null)[]): number {
   return Math.max(0, ...texts.map(text => text?.breakLines(Infinity).width ?? 0));
+}
+
+function sumUnwrappedHeights(texts: (ShapedText | null)[]): number {
+  return sumNumbers(texts.map(text => text?.breakLines(Infinity).height ?? 0));
 }
 
 function listPrices({ price }: ShapedItem): (ShapedText | null)[] {
@@ -44,20 +51,22 @@ export function shapeList(
   page: PageContent,
   box: Rect,
   context: LayoutContext,
-  canUsePriceColumns: boolean,
+  { canUsePriceColumns }: { canUsePriceColumns: boolean },
 ): ShapedList {
   const labels = canUsePriceColumns ? findPriceLabels(page.items) : [];
   const items = page.items.map((item, itemIndex) => shapeItem(item, itemIndex, labels, context));
   const priceLabels = labels.map(label => context.measurer.shapeText(label, context.style.fonts.label));
   return {
     context,
-    title: page.title,
+    page,
     box,
     items,
     arrangement: chooseArrangement(items, labels.length > 0, context),
     priceLabels,
     maxPriceWidth: measureWidest(items.flatMap(listPrices)),
     maxPriceLabelWidth: measureWidest(priceLabels),
+    unwrappedNamesHeight: sumUnwrappedHeights(items.map(item => item.name)),
+    unwrappedDescriptionsHeight: sumUnwrappedHeights(items.map(item => item.description)),
     photoCount: items.filter(item => item.imageId).length,
     descriptionCount: items.filter(item => item.description).length,
   };

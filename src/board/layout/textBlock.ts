@@ -39,7 +39,8 @@ export function balanceText(
   for (let step = 0; step < BALANCE_STEP_COUNT && rejectedWidth < best.width; step++) {
     const width = (rejectedWidth + best.width) / 2;
     const candidate = wrapText(block.shaped, block.fontSize, width);
-    const isAsGood = candidate.height <= block.height && !candidate.breaks.hasBrokenWord;
+    const hasNewBrokenWord = candidate.breaks.hasBrokenWord && !block.breaks.hasBrokenWord;
+    const isAsGood = candidate.height <= block.height && !hasNewBrokenWord;
     if (isAsGood && isAcceptable(candidate)) best = candidate;
     else rejectedWidth = width;
   }

@@ -6,12 +6,18 @@ import { REFERENCE_SIZE } from './createTextStyle';
 const UNLIMITED_WIDTH = 4000;
 const MIN_WIDTH = 0.1;
 
+const MAX_KNOWN_BREAKS_COUNT = 64;
+
 /** Two letters or digits of an alphabet that puts spaces between words. */
 const WORD_INTERIOR = /^[\p{Lu}\p{Ll}\d]{2}$/u;
 
-/** Skia rounds a width down to whole units, so the same rounding here keeps both in step. */
 export function toParagraphWidth(widthInEm: number): number {
-  return Math.floor(widthInEm * REFERENCE_SIZE);
+  return Math.round(widthInEm * REFERENCE_SIZE);
+}
+
+/** Skia rounds a width down to whole units. Rounding first makes remembered lines equal to measured ones. */
+function roundWidthDown(widthInEm: number): number {
+  return Math.max(MIN_WIDTH, Math.floor(widthInEm * REFERENCE_SIZE) / REFERENCE_SIZE);
 }
 
 function measureLines(paragraph: SkParagraph, displayText: string, maxWidth: number): LineBreaks {
@@ -50,12 +56,13 @@ export function createShapedText(
 
   function breakLines(requestedWidth: number): LineBreaks {
     if (requestedWidth >= oneLine.width) return oneLine;
-    const maxWidth = Math.max(MIN_WIDTH, requestedWidth);
+    const maxWidth = roundWidthDown(requestedWidth);
     for (const breaks of knownBreaks) {
       if (breaks.width <= maxWidth && maxWidth <= breaks.wrapWidth) return breaks;
     }
     const breaks = measureLines(getParagraph(), displayText, maxWidth);
-    knownBreaks.push(breaks);
+    knownBreaks.unshift(breaks);
+    knownBreaks.splice(MAX_KNOWN_BREAKS_COUNT);
     return breaks;
   }
 

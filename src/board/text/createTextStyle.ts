@@ -17,6 +17,11 @@ function getMinLineHeight(text: string): number {
   return FULL_HEIGHT_SCRIPT.test(text) ? FULL_HEIGHT_SCRIPT_LINE_HEIGHT : 0;
 }
 
+/** Reads the weight from an asset name such as `bitter/800ExtraBold/Bitter_800ExtraBold.ttf`. */
+function getFontWeight({ asset }: FontSpec): number {
+  return parseInt(asset.slice(asset.indexOf('/') + 1), 10);
+}
+
 /** Returns the characters to draw for the owner's `text`. */
 export function getDisplayText(text: string, font: FontSpec, locale: string): string {
   // The payload of another phone may hold line feeds, which the layout does not expect.
@@ -34,6 +39,8 @@ export function createTextStyle(
   return {
     fontFamilies,
     fontSize: REFERENCE_SIZE,
+    // Each bundled family has one face. The weight selects a matching face of a system font.
+    fontStyle: { weight: getFontWeight(font) },
     fontFeatures: [{ name: 'lnum', value: 1 }, ...smallCaps],
     heightMultiplier: Math.max(font.lineHeight, getMinLineHeight(text)),
     halfLeading: true,
