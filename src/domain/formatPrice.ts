@@ -1,19 +1,31 @@
+import currencySymbols from './currencySymbols.json';
 import { getPriceConventions, type PriceFormat } from './priceFormat';
 
-/** The country letters of "A$", "JP¥" and "$US". Hermes ignores `narrowSymbol` and leaves them in. */
+const PLAIN_SYMBOLS: Record<string, string> = currencySymbols;
+
+/** The country letters of "A$", "JP¥" and "$US". */
 const COUNTRY_QUALIFIER = /[A-Z]{1,3}(?=[$£¥])|(?<=[$£¥])\s?[A-Z]{2}\b/;
 
 /** Currencies whose plain symbol includes letters: R$, C$, T$ and E£. */
 const LETTERED_SYMBOL_CURRENCIES = ['BRL', 'NIO', 'TOP', 'EGP'];
+
+/** Hermes ignores `narrowSymbol`, so it writes a foreign currency as "A$24.50" or "MXN 24.50". */
+function applyPlainSymbol(text: string, currency: string): string {
+  const symbol = PLAIN_SYMBOLS[currency];
+  if (symbol && text.includes(currency)) {
+    // A code is followed by a space, and so is a symbol that ends in a letter.
+    const code = /\p{L}$/u.test(symbol) ? currency : new RegExp(`${currency}\\s?`);
+    return text.replace(code, () => symbol);
+  }
+  return LETTERED_SYMBOL_CURRENCIES.includes(currency) ? text : text.replace(COUNTRY_QUALIFIER, '');
+}
 
 /** Returns the price as a board shows it: the plain symbol, the currency's own decimals, never rounded. */
 export function formatPrice(priceCents: number, priceFormat: PriceFormat): string {
   const { decimalCount, currencyFormatter, fractionFormatter } = getPriceConventions(priceFormat);
   const needsFraction = decimalCount === 0 && priceCents % 100 !== 0;
   const text = (needsFraction ? fractionFormatter : currencyFormatter).format(priceCents / 100);
-  return LETTERED_SYMBOL_CURRENCIES.includes(priceFormat.currency)
-    ? text
-    : text.replace(COUNTRY_QUALIFIER, '');
+  return applyPlainSymbol(text, priceFormat.currency);
 }
 
 /** Returns the amount with no symbol or grouping, for a text field or a cell. `parsePrice` reads it back. */
