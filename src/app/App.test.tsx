@@ -1,7 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { openLibraryWithMenu, openTestLibrary } from '../../test/factories/library';
 import { createMenuDraft } from '../../test/factories/menus';
 import { createFakeServices } from '../../test/fakes/fakeServices';
+import { pressControl } from '../../test/pressControl';
 import { createTestApp, flushUpdates } from '../../test/renderApp';
 import { Text } from '../ui/Text';
 import { App } from './App';
@@ -19,11 +20,6 @@ async function createServicesWithSaveFile(text) {
   await services.fileSystem.createDirectory(SAVE_DIRECTORY);
   await services.fileSystem.writeText(`${SAVE_DIRECTORY}/library-1.json`, text);
   return services;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 describe('startup', () => {
@@ -56,7 +52,7 @@ describe('startup', () => {
     await launchApp(services);
     readText.mockRestore();
 
-    await pressButton('Try again');
+    await pressControl('button', 'Try again');
 
     expect(screen.getByRole('tab', { name: 'Menus' })).toBeOnTheScreen();
   });
@@ -64,9 +60,9 @@ describe('startup', () => {
   test('an unreadable library is replaced by an empty one only after confirmation', async () => {
     await launchApp(await createServicesWithSaveFile('{"trunc'));
 
-    await pressButton('Start with an empty library');
+    await pressControl('button', 'Start with an empty library');
     expect(screen.queryByRole('tab', { name: 'Menus' })).toBeNull();
-    await pressButton('Start empty');
+    await pressControl('button', 'Start empty');
 
     expect(screen.getByRole('tab', { name: 'Menus' })).toBeOnTheScreen();
     expect(screen.queryByText('Opened the last good copy')).toBeNull();
@@ -86,8 +82,7 @@ describe('a failed save', () => {
   test.each(['Menus', 'Screens', 'Settings'])('is shown on the %s tab', async name => {
     await renderWithFailedSave();
 
-    fireEvent.press(screen.getByRole('tab', { name }));
-    await flushUpdates();
+    await pressControl('tab', name);
 
     expect(screen.getByText('Changes aren’t saved yet')).toBeOnTheScreen();
   });
@@ -96,7 +91,7 @@ describe('a failed save', () => {
     const writeText = await renderWithFailedSave();
     writeText.mockRestore();
 
-    await pressButton('Retry saving');
+    await pressControl('button', 'Retry saving');
 
     expect(screen.queryByText('Changes aren’t saved yet')).toBeNull();
   });
@@ -133,7 +128,7 @@ describe('a render error', () => {
     const { fault } = await renderFailingComponent();
     fault.isActive = false;
 
-    await pressButton('Back to my menus');
+    await pressControl('button', 'Back to my menus');
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });

@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import type { StackParams } from '../features/routes';
+import { ScheduleRoute } from '../features/schedule/ScheduleRoute';
+import { ScreenDetailRoute } from '../features/screens/ScreenDetailRoute';
 import { useColors } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
 
@@ -17,6 +19,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
     <NavigationContainer theme={theme} initialState={initialState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ScreenDetail" component={ScreenDetailRoute} />
+        <Stack.Screen name="Schedule" component={ScheduleRoute} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import TvMinimal from 'lucide-react-native/icons/tv-minimal';
 import type { ReactElement } from 'react';
 import { MenuListRoute } from '../features/menus/MenuListRoute';
 import type { TabParams } from '../features/routes';
+import { ScreenListRoute } from '../features/screens/ScreenListRoute';
 import { RouteContainer } from '../ui/RouteContainer';
 import { TabBar } from '../ui/TabBar';
 import { TabHeader } from '../ui/TabHeader';
@@ -36,7 +37,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="MenuList" component={MenuListRoute} />
 
-      <Tab.Screen name="ScreenList" component={EmptyRoute} />
+      <Tab.Screen name="ScreenList" component={ScreenListRoute} />
 
       <Tab.Screen name="Settings" component={EmptyRoute} />
     </Tab.Navigator>

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { BoardThumbnail } from '../../board/components/BoardThumbnail';
+import { createMessageScene } from '../../board/scenes/createMessageScene';
+import { getBoardWords } from '../../domain/boardWords/getBoardWords';
+import { useLibraryQuery } from '../../store/useLibraryQuery';
+import { useColors } from '../../ui/theme';
+import { getTvPictureWidth, TvFrame } from '../../ui/TvFrame';
+import { useDeviceLocale } from '../../ui/useDeviceLocale';
+
+interface ClosedSlidePreviewProps {
+  /** Without a menu, the slide takes the style for new menus. */
+  menuId: string | undefined;
+  width: number;
+}
+
+/** The closed slide's title in the menu's style. Its opening time would be unreadable at this size. */
+export function ClosedSlidePreview({ menuId, width }: ClosedSlidePreviewProps): ReactElement {
+  const { tvBezel } = useColors();
+  const { locale } = useDeviceLocale();
+  const appearance = useLibraryQuery(queries => {
+    const menu = menuId === undefined ? undefined : queries.getMenu(menuId);
+    const styleId = menu?.styleId ?? queries.getSettings().defaultStyleId;
+    return { styleId, glow: menu?.glow ?? 0, orientation: menu?.orientation ?? 'landscape' };
+  });
+  const message = { title: getBoardWords(locale).closed, caption: '', detail: '' };
+  return (
+    <TvFrame width={width}>
+      <BoardThumbnail
+        scene={createMessageScene(message, appearance, locale)}
+        width={getTvPictureWidth(width)}
+        backgroundColor={tvBezel}
+      />
+    </TvFrame>
+  );
+}

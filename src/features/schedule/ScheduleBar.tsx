@@ -1,0 +1,82 @@
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { MINUTES_PER_DAY } from '../../domain/weekTime';
+import { Icon, ICON_SIZE } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/typography';
+import { getAxisFraction, type MinuteSpan } from './weekAxis';
+
+const BAR_LABEL_INSET = 10;
+const BAR_HEIGHT = 38;
+const BAR_RADIUS = 11;
+const MIN_BAR_WIDTH = 6;
+const MIN_MOON_WIDTH = 18;
+
+/** The mean advance of a label's characters at the default text size, rounded up. */
+const CHARACTER_WIDTH = 7;
+
+interface ScheduleBarProps {
+  span: MinuteSpan;
+  axis: MinuteSpan;
+  trackWidth: number;
+  label: string;
+  isToday: boolean;
+}
+
+/** One day's opening hours on the axis. A label that does not fit in the bar moves to its roomier side. */
+export function ScheduleBar({ span, axis, trackWidth, label, isToday }: ScheduleBarProps): ReactElement {
+  const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+  const getX = (minute: number): number => getAxisFraction(axis, minute) * trackWidth;
+
+  const left = getX(span.start);
+  const width = Math.max(MIN_BAR_WIDTH, getX(span.end) - left);
+  const overnightWidth = Math.max(0, getX(span.end) - getX(MINUTES_PER_DAY));
+  const labelWidth = label.length * CHARACTER_WIDTH * fontScale + BAR_LABEL_INSET;
+  const isLabelInside = labelWidth <= width - overnightWidth;
+
+  const spaceAfter = trackWidth - left - width;
+  const outsidePosition =
+    spaceAfter >= left
+      ? { left: left + width + SPACING.small }
+      : { right: trackWidth - left + SPACING.small };
+  const labelPosition = isLabelInside ? { left: left + BAR_LABEL_INSET } : outsidePosition;
+
+  return (
+    <View style={styles.track}>
+      <View style={[styles.bar, isToday && styles.todayBar, { left, width }]}>
+        <View style={[styles.overnight, { width: overnightWidth }]}>
+          {overnightWidth >= MIN_MOON_WIDTH && <Icon icon={Moon} size={ICON_SIZE.tiny} color="onPrimary" />}
+        </View>
+      </View>
+      <Text
+        variant="footnote"
+        weight="semibold"
+        color={isToday && isLabelInside ? 'onStatus' : 'textPrimary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={[styles.label, !isLabelInside && styles.outsideLabel, labelPosition]}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: { height: BAR_HEIGHT, justifyContent: 'center' },
+  bar: {
+    height: BAR_HEIGHT,
+    alignItems: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: BAR_RADIUS,
+    backgroundColor: colors.successSubtle,
+  },
+  todayBar: { backgroundColor: colors.success },
+  overnight: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primary },
+  label: { position: 'absolute' },
+  outsideLabel: { backgroundColor: colors.surface },
+}));

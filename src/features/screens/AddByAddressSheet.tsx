@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { parseAddressInput } from '../../network/client/playerAddress';
+import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
+import { BottomSheet } from '../../ui/BottomSheet';
+import { Button } from '../../ui/Button';
+import { FieldError } from '../../ui/FieldError';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { SPACING } from '../../ui/tokens';
+import { useSheet } from '../../ui/useSheet';
+import { EXAMPLE_HOST, WaitingTv } from './WaitingTv';
+
+const PICTURE_WIDTH = 150;
+
+const ERROR_MESSAGES = {
+  invalidHost: `Enter an address like ${EXAMPLE_HOST}.`,
+  publicHost: 'That address isn’t on a local network. Check the numbers on the TV.',
+  invalidPort: 'Enter a port from 1 to 65535, or leave it empty.',
+  unreachable: 'No TV answered at that address. Check the numbers and the Wi-Fi.',
+  protocolMismatch: 'Update the TV app, then try again.',
+  duplicateId: 'That TV is a copy of one you already have. Reinstall the player on it, then try again.',
+};
+
+interface AddByAddressSheetProps {
+  /** `onAdded` and `onAlreadySaved` run after the sheet has closed. */
+  onAdded: (screenId: string) => void;
+  onAlreadySaved: (screenId: string) => void;
+  onClose: () => void;
+}
+
+export function AddByAddressSheet({
+  onAdded,
+  onAlreadySaved,
+  onClose,
+}: AddByAddressSheetProps): ReactElement {
+  const network = usePlayerNetwork();
+  const { sheetRef, closeSheet } = useSheet();
+  const [fields, setFields] = useState({ host: '', port: '' });
+  const [error, setError] = useState<keyof typeof ERROR_MESSAGES | null>(null);
+  const [isConnecting, setIsConnecting] = useState(false);
+
+  function changeFields(changes: Partial<typeof fields>): void {
+    setFields({ ...fields, ...changes });
+    setError(null);
+  }
+
+  async function connectToTv(): Promise<void> {
+    if (isConnecting) return;
+    const input = parseAddressInput(fields.host, fields.port);
+    if ('error' in input) return setError(input.error);
+
+    setError(null);
+    setIsConnecting(true);
+    const result = await network.addScreenByAddress(input.address);
+    setIsConnecting(false);
+    if (result.status === 'added') closeSheet(() => onAdded(result.screenId));
+    else if (result.status === 'alreadySaved') closeSheet(() => onAlreadySaved(result.screenId));
+    else setError(result.status);
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      title="Add by address"
+      footer={
+        <Button
+          label={isConnecting ? 'Connecting…' : 'Connect'}
+          isBusy={isConnecting}
+          onPress={connectToTv}
+        />
+      }
+      onClose={onClose}
+    >
+      <View style={styles.hint}>
+        <WaitingTv width={PICTURE_WIDTH} />
+        <Text variant="callout" color="textSecondary" style={styles.hintText}>
+          Type the numbers your TV shows under “Ready for a menu”.
+        </Text>
+      </View>
+      <View>
+        <View style={styles.fields}>
+          <TextField
+            label="Address"
+            placeholder={EXAMPLE_HOST}
+            value={fields.host}
+            isInvalid={error !== null && error !== 'invalidPort'}
+            inputMode="decimal"
+            autoFocus
+            onChangeText={host => changeFields({ host })}
+            onSubmitEditing={connectToTv}
+            style={styles.host}
+          />
+          <TextField
+            label="Port"
+            placeholder="Optional"
+            value={fields.port}
+            isInvalid={error === 'invalidPort'}
+            inputMode="numeric"
+            onChangeText={port => changeFields({ port })}
+            onSubmitEditing={connectToTv}
+            style={styles.port}
+          />
+        </View>
+        <FieldError message={error && ERROR_MESSAGES[error]} />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', alignItems: 'center', gap: SPACING.padding, marginBottom: SPACING.tiny },
+  hintText: { flex: 1 },
+  fields: { flexDirection: 'row', gap: SPACING.control },
+  host: { flex: 2 },
+  port: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import Cast from 'lucide-react-native/icons/cast';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useLibrary } from '../../store/LibraryContext';
+import { useLibraryQuery } from '../../store/useLibraryQuery';
+import { BottomSheet } from '../../ui/BottomSheet';
+import { Button } from '../../ui/Button';
+import { SPACING } from '../../ui/tokens';
+import { useLayout } from '../../ui/useLayout';
+import { useSheet } from '../../ui/useSheet';
+import { useNetworkStatus } from '../status/useNetworkStatus';
+import { useScreenStatus } from '../status/useScreenStatuses';
+import { MenuOption } from './MenuOption';
+
+const COLUMN_COUNT = 2;
+const COLUMN_GAP = 14;
+const INITIAL_ROW_COUNT = 4;
+
+interface AssignMenuSheetProps {
+  screenId: string;
+  /** Runs after the sheet has closed. A successful publish assigns the menu. */
+  onPublish: (menuId: string) => void;
+  onClose: () => void;
+}
+
+export function AssignMenuSheet({ screenId, onPublish, onClose }: AssignMenuSheetProps): ReactElement {
+  const library = useLibrary();
+  const { sheetRef, closeSheet } = useSheet();
+  const screen = useScreenStatus(screenId);
+  const canPublish = useNetworkStatus().isAvailable && screen?.isCompatible;
+  const optionWidth = Math.floor((useLayout().contentWidth - COLUMN_GAP) / COLUMN_COUNT);
+  const menus = useLibraryQuery(queries =>
+    [...queries.listMenus()]
+      .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
+      .map(({ id, name }) => ({ id, name })),
+  );
+  const [selectedMenu, setSelectedMenu] = useState(screen?.assignedMenu ?? menus[0] ?? null);
+
+  function assignMenu(): void {
+    library.updateScreen(screenId, { assignedMenuId: selectedMenu?.id ?? null });
+    closeSheet();
+  }
+
+  const footer =
+    selectedMenu && canPublish ? (
+      <>
+        <Button
+          label={`Publish ${selectedMenu.name}`}
+          variant="accent"
+          icon={Cast}
+          onPress={() => closeSheet(() => onPublish(selectedMenu.id))}
+        />
+        <Button label="Assign, publish later" variant="plain" onPress={assignMenu} />
+      </>
+    ) : (
+      <Button label={`Assign ${selectedMenu?.name ?? 'no menu'}`} onPress={assignMenu} />
+    );
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      title={`Menu for ${screen?.name ?? 'this screen'}`}
+      subtitle={
+        !selectedMenu && screen?.publishedMenu
+          ? `The TV keeps playing ${screen.publishedMenu.name}.`
+          : undefined
+      }
+      isScrollable={false}
+      footer={footer}
+      contentStyle={styles.sheetContent}
+      onClose={onClose}
+    >
+      <FlatList
+        data={[...menus, null].map(menu => ({ key: menu?.id ?? 'none', menu }))}
+        numColumns={COLUMN_COUNT}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        columnWrapperStyle={styles.row}
+        contentContainerStyle={styles.grid}
+        alwaysBounceVertical={false}
+        renderItem={({ item: { menu } }) => (
+          <MenuOption
+            menu={menu}
+            width={optionWidth}
+            isSelected={menu?.id === selectedMenu?.id}
+            isPlaying={menu !== null && menu.id === screen?.publishedMenu?.id}
+            onPress={() => setSelectedMenu(menu)}
+          />
+        )}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list takes over the sheet's padding, so that it does not clip the selection ring.
+  sheetContent: { paddingHorizontal: 0, paddingTop: 0 },
+  grid: { paddingHorizontal: SPACING.margin, paddingTop: SPACING.padding },
+  row: { justifyContent: 'space-between', paddingBottom: SPACING.padding },
+});

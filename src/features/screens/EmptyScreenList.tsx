@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { ScanIndicator } from '../../ui/ScanIndicator';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { RADIUS, SHADOW, SPACING } from '../../ui/tokens';
+import { useLayout } from '../../ui/useLayout';
+import { SampleTv } from './SampleTv';
+import { TvSetupSteps } from './TvSetupSteps';
+
+const STATUS_ROW_HEIGHT = 72;
+const SCAN_INDICATOR_SIZE = 36;
+
+/** On a shorter phone the picture would push the steps out of view. */
+const MIN_PICTURE_WINDOW_HEIGHT = 700;
+
+interface EmptyScreenListProps {
+  isScanning: boolean;
+  hasBanner: boolean;
+  onScan: () => void;
+  onAddByAddress: () => void;
+}
+
+export function EmptyScreenList({
+  isScanning,
+  hasBanner,
+  onScan,
+  onAddByAddress,
+}: EmptyScreenListProps): ReactElement {
+  const styles = useStyles();
+  const { contentWidth } = useLayout();
+  const hasPicture = useWindowDimensions().height >= MIN_PICTURE_WINDOW_HEIGHT && !hasBanner;
+  return (
+    <View style={styles.content}>
+      {hasPicture && <SampleTv width={contentWidth - SPACING.margin} />}
+      <Text role="heading" variant="title1">
+        Let’s find your TV
+      </Text>
+      <TvSetupSteps />
+      <View style={styles.statusRow}>
+        {isScanning ? (
+          <View style={styles.status}>
+            <ScanIndicator size={SCAN_INDICATOR_SIZE} />
+            <Text variant="headline">Scanning…</Text>
+          </View>
+        ) : (
+          <Button size="small" label="Scan again" onPress={onScan} />
+        )}
+        <Button size="small" variant="secondary" label="Add by address" onPress={onAddByAddress} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  content: { flexGrow: 1, gap: SPACING.margin, paddingTop: SPACING.control },
+  statusRow: {
+    minHeight: STATUS_ROW_HEIGHT,
+    marginTop: 'auto',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: SPACING.control,
+    padding: SPACING.group,
+    borderRadius: RADIUS.group,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOW.group,
+  },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control },
+}));

@@ -1,0 +1,76 @@
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getBoardRadius } from '../../ui/BoardFrame';
+import { Icon, ICON_SIZE } from '../../ui/Icon';
+import { SelectionRing } from '../../ui/SelectionRing';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { BOARD_ASPECT_RATIO, OUTLINE_WIDTH, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { useHaptics } from '../../ui/useHaptics';
+import { MenuThumbnail } from '../menus/MenuThumbnail';
+import type { MenuReference } from '../status/ScreenStatus';
+
+interface MenuOptionProps {
+  /** Null is the "No menu" option. */
+  menu: MenuReference | null;
+  width: number;
+  isSelected: boolean;
+  isPlaying: boolean;
+  onPress: () => void;
+}
+
+export function MenuOption({ menu, width, isSelected, isPlaying, onPress }: MenuOptionProps): ReactElement {
+  const styles = useStyles();
+  const triggerHaptic = useHaptics();
+  const name = menu?.name ?? 'No menu';
+  const radius = getBoardRadius(width);
+  return (
+    <Touchable
+      role="radio"
+      aria-label={isPlaying ? `${name}, on now` : name}
+      aria-checked={isSelected}
+      onPress={() => {
+        triggerHaptic('selection');
+        onPress();
+      }}
+      style={[styles.option, { width }]}
+    >
+      <View aria-hidden>
+        {menu ? (
+          <MenuThumbnail menuId={menu.id} width={width} />
+        ) : (
+          <View style={[styles.noMenu, { borderRadius: radius }]}>
+            <Icon icon={CircleOff} size={ICON_SIZE.tile} color="textSecondary" />
+          </View>
+        )}
+        {isSelected && <SelectionRing radius={radius} />}
+      </View>
+      <View style={styles.caption}>
+        <Text variant="title3" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        {isPlaying && (
+          <Text variant="caption" weight="medium" color="textSecondary">
+            On now
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  option: { gap: SPACING.control },
+  noMenu: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    aspectRatio: BOARD_ASPECT_RATIO,
+    borderWidth: OUTLINE_WIDTH,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+  },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { StatusDot } from '../../ui/StatusDot';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import { useLayout } from '../../ui/useLayout';
+import { ScreenThumbnail } from '../publish/ScreenThumbnail';
+import type { ScreenStatus } from '../status/ScreenStatus';
+import { CONNECTION_LABELS } from './screenText';
+
+const ROW_HEIGHT = 72;
+const THUMBNAIL_WIDTH = 72;
+const MIN_THUMBNAIL_CONTENT_WIDTH = 320;
+
+interface NewTvRowProps {
+  screen: ScreenStatus;
+  onSetUp: () => void;
+}
+
+export function NewTvRow({ screen, onSetUp }: NewTvRowProps): ReactElement {
+  const { contentWidth, isLargeText } = useLayout();
+  const hasThumbnail = !isLargeText && contentWidth >= MIN_THUMBNAIL_CONTENT_WIDTH;
+  const label = `New TV found, ${screen.name}, ${CONNECTION_LABELS[screen.connection].toLowerCase()}`;
+  return (
+    <View style={styles.row}>
+      {hasThumbnail && <ScreenThumbnail screen={screen} width={THUMBNAIL_WIDTH} />}
+      <View accessible aria-label={label} style={styles.text}>
+        <Text variant="headline">New TV found</Text>
+        <View style={styles.nameRow}>
+          <StatusDot isOnline={screen.connection === 'online'} />
+          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.text}>
+            {screen.name}
+          </Text>
+        </View>
+        {!screen.isCompatible && (
+          <Text variant="footnote" color="danger">
+            Update the TV app
+          </Text>
+        )}
+      </View>
+      <Button size="small" label="Set up" accessibilityLabel={`Set up ${screen.name}`} onPress={onSetUp} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.group,
+    paddingHorizontal: SPACING.padding,
+    paddingVertical: SPACING.control,
+  },
+  text: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+});
