@@ -3,7 +3,7 @@ import Animated from 'react-native-reanimated';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import { createThemedStyles } from '../../ui/theme';
 import { useTransitionStyle } from '../../ui/useTransitionStyle';
-import { MenuPicture } from './MenuPicture';
+import { PayloadPicture } from './PayloadPicture';
 
 const EDGE_WIDTH = 2;
 
@@ -20,7 +20,7 @@ export function MenuWipe({ payload, width, fraction }: MenuWipeProps): ReactElem
   const transitionStyle = useTransitionStyle('width');
   return (
     <Animated.View style={[styles.wipe, transitionStyle, { width: width * fraction }]}>
-      <MenuPicture payload={payload} width={width} />
+      <PayloadPicture payload={payload} width={width} />
     </Animated.View>
   );
 }

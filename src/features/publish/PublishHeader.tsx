@@ -5,7 +5,7 @@ import { BoardFrame } from '../../ui/BoardFrame';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import type { SheetText } from './getSheetText';
-import { MenuPicture } from './MenuPicture';
+import { PayloadPicture } from './PayloadPicture';
 
 interface PublishHeaderProps extends SheetText {
   payload: MenuPayload;
@@ -17,7 +17,7 @@ export function PublishHeader({ payload, boardWidth, title, message }: PublishHe
     <View style={styles.header}>
       <View aria-hidden style={styles.board}>
         <BoardFrame width={boardWidth} hasShadow>
-          <MenuPicture payload={payload} width={boardWidth} />
+          <PayloadPicture payload={payload} width={boardWidth} />
         </BoardFrame>
       </View>
       <Text role="heading" variant="title1" align="center" numberOfLines={2}>

@@ -13,7 +13,7 @@ import { Icon, ICON_SIZE } from '../../ui/Icon';
 import { createThemedStyles } from '../../ui/theme';
 import { DURATION_MS, RADIUS, SPACING, SPRING } from '../../ui/tokens';
 import { getTvPictureWidth, TvFrame } from '../../ui/TvFrame';
-import { MenuPicture } from './MenuPicture';
+import { PayloadPicture } from './PayloadPicture';
 
 const CHECK_SIZE = 60;
 const GLOW_DURATION_MS = 400;
@@ -39,7 +39,7 @@ export function PublishedPicture({ payload, width }: { payload: MenuPayload; wid
           ]}
         />
         <TvFrame width={width}>
-          <MenuPicture payload={payload} width={getTvPictureWidth(width)} />
+          <PayloadPicture payload={payload} width={getTvPictureWidth(width)} />
         </TvFrame>
       </View>
       <Animated.View style={[styles.check, checkStyle]}>

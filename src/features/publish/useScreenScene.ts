@@ -1,14 +1,28 @@
 import { useMemo } from 'react';
-import { createSlideScene } from '../../board/scenes/createSlideScene';
+import { createWaitingScene } from '../../board/scenes/createWaitingScene';
 import type { Scene } from '../../board/scenes/Scene';
-import { getDisplayedPayload } from '../../protocol/getDisplayedPayload';
+import { formatAddress } from '../../network/client/playerAddress';
 import { useLibraryQuery } from '../../store/useLibraryQuery';
+import { useCurrentTime } from '../../ui/useCurrentTime';
 import type { ScreenStatus } from '../status/ScreenStatus';
+import { createSnapshotScene } from './createSnapshotScene';
 
 /** Returns the picture on a TV, or null for a black one. */
-export function useScreenScene(screen: ScreenStatus): Scene | null {
-  const snapshot = useLibraryQuery(queries => queries.getSnapshot(screen.id));
-  const payload = useMemo(() => snapshot && getDisplayedPayload(snapshot), [snapshot]);
-  if (!payload || screen.isPlayerEmpty || screen.scheduleState === 'closed') return null;
-  return createSlideScene(payload.menu, payload.locale);
+export function useScreenScene({
+  id,
+  name,
+  address,
+  scheduleState,
+  isPlayerEmpty,
+}: ScreenStatus): Scene | null {
+  const snapshot = useLibraryQuery(queries => queries.getSnapshot(id));
+  const currentTime = useCurrentTime();
+  const addressText = formatAddress(address);
+  return useMemo(
+    () =>
+      snapshot && !isPlayerEmpty
+        ? createSnapshotScene(snapshot, scheduleState, currentTime)
+        : createWaitingScene(name, addressText),
+    [snapshot, isPlayerEmpty, scheduleState, currentTime, name, addressText],
+  );
 }
