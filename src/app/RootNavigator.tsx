@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { MenuEditorRoute } from '../features/editor/MenuEditorRoute';
+import { GROW_DURATION_MS } from '../features/menus/GrowFromThumbnail';
 import type { StackParams } from '../features/routes';
 import { ScheduleRoute } from '../features/schedule/ScheduleRoute';
 import { ScreenDetailRoute } from '../features/screens/ScreenDetailRoute';
@@ -21,6 +23,13 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ScreenDetail" component={ScreenDetailRoute} />
         <Stack.Screen name="Schedule" component={ScheduleRoute} />
+        <Stack.Screen
+          name="MenuEditor"
+          component={MenuEditorRoute}
+          options={({ route }) =>
+            route.params.thumbnailFrame ? { animation: 'fade', animationDuration: GROW_DURATION_MS } : {}
+          }
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

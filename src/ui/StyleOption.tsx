@@ -9,6 +9,8 @@ import { useHaptics } from './useHaptics';
 
 interface StyleOptionProps {
   label: string;
+  /** For a picture too narrow for its label, which screen readers still read. */
+  isLabelHidden?: boolean;
   /** The width of the picture. */
   width: number;
   isSelected: boolean;
@@ -17,7 +19,14 @@ interface StyleOptionProps {
   children: ReactNode;
 }
 
-export function StyleOption({ label, width, isSelected, onPress, children }: StyleOptionProps): ReactElement {
+export function StyleOption({
+  label,
+  isLabelHidden = false,
+  width,
+  isSelected,
+  onPress,
+  children,
+}: StyleOptionProps): ReactElement {
   const triggerHaptic = useHaptics();
   return (
     <Touchable
@@ -34,15 +43,17 @@ export function StyleOption({ label, width, isSelected, onPress, children }: Sty
         {children}
         {isSelected && <SelectionRing radius={getBoardRadius(width)} />}
       </View>
-      <Text
-        variant="footnote"
-        weight={isSelected ? 'bold' : 'medium'}
-        color={isSelected ? 'textPrimary' : 'textSecondary'}
-        align="center"
-        numberOfLines={1}
-      >
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text
+          variant="footnote"
+          weight={isSelected ? 'bold' : 'medium'}
+          color={isSelected ? 'textPrimary' : 'textSecondary'}
+          align="center"
+          numberOfLines={1}
+        >
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

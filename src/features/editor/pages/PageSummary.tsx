@@ -1,0 +1,60 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, ICON_SIZE } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { useLayout } from '../../../ui/useLayout';
+import { formatCount } from '../../../ui/wording';
+import { useEditorSession, useEditorState, usePageQuery } from '../EditorSessionContext';
+import { listPageSlides } from '../preview/previewSlides';
+
+/** The row that opens the page's settings, with the heading of the sold-out column. */
+export function PageSummary({ pageId }: { pageId: string }): ReactElement | null {
+  const { openPanel } = useEditorSession();
+  const { isLargeText } = useLayout();
+  const slideCount = useEditorState(state => listPageSlides(state).length);
+  const page = usePageQuery(pageId, ({ items, dwellSeconds }) => ({ itemCount: items.length, dwellSeconds }));
+  if (!page) return null;
+
+  const facts = [
+    page.itemCount > 0 && formatCount(page.itemCount, 'item'),
+    slideCount > 1 ? `${slideCount} slides` : `${page.dwellSeconds} sec`,
+  ].filter(Boolean);
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="button"
+        aria-label={`Page settings, ${facts.join(', ')}`}
+        feedback="dim"
+        onPress={() => openPanel({ kind: 'pageSettings', shouldFocusTitle: false })}
+        style={styles.button}
+      >
+        <View style={styles.icon}>
+          <Icon icon={SlidersHorizontal} size={ICON_SIZE.small} />
+        </View>
+        <Text variant="label" numberOfLines={1}>
+          Page settings
+        </Text>
+        <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.facts}>
+          {facts.join(' · ')}
+        </Text>
+        <Icon icon={ChevronRight} size={ICON_SIZE.tiny} color="textSecondary" />
+      </Touchable>
+      {page.itemCount > 0 && !isLargeText && (
+        <Text aria-hidden variant="caption" weight="medium" color="textSecondary">
+          Sold out
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control, paddingRight: SPACING.margin },
+  button: { flex: 1, minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
+  icon: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
+  facts: { flexShrink: 1, marginLeft: SPACING.control, marginRight: SPACING.tiny },
+});

@@ -1,0 +1,118 @@
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import DraggableFlatList, { ScaleDecorator, type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SPRING } from './tokens';
+import { announceMessage } from './useAnnouncement';
+import { useHaptics } from './useHaptics';
+
+const LIFTED_SCALE = 1.02;
+/** Longer than the distance at which a scroll begins, so that the list scrolls unless a row is lifted. */
+const DRAG_ACTIVATION_DISTANCE = 12;
+
+const MOVE_ACTIONS = {
+  vertical: [
+    { name: 'moveEarlier', label: 'Move up' },
+    { name: 'moveLater', label: 'Move down' },
+  ],
+  horizontal: [
+    { name: 'moveEarlier', label: 'Move earlier' },
+    { name: 'moveLater', label: 'Move later' },
+  ],
+};
+
+export interface SortableRow {
+  id: string;
+  isDragging: boolean;
+  startDrag: () => void;
+  /** The screen reader's alternative to dragging. Spread it on the row's accessible element. */
+  moveActionProps: Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
+}
+
+interface SortableListProps {
+  ids: string[];
+  /** A new `renderRow` or `onMove` re-renders every row, so memoize both. */
+  renderRow: (row: SortableRow) => ReactElement;
+  onMove: (id: string, index: number) => void;
+  direction?: keyof typeof MOVE_ACTIONS;
+  /** The list scrolls to this row when the value changes. */
+  visibleId?: string | null;
+  initialRowCount: number;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** The only importer of react-native-draggable-flatlist, which needs a patch after React Native 0.86. */
+export function SortableList({
+  ids,
+  renderRow,
+  onMove,
+  direction = 'vertical',
+  visibleId,
+  initialRowCount,
+  contentStyle,
+}: SortableListProps): ReactElement {
+  const triggerHaptic = useHaptics();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlatList<string>>(null);
+  const rowCount = ids.length;
+
+  const scrollToVisibleRow = useEffectEvent(() => {
+    const index = visibleId ? ids.indexOf(visibleId) : -1;
+    if (index !== -1)
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
+  });
+  useEffect(() => {
+    // A row that was just added has no position until the next layout.
+    const frame = requestAnimationFrame(() => scrollToVisibleRow());
+    return () => cancelAnimationFrame(frame);
+  }, [visibleId]);
+
+  const renderItem = useCallback(
+    ({ item: id, isActive, drag, getIndex }: RenderItemParams<string>) => {
+      const moveActionProps: SortableRow['moveActionProps'] = {
+        accessibilityActions: MOVE_ACTIONS[direction],
+        onAccessibilityAction({ nativeEvent: { actionName } }) {
+          const index = (getIndex() ?? 0) + (actionName === 'moveEarlier' ? -1 : 1);
+          if (index < 0 || index >= rowCount) return;
+          onMove(id, index);
+          announceMessage(`Moved to position ${index + 1} of ${rowCount}`);
+        },
+      };
+      return (
+        <ScaleDecorator activeScale={LIFTED_SCALE}>
+          {renderRow({ id, isDragging: isActive, startDrag: drag, moveActionProps })}
+        </ScaleDecorator>
+      );
+    },
+    [direction, onMove, renderRow, rowCount],
+  );
+
+  return (
+    <DraggableFlatList
+      ref={listRef}
+      data={ids}
+      keyExtractor={id => id}
+      renderItem={renderItem}
+      horizontal={direction === 'horizontal'}
+      showsHorizontalScrollIndicator={false}
+      initialNumToRender={initialRowCount}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      animationConfig={SPRING}
+      onDragBegin={() => triggerHaptic('lightImpact')}
+      onRelease={() => triggerHaptic('lightImpact')}
+      onDragEnd={({ from, to }) => {
+        const id = ids[from];
+        if (id !== undefined && from !== to) onMove(id, to);
+      }}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+      }
+      containerStyle={styles.container}
+      style={direction === 'vertical' && styles.container}
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });
