@@ -22,7 +22,7 @@ function createComponentProject(platform) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    testEnvironment: '<rootDir>/test/setup/SkiaEnvironment.js',
     resolver: 'react-native-reanimated/jest/resolver.js',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     setupFiles: ['<rootDir>/test/setup/setUpComponentTests.ts'],
@@ -47,7 +47,7 @@ module.exports = {
     {
       displayName: 'skia',
       testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.skia.test.ts'],
-      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      testEnvironment: '<rootDir>/test/setup/SkiaEnvironment.js',
       transformIgnorePatterns,
     },
     createComponentProject('ios'),

@@ -100,11 +100,12 @@ test('the sheet stays open when sharing is cancelled', async () => {
 
 test('a failed write is explained', async () => {
   const { fileSystem } = await renderExportSheet();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   jest.spyOn(fileSystem, 'writeText').mockRejectedValueOnce(new Error('ENOSPC'));
 
   await pressButton(/^Spreadsheet/);
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Free some space/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/free some space/);
 });
 
 test('a failed share is explained', async () => {

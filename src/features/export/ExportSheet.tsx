@@ -17,7 +17,8 @@ import { useMenuExport, type ExportState } from './useMenuExport';
 const PICTURE_WIDTH = 200;
 
 const ERROR_MESSAGES: Partial<Record<ExportState['status'], string>> = {
-  writeFailed: 'The export couldn’t be made. Your menu is safe. Free some space on this phone and try again.',
+  writeFailed:
+    'The export couldn’t be made. Your menu is safe. If this phone is full, free some space and try again.',
   shareFailed: 'The export couldn’t be shared. Try again, or choose another app.',
 };
 

@@ -30,7 +30,9 @@ export function useMenuExport(menu: MenuDocument, onShared: () => void): MenuExp
     const onProgress = (completedCount: number, totalCount: number): void =>
       setState({ status: 'drawing', completedCount, totalCount });
     const job = { menu, priceFormat, fileSystem, board, signal, onProgress };
-    const files = await writeExportFiles(format, job).catch(() => null);
+    const files = await writeExportFiles(format, job).catch((error: unknown) =>
+      console.warn(`Could not export format "${format}"`, error),
+    );
     if (signal.aborted) return { status: 'idle' };
     if (!files) return { status: 'writeFailed' };
 
