@@ -1,8 +1,7 @@
 import { Bonjour } from 'bonjour-service';
 import { PROTOCOL_VERSION, SERVICE_TYPE } from '../../src/protocol/constants';
+import { WILDCARD_HOST } from './formatPlayerAddress';
 import type { PlayerDevice } from './PlayerDevice';
-
-const ALL_INTERFACES = '0.0.0.0';
 
 /**
  * Advertises `device` over mDNS on the interface whose address is `host`, and keeps its TXT record current.
@@ -11,7 +10,7 @@ const ALL_INTERFACES = '0.0.0.0';
 export function advertisePlayer(device: PlayerDevice, host: string, port: number): () => Promise<void> {
   // A multicast socket receives nothing unless it is bound to the wildcard address.
   // bonjour-service passes these options to multicast-dns, but its types omit them.
-  const socketOptions: object = host === ALL_INTERFACES ? {} : { interface: host, bind: ALL_INTERFACES };
+  const socketOptions: object = host === WILDCARD_HOST ? {} : { interface: host, bind: WILDCARD_HOST };
   const bonjour = new Bonjour(socketOptions, (error: Error) => console.warn(`mDNS: ${error.message}`));
 
   function publishService(): void {

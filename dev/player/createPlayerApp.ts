@@ -1,4 +1,5 @@
 import express, { type ErrorRequestHandler, type Express } from 'express';
+import { createPictureRouter } from './createPictureRouter';
 import { createProtocolRouter } from './createProtocolRouter';
 import type { PlayerDevice } from './PlayerDevice';
 import { RequestError } from './RequestError';
@@ -9,9 +10,10 @@ const sendError: ErrorRequestHandler = (error: Error & { status?: number }, _req
   response.status(error.status ?? 500).json({ error: error.message });
 };
 
-export function createPlayerApp(device: PlayerDevice): Express {
+export function createPlayerApp(device: PlayerDevice, host: string): Express {
   const app = express();
   app.use(createProtocolRouter(device));
+  app.use(createPictureRouter(device, host));
   app.use(request => {
     throw new RequestError(404, `No endpoint matches ${request.method} ${request.path}`);
   });

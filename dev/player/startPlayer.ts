@@ -5,9 +5,9 @@ import { DEFAULT_PLAYER_PORT } from '../../src/protocol/constants';
 import { systemClock, type Clock } from '../../src/services/Clock';
 import { advertisePlayer } from './advertisePlayer';
 import { createPlayerApp } from './createPlayerApp';
+import { LOOPBACK_HOST, WILDCARD_HOST } from './formatPlayerAddress';
 import { PlayerDevice } from './PlayerDevice';
 
-const LOOPBACK_HOST = '127.0.0.1';
 const DEFAULT_NAME = 'Menu Board TV';
 
 export interface PlayerOptions {
@@ -55,7 +55,7 @@ export async function startPlayer({
   const device = new PlayerDevice({ dataDirectory, id, name, clock, hasExtendedMenu });
   if (startTimeMs !== undefined) device.setTime(startTimeMs);
 
-  const server = createServer(createPlayerApp(device)).listen(requestedPort, host);
+  const server = createServer(createPlayerApp(device, host)).listen(requestedPort, host);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   const stopAdvertising = shouldAdvertise ? advertisePlayer(device, host, port) : undefined;
@@ -67,5 +67,6 @@ export async function startPlayer({
     await Promise.all([once(server, 'close'), stopAdvertising?.()]);
   }
 
-  return { id: device.getInfo().id, host, port, url: `http://${host}:${port}`, device, stop };
+  const url = `http://${host === WILDCARD_HOST ? LOOPBACK_HOST : host}:${port}`;
+  return { id: device.getInfo().id, host, port, url, device, stop };
 }
