@@ -4,10 +4,17 @@ import type { StandInTv } from '../../dev/preview/server/StandInTv';
 import { expect, scene } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
 
+const THUMBNAIL_TIMEOUT_MS = 60_000;
 const LONG_SCREEN_NAME = 'Upstairs function room balcony';
 
 async function pressButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Thumbnails render one at a time, after those of the library behind the sheet. */
+async function waitForThumbnails(page: Page, expectedCount: number): Promise<void> {
+  const thumbnails = page.getByRole('dialog').getByTestId('board-thumbnail-image');
+  await expect(thumbnails).toHaveCount(expectedCount, { timeout: THUMBNAIL_TIMEOUT_MS });
 }
 
 /** Matches the relayed requests to `tv` whose path starts with `path`. */
@@ -32,11 +39,11 @@ scene('several screens', async ({ page, phone, venue, capture }) => {
       const { library } = seeder;
       [frontBar, window].forEach(seeder.addScreen);
       const { dinner, cocktails, bakery } = await seedSampleLibrary(seeder, { frontBar, window });
-      await seeder.publishMenu(bakery, backBar);
       seeder.setAge(3_600_000);
       await seeder.publishMenu(cocktails, garden);
       await garden.powerOff();
       seeder.setAge(0);
+      await seeder.publishMenu(bakery, backBar);
       for (const [index, item] of (library.getMenu(dinner)?.pages[1]?.items.slice(0, 3) ?? []).entries()) {
         imageIds.push(await seeder.addPhoto(await createSamplePhoto(index)));
         library.updateItem(dinner, item.id, { imageId: imageIds[index] });
@@ -48,6 +55,7 @@ scene('several screens', async ({ page, phone, venue, capture }) => {
   await page.getByRole('checkbox', { name: 'Window' }).click();
   await page.getByRole('checkbox', { name: 'Beer Garden' }).click();
   await expect(page.getByText('Update the TV app first')).toBeVisible();
+  await waitForThumbnails(page, 5);
   await capture('choose');
 
   let failRequests = (): void => undefined;
@@ -57,24 +65,29 @@ scene('several screens', async ({ page, phone, venue, capture }) => {
   }
   await pressButton(page, 'Publish to 3 screens');
   await expect(page.getByText('Live now')).toBeVisible();
+  await waitForThumbnails(page, 6);
   await capture('sending');
 
   failRequests();
   await expect(page.getByText('Live on 1 of 3 screens')).toBeVisible();
+  await waitForThumbnails(page, 5);
   await capture('results');
 });
 
 scene('first TV', async ({ page, phone, venue, capture }) => {
   await phone.launchApp({ seed: seedSampleLibrary });
   await pressButton(page, 'Publish Dinner');
+  await waitForThumbnails(page, 1);
   await capture('no-screens');
 
   await venue.startTv({ name: 'Front Bar' });
   await expect(page.getByRole('checkbox')).toBeChecked();
+  await waitForThumbnails(page, 2);
   await capture('new-tv');
 
   await pressButton(page, 'Publish to 1 screen');
   await expect(page.getByText('Dinner is live')).toBeVisible();
+  await waitForThumbnails(page, 1);
   await capture('published');
 });
 
@@ -88,12 +101,14 @@ scene('no Wi-Fi', async ({ page, phone, venue, capture }) => {
     seed: seeder => seedSampleLibrary(seeder, tvs),
   });
   await pressButton(page, 'Publish Dinner');
+  await waitForThumbnails(page, 3);
   await capture('no-wifi');
 });
 
 scene('local network denied', async ({ page, phone, capture }) => {
   await phone.launchApp({ device: { isLocalNetworkAllowed: false }, seed: seedSampleLibrary });
   await pressButton(page, 'Publish Dinner');
+  await waitForThumbnails(page, 1);
   await capture('permission-denied');
 });
 
@@ -108,6 +123,7 @@ scene('long names and a basic player', async ({ page, phone, venue, capture }) =
     },
   });
   await pressButton(page, `Publish ${name}`);
+  await waitForThumbnails(page, 2);
   await capture('basic-player');
 
   await tv.powerOff();

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -63,6 +63,7 @@ export function PublishSessionSheet({
       ref={sheetRef}
       title={`Publish ${payload.menu.name}`}
       hasHeader={false}
+      contentStyle={styles.content}
       footer={<PublishFooter session={session} closeSheet={closeSheet} />}
       onClose={onClose}
     >
@@ -81,3 +82,5 @@ export function PublishSessionSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: SPACING.group } });

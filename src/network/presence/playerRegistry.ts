@@ -34,7 +34,9 @@ export function createPlayerRegistry(repository: ScreenRepository, clock: Clock)
   const players = createObservable<ReadonlyMap<string, Player>>(new Map());
   const lastSeenTimes = new Map<string, number>();
   const getPlayer = (playerId: string): Player | null => players.getValue().get(playerId) ?? null;
-  const isExpired = (lastSeenTime: number): boolean => clock.getTime() - lastSeenTime >= OFFLINE_TIMEOUT_MS;
+  // A time in the future, after the phone's clock was set back, expires too.
+  const isExpired = (lastSeenTime: number): boolean =>
+    Math.abs(clock.getTime() - lastSeenTime) >= OFFLINE_TIMEOUT_MS;
 
   function setPlayer(player: Player): void {
     if (isEqual(player, getPlayer(player.id))) return;
