@@ -1,11 +1,17 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { BackupRoute } from '../features/backup/BackupRoute';
 import { MenuEditorRoute } from '../features/editor/MenuEditorRoute';
 import { GROW_DURATION_MS } from '../features/menus/GrowFromThumbnail';
 import type { StackParams } from '../features/routes';
 import { ScheduleRoute } from '../features/schedule/ScheduleRoute';
 import { ScreenDetailRoute } from '../features/screens/ScreenDetailRoute';
+import { AboutRoute } from '../features/settings/AboutRoute';
+import { LicenseListRoute } from '../features/settings/LicenseListRoute';
+import { LicenseRoute } from '../features/settings/LicenseRoute';
+import { PrivacyRoute } from '../features/settings/PrivacyRoute';
+import { TvSetupRoute } from '../features/settings/TvSetupRoute';
 import { useColors } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,6 +36,12 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             route.params.thumbnailFrame ? { animation: 'fade', animationDuration: GROW_DURATION_MS } : {}
           }
         />
+        <Stack.Screen name="Backup" component={BackupRoute} />
+        <Stack.Screen name="About" component={AboutRoute} />
+        <Stack.Screen name="TvSetup" component={TvSetupRoute} />
+        <Stack.Screen name="Privacy" component={PrivacyRoute} />
+        <Stack.Screen name="LicenseList" component={LicenseListRoute} />
+        <Stack.Screen name="License" component={LicenseRoute} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,9 +6,8 @@ import type { ReactElement } from 'react';
 import { MenuListRoute } from '../features/menus/MenuListRoute';
 import type { TabParams } from '../features/routes';
 import { ScreenListRoute } from '../features/screens/ScreenListRoute';
-import { RouteContainer } from '../ui/RouteContainer';
+import { SettingsRoute } from '../features/settings/SettingsRoute';
 import { TabBar } from '../ui/TabBar';
-import { TabHeader } from '../ui/TabHeader';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -28,18 +27,12 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return <TabBar tabs={tabs} />;
 }
 
-function EmptyRoute({ route }: { route: { name: string } }): ReactElement {
-  return <RouteContainer header={<TabHeader title={route.name} />}>{null}</RouteContainer>;
-}
-
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="MenuList" component={MenuListRoute} />
-
       <Tab.Screen name="ScreenList" component={ScreenListRoute} />
-
-      <Tab.Screen name="Settings" component={EmptyRoute} />
+      <Tab.Screen name="Settings" component={SettingsRoute} />
     </Tab.Navigator>
   );
 }

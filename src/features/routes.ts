@@ -21,6 +21,12 @@ export type StackParams = {
   MenuEditor: { menuId: string; thumbnailFrame?: WindowFrame };
   ScreenDetail: { screenId: string };
   Schedule: { screenId: string };
+  Backup: undefined;
+  About: undefined;
+  TvSetup: undefined;
+  Privacy: undefined;
+  LicenseList: undefined;
+  License: { name: string };
 };
 
 export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

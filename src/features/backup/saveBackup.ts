@@ -21,7 +21,7 @@ import {
 } from './backupFormat';
 import { createZipWriter } from './createZipWriter';
 import { processInSequence, type ProgressOptions } from './processInSequence';
-import { listUsedImages, selectBackupData } from './selectBackupData';
+import { listUsedImages, selectBackupData, sumImageBytes } from './selectBackupData';
 import { createWorkingDirectory, deleteTemporaryPath } from './temporaryFiles';
 
 /** An upper bound on a photo's two headers and its data descriptor. */
@@ -57,7 +57,7 @@ async function exportBackupFile(
     createdAt,
     librarySha256: hashBytes(libraryBytes),
   };
-  const imageByteCount = data.images.reduce((sum, image) => sum + image.bytes + ENTRY_OVERHEAD_BYTES, 0);
+  const imageByteCount = sumImageBytes(data.images) + data.images.length * ENTRY_OVERHEAD_BYTES;
   const byteCount = MAX_MANIFEST_BYTES + libraryBytes.length + imageByteCount;
   if (byteCount > MAX_BACKUP_BYTES || libraryBytes.length > MAX_LIBRARY_BYTES) {
     throw new BackupError(

@@ -32,3 +32,7 @@ export function selectBackupData(data: LibraryData, imageIds: Set<string>): Libr
     ),
   };
 }
+
+export function sumImageBytes(images: StoredImage[]): number {
+  return images.reduce((sum, image) => sum + image.bytes, 0);
+}

@@ -6,6 +6,7 @@ import { MANIFEST_ENTRY_NAME, MAX_BACKUP_BYTES, MAX_IMAGE_BYTES } from './backup
 import { openZipReader, type ZipReader } from './openZipReader';
 import { processInSequence, type ProgressOptions } from './processInSequence';
 import { readBackupContents, type BackupContents } from './readBackupContents';
+import { sumImageBytes } from './selectBackupData';
 import { createWorkingDirectory, deleteTemporaryPath } from './temporaryFiles';
 import { LOCAL_HEADER_LENGTH } from './zipRecords';
 
@@ -55,7 +56,7 @@ export async function stageBackup(
 ): Promise<StagedBackup> {
   const zip = await openBackupFile(fileSystem, path);
   const contents = await readBackupContents(zip);
-  const byteCount = contents.data.images.reduce((sum, image) => sum + image.bytes, 0);
+  const byteCount = sumImageBytes(contents.data.images);
   if (byteCount > MAX_BACKUP_BYTES) throw new BackupError('tooLarge', `The images total ${byteCount} bytes`);
 
   const directory = await createWorkingDirectory(fileSystem, 'backup-staging', byteCount);

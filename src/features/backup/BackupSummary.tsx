@@ -1,0 +1,42 @@
+import { DateTime } from 'luxon';
+import type { ReactElement } from 'react';
+import { useLibrary } from '../../store/LibraryContext';
+import { useLibraryQuery } from '../../store/useLibraryQuery';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { formatClockTime, formatDate } from '../../ui/timeText';
+import { useCurrentTime } from '../../ui/useCurrentTime';
+import { useDeviceLocale } from '../../ui/useDeviceLocale';
+import { formatContents, formatPhotoSummary } from './backupWording';
+import { listUsedImages, sumImageBytes } from './selectBackupData';
+
+/** Returns "3 Jan, 4:12 pm". */
+function formatDateAndTime(timestamp: string, currentTimeMs: number, uses24HourClock: boolean): string {
+  const time = DateTime.fromISO(timestamp).toFormat('HH:mm', { locale: 'en' });
+  return `${formatDate(timestamp, currentTimeMs)}, ${formatClockTime(time, uses24HourClock)}`;
+}
+
+export function BackupSummary(): ReactElement {
+  const library = useLibrary();
+  const currentTimeMs = useCurrentTime();
+  const { uses24HourClock } = useDeviceLocale();
+  const { contents, photos, lastBackupAt } = useLibraryQuery(() => {
+    const data = library.exportData();
+    const images = listUsedImages(data);
+    return {
+      contents: formatContents(data.menus.length, data.screens.length),
+      photos: formatPhotoSummary(images.length, sumImageBytes(images)),
+      lastBackupAt: data.settings.lastBackupAt,
+    };
+  });
+  return (
+    <ListGroup>
+      <ListRow title="In the backup" value={contents} />
+      <ListRow title="Photos" value={photos} />
+      <ListRow
+        title="Last backup"
+        value={lastBackupAt ? formatDateAndTime(lastBackupAt, currentTimeMs, uses24HourClock) : 'Never'}
+      />
+    </ListGroup>
+  );
+}
