@@ -16,7 +16,7 @@ export interface StyleFonts {
   /** Price column labels and the sold-out badge. */
   label: FontSpec;
   /** The tag legend and the slide counter. */
-  legend: FontSpec;
+  legend: RoleFont;
 }
 
 export interface HeaderInput {

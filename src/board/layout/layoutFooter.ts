@@ -40,7 +40,7 @@ function breakIntoLines(entries: MeasuredEntry[], maxWidth: number): MeasuredEnt
 /** Breaks the legend into at most two lines, shrinking its text if a language needs more. */
 function fitLegend(tags: DietaryTag[], maxWidth: number, context: LayoutContext): MeasuredEntry[][] {
   const { measurer, style, words } = context;
-  for (let fontSize = FOOTER_FONT_SIZE; ; fontSize--) {
+  for (let fontSize = Math.round(FOOTER_FONT_SIZE * (style.fonts.legend.sizeRatio ?? 1)); ; fontSize--) {
     const entries = tags.map(tag => {
       const label = wrapText(measurer.shapeText(words.tags[tag], style.fonts.legend), fontSize);
       return { tag, label, width: getBadgeWidth(tag, BADGE_HEIGHT) + BADGE_TO_LABEL_GAP + label.width };

@@ -18,7 +18,7 @@ const BOARD = BOARD_BOUNDS.landscape;
 const BOX = TEXT_BOXES.landscape;
 const CENTER_X = getCenter(BOARD).x;
 
-const TITLE = { title: 'Ready for a menu', titleScale: 1.14, centerY: 232 };
+const TITLE = { title: 'Ready for a menu', titleScale: 1.14, centerY: 226 };
 const STEP_LAYOUT = {
   pitch: 540,
   iconY: 512,

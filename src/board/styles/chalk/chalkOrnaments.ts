@@ -24,11 +24,11 @@ const SPARKLE = { halfWidth: 8, halfHeight: 11, offsetY: 69 };
 const SPLASH = { titleGap: 44, width: 84 };
 
 /** A drop whose tip is at the origin and that points away along the x axis. */
-const DROP_PATH = 'M0 0L66 -10A10.2 10.2 0 1 1 66 10Z';
+const DROP_PATH = 'M0 0Q36 -6 58 -9C80 -10 80 10 58 9Q36 6 0 0Z';
 const DROPS = [
-  { y: -22, rotation: -32, scale: 0.82, color: CHALKS.cyan },
+  { y: -17, rotation: -32, scale: 0.82, color: CHALKS.cyan },
   { y: 0, rotation: 0, scale: 1, color: CHALKS.pink },
-  { y: 22, rotation: 32, scale: 0.82, color: CHALKS.cyan },
+  { y: 17, rotation: 32, scale: 0.82, color: CHALKS.cyan },
 ];
 
 /** Fills the header to the right of the title with as many doodles as fit. */

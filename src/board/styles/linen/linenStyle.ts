@@ -72,7 +72,7 @@ export const linenStyle: BoardStyle = {
     description: { ...ITALIC_FONT, sizeRatio: 1.2 },
     price: { ...ROMAN_FONT, sizeRatio: 1.04 },
     label: { ...ROMAN_FONT, tracking: 0.08, letterCase: 'upper' },
-    legend: ITALIC_FONT,
+    legend: { ...ITALIC_FONT, sizeRatio: 1.2 },
   },
   textures: { landscape: 'textures/linen-landscape.jpg', portrait: 'textures/linen-portrait.jpg' },
   titleFonts: [TITLE_FONT.asset],

@@ -3,10 +3,9 @@ import { insetEdges, insetRect } from '../../layout/geometry';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import { BASE_FONT_ASSET } from '../../text/createFontLibrary';
 import type { BoardStyle } from '../BoardStyle';
-import { getHeaderHeight } from '../shared/header';
 import { listNamesAndPrices } from '../shared/textEffects';
 import { createFramePath, drawFrame, WALL_TEXTURES } from './neonFrame';
-import { drawTitle, getTitleSlot, HEADER, ROUND_FONT, SCRIPT_FONT } from './neonTitle';
+import { drawTitle, getSignHeight, getTitleSlot, ROUND_FONT, SCRIPT_FONT } from './neonTitle';
 import { drawPathTube, GASES } from './tubes';
 
 const SANS_FONT: FontSpec = { asset: BASE_FONT_ASSET, lineHeight: 1.18, capHeight: 0.66 };
@@ -55,7 +54,7 @@ export const neonStyle: BoardStyle = {
   getArrangement: () => 'priceFirst',
   getBody(input) {
     const { side, top } = isNarrowBox(input.box) ? CONTENT_INSETS.narrow : CONTENT_INSETS.wide;
-    return insetEdges(input.box, { top: getHeaderHeight(input, HEADER) + top, left: side, right: side });
+    return insetEdges(input.box, { top: getSignHeight(input) + top, left: side, right: side });
   },
   getTitleSlot,
   drawFrame,

@@ -5,7 +5,7 @@ import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { Stage } from '../BoardStyle';
-import { getScriptTilt } from '../shared/header';
+import { fitLineHeight, getHeaderHeight, getScriptTilt } from '../shared/header';
 import { createStarPath } from '../shared/paths';
 import { drawRotatedTitle } from '../shared/textEffects';
 import { drawPathTube, drawTextTube, GASES } from './tubes';
@@ -20,7 +20,7 @@ export const ROUND_FONT: FontSpec = {
   capHeight: 0.78,
 };
 
-export const HEADER = { scaledHeight: 236, margin: 30 };
+const HEADER = { scaledHeight: 236, margin: 30 };
 
 /** `fontSize` applies at title scale 1, and `tubeWidth` is in em. */
 const SCRIPT_TITLE = { fontSize: 236, tubeWidth: 0.054 };
@@ -29,9 +29,9 @@ const ROUND_TITLE = { fontSize: 126, tubeWidth: 0.1 };
 /** Lengths at title scale 1. `side` is -1 for the left of the title. */
 const STARS = [
   { side: -1, distance: 62, drop: 17, radius: 32 },
-  { side: 1, distance: 56, drop: -14, radius: 44 },
+  { side: 1, distance: 66, drop: -14, radius: 44 },
 ];
-const STAR_ROOM = 110;
+const STAR_ROOM = 114;
 
 const STAR_TUBE_WIDTH = 5.5;
 const STAR_ASPECT_RATIO = 0.82;
@@ -40,12 +40,22 @@ const SLOT_INSET = 44;
 /** Sacramento covers Latin-1, Latin Extended-A and typographic punctuation. */
 const SCRIPT_CHARACTERS = /^[ -\u017E\u2013-\u2026]*$/;
 
-/** A longer title needs two lines in a narrow box, where the script's loops would collide. */
-const MAX_NARROW_SCRIPT_LENGTH = 20;
+/** A longer title needs two lines, where the script's loops would collide. */
+const MAX_SCRIPT_LENGTH = { narrow: 18, wide: 32 };
+
+/** These letters loop far below the title's line. `DESCENDER_ROOM` is a height at title scale 1. */
+const SCRIPT_DESCENDERS = /[fgjpqyzGJYZ]/;
+const DESCENDER_ROOM = 44;
 
 function isScriptTitle(title: string, box: Rect): boolean {
-  if (isNarrowBox(box) && title.length > MAX_NARROW_SCRIPT_LENGTH) return false;
+  if (title.length > MAX_SCRIPT_LENGTH[isNarrowBox(box) ? 'narrow' : 'wide']) return false;
   return SCRIPT_CHARACTERS.test(title) && title !== title.toUpperCase();
+}
+
+export function getSignHeight(input: HeaderInput): number {
+  const { box, title, titleScale } = input;
+  const hasDescenders = isScriptTitle(title, box) && SCRIPT_DESCENDERS.test(title);
+  return getHeaderHeight(input, HEADER) + (hasDescenders ? DESCENDER_ROOM * titleScale : 0);
 }
 
 export function getTitleSlot({ box, title, titleScale }: HeaderInput): TitleSlot {
@@ -53,7 +63,7 @@ export function getTitleSlot({ box, title, titleScale }: HeaderInput): TitleSlot
   const bounds = insetRect({ ...box, height: HEADER.scaledHeight * titleScale + HEADER.margin }, inset, 0);
   return isScriptTitle(title, box)
     ? {
-        font: SCRIPT_FONT,
+        font: fitLineHeight(SCRIPT_FONT, title),
         fontSize: SCRIPT_TITLE.fontSize * titleScale,
         bounds,
         align: 'center',
@@ -86,6 +96,6 @@ export function listStarPaths(title: TitleLayout, box: Rect): string[] {
 export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: Stage): void {
   for (const path of listStarPaths(title, box))
     drawPathTube(painter, path, STAR_TUBE_WIDTH, GASES.amber, glow);
-  const { tubeWidth } = title.text.font === SCRIPT_FONT ? SCRIPT_TITLE : ROUND_TITLE;
+  const { tubeWidth } = title.text.font === ROUND_FONT ? ROUND_TITLE : SCRIPT_TITLE;
   drawRotatedTitle(painter, title, () => drawTextTube(painter, title.text, tubeWidth, GASES.magenta, glow));
 }

@@ -89,7 +89,7 @@ export const paperStyle: BoardStyle = {
     name: { ...SERIF_FONT, sizeRatio: 1.03 },
     description: MONO_FONT,
     price: SERIF_FONT,
-    label: { ...MONO_FONT, tracking: 0.04, wordSpacing: 0, embolden: 0.025, letterCase: 'upper' },
+    label: { ...MONO_FONT, tracking: 0.01, embolden: 0.025, letterCase: 'upper' },
     legend: MONO_FONT,
   },
   textures: { landscape: 'textures/paper-landscape.jpg', portrait: 'textures/paper-portrait.jpg' },

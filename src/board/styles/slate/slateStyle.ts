@@ -18,7 +18,7 @@ const GROOVE = {
   shadow: { color: 'black', opacity: 0.5 },
   edge: { color: STEEL_COLOR, opacity: 0.3 },
 };
-const LABEL_RULE = { gap: 6, width: 3 };
+const LABEL_RULE = { gap: 2, width: 3 };
 const BASE_HEIGHT = 5;
 const PAGE_MARK = { width: 22, height: 6, idleOpacity: 0.45 };
 
@@ -57,7 +57,7 @@ export const slateStyle: BoardStyle = {
     name: CAPITALS_FONT,
     description: { ...SANS_FONT, sizeRatio: 1.06 },
     price: { ...CAPITALS_FONT, tracking: 0.01, letterCase: undefined },
-    label: { ...CAPITALS_FONT, tracking: 0.1 },
+    label: { ...CAPITALS_FONT, lineHeight: 1.45, tracking: 0.1 },
     legend: SANS_FONT,
   },
   textures: { landscape: 'textures/slate-landscape.jpg', portrait: 'textures/slate-portrait.jpg' },
