@@ -44,7 +44,7 @@ scene('backup and restore', async ({ page, phone, venue, capture }) => {
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Save a backup' }).click();
-  await expect(page.getByText('Backup saved.')).toBeVisible();
+  await expect(page.getByText('Backup saved')).toBeVisible();
   await capture('saved');
 
   await chooseBackupFile(page, __filename);

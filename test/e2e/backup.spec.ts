@@ -55,7 +55,7 @@ test('a backup restores the same data on a fresh install', async ({ page, phone,
   await openBackupPage(page);
   await chooseBackupFile(page, backup);
   await page.getByRole('button', { name: 'Replace and restore' }).click();
-  await expect(page.getByText('Backup restored.')).toBeVisible();
+  await expect(page.getByText('Backup restored')).toBeVisible();
   await phone.restartApp();
 
   await expect(page.getByText('Live on Front Bar')).toBeVisible();

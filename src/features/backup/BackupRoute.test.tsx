@@ -65,7 +65,7 @@ describe('saving', () => {
 
     await pressButton('Save a backup');
 
-    expect(screen.getByText('Backup saved.')).toBeOnTheScreen();
+    expect(screen.getByText('Backup saved')).toBeOnTheScreen();
     expect(screen.getByText(/^\d+ Jan, \d+:\d\d [ap]m$/)).toBeOnTheScreen();
   });
 
@@ -139,7 +139,7 @@ describe('restoring', () => {
 
     await pressButton('Replace and restore');
 
-    expect(screen.getByText('Backup restored.')).toBeOnTheScreen();
+    expect(screen.getByText('Backup restored')).toBeOnTheScreen();
     expect(listMenuNames()).toEqual(['Dinner']);
   });
 

@@ -4,13 +4,13 @@ import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLibraryQuery } from '../../store/useLibraryQuery';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { IconCircle } from '../../ui/IconCircle';
 import { Message } from '../../ui/Message';
 import { NavigationHeader } from '../../ui/NavigationHeader';
 import { RouteContainer } from '../../ui/RouteContainer';
-import { Snackbar } from '../../ui/Snackbar';
 import { SPACING } from '../../ui/tokens';
 import { announceMessage } from '../../ui/useAnnouncement';
 import type { RouteProps } from '../routes';
@@ -18,11 +18,13 @@ import { BackupProgress } from './BackupProgress';
 import { BackupSummary } from './BackupSummary';
 import { BoardFan } from './BoardFan';
 import { RestoreDialog } from './RestoreDialog';
+import { SuccessLine } from './SuccessLine';
 import { useBackupFlow } from './useBackupFlow';
 
 export function BackupRoute({ navigation }: RouteProps<'Backup'>): ReactElement {
   const flow = useBackupFlow();
   const { state } = flow;
+  const hasMenus = useLibraryQuery(queries => queries.listMenus().length > 0);
 
   // An edit made while a restore runs would be replaced without warning.
   const isRestoring = state.status === 'running' && state.task === 'restoring';
@@ -33,12 +35,17 @@ export function BackupRoute({ navigation }: RouteProps<'Backup'>): ReactElement 
       <BackupProgress state={state} onCancel={flow.cancelTask} />
     ) : (
       <>
-        {state.status === 'succeeded' && <Snackbar message={state.message} onDismiss={flow.dismissResult} />}
-        <Button label="Save a backup" icon={Share} onPress={flow.startBackup} />
+        {state.status === 'succeeded' && <SuccessLine message={state.message} />}
+        <Button
+          label="Save a backup"
+          icon={Share}
+          variant={hasMenus ? 'primary' : 'secondary'}
+          onPress={flow.startBackup}
+        />
         <Button
           label="Restore from a backup"
           icon={ArchiveRestore}
-          variant="secondary"
+          variant={hasMenus ? 'secondary' : 'primary'}
           onPress={flow.startRestore}
         />
       </>
@@ -68,7 +75,7 @@ export function BackupRoute({ navigation }: RouteProps<'Backup'>): ReactElement 
           picture={<IconCircle icon={TriangleAlert} />}
           {...state.notice}
           cancelLabel="Close"
-          onClose={flow.dismissResult}
+          onClose={flow.dismissNotice}
         />
       )}
     </RouteContainer>

@@ -35,7 +35,7 @@ interface BackupFlow {
   confirmRestore(backup: StagedBackup): void;
   discardBackup(backup: StagedBackup): void;
   cancelTask(): void;
-  dismissResult(): void;
+  dismissNotice(): void;
 }
 
 const IDLE_STATE: BackupState = { status: 'idle' };
@@ -80,7 +80,7 @@ export function useBackupFlow(): BackupFlow {
         const { lostImageCount } = await saveBackup(services, library, options);
         return lostImageCount > 0
           ? { status: 'notice', notice: getLostPhotosNotice(lostImageCount) }
-          : { status: 'succeeded', message: 'Backup saved.' };
+          : { status: 'succeeded', message: 'Backup saved' };
       }),
     startRestore: () =>
       void runTask('checking', async options => ({
@@ -90,13 +90,13 @@ export function useBackupFlow(): BackupFlow {
     confirmRestore: backup =>
       void runTask('restoring', async options => {
         await restoreBackup(services.fileSystem, library, backup, options);
-        return { status: 'succeeded', message: 'Backup restored.' };
+        return { status: 'succeeded', message: 'Backup restored' };
       }),
     discardBackup(backup) {
       setState(IDLE_STATE);
       void deleteTemporaryPath(services.fileSystem, backup.directory);
     },
     cancelTask: () => controllerRef.current?.abort(),
-    dismissResult: () => setState(IDLE_STATE),
+    dismissNotice: () => setState(IDLE_STATE),
   };
 }
