@@ -11,6 +11,7 @@ export async function createScreenTestApp(playerOptions = {}) {
   const menuId = app.library.createMenu(createMenuDraft());
   await flushPromises();
   await app.network.publishMenu(menuId, [tv.id]);
+  await flushPromises();
 
   function editMenu() {
     app.library.updateItem(menuId, app.library.getMenu(menuId).pages[0].items[0].id, { name: 'Ribeye' });

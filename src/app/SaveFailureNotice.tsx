@@ -30,7 +30,7 @@ export function SaveFailureNotice(): ReactElement {
         <Text variant="label" color="danger">
           {SAVE_FAILURE_TITLE}
         </Text>
-        <Text variant="footnote">Keep the app open and free up some storage.</Text>
+        <Text variant="footnote">Free up some storage, then retry.</Text>
       </View>
       <Button
         size="small"

@@ -57,7 +57,8 @@ export function ActionTile({
 
 const useStyles = createThemedStyles(colors => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minHeight: TILE_HEIGHT,
     alignItems: 'center',
     gap: SPACING.hairline,

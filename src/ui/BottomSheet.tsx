@@ -118,5 +118,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: SPACING.tiny,
   },
   shrinkable: { flexShrink: 1 },
-  footer: { gap: SPACING.control, paddingHorizontal: SPACING.margin, paddingTop: SPACING.control },
+  footer: { gap: SPACING.control, paddingHorizontal: SPACING.margin, paddingTop: SPACING.group },
 }));

@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Chip } from './Chip';
 import { TextField } from './TextField';
 import { SPACING } from './tokens';
+import { useDiscardGuard } from './useDiscardGuard';
 import { useSheet } from './useSheet';
 
 interface RenameSheetProps {
@@ -37,6 +38,12 @@ export function RenameSheet({
   const { sheetRef, closeSheet } = useSheet();
   const [text, setText] = useState(initialName);
   const [error, setError] = useState<string | null>(null);
+  const { onCloseRequest, discardDialog } = useDiscardGuard({
+    hasChanges: ![initialName, ''].includes(normalizeText(text)),
+    title: 'Discard this name?',
+    message: 'It hasn’t been saved.',
+    onDiscard: closeSheet,
+  });
 
   function changeText(newText: string): void {
     const name = normalizeText(newText);
@@ -61,6 +68,7 @@ export function RenameSheet({
       subtitle={subtitle}
       footer={<Button label={saveLabel} isDisabled={error !== null} onPress={saveName} />}
       onClose={onClose}
+      onCloseRequest={onCloseRequest}
     >
       <TextField
         label="Name"
@@ -81,6 +89,7 @@ export function RenameSheet({
           ))}
         </View>
       )}
+      {discardDialog}
     </BottomSheet>
   );
 }

@@ -18,8 +18,8 @@ export function ScanIndicator({ size = 24 }: { size?: number }): ReactElement {
     <View aria-hidden style={{ width: size, height: size }}>
       <Animated.View style={[styles.rings, !isMotionReduced && PULSE]}>
         <View style={[styles.circle, { inset: 0, opacity: 0.12 }]} />
-        <View style={[styles.circle, { inset: size / 6, opacity: 0.2 }]} />
       </Animated.View>
+      <View style={[styles.circle, { inset: size / 6, opacity: 0.2 }]} />
       <View style={[styles.circle, { inset: size / 3 }]} />
     </View>
   );

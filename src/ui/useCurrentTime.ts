@@ -7,9 +7,19 @@ const MINUTE_MS = 60_000;
 export function useCurrentTime(): number {
   const { clock } = useServices();
   const [currentTime, setCurrentTime] = useState(() => clock.getTime());
-  useEffect(
-    () => clock.startTimer(() => setCurrentTime(clock.getTime()), MINUTE_MS - (currentTime % MINUTE_MS)),
-    [clock, currentTime],
-  );
+  useEffect(() => {
+    let cancelTimer: () => void;
+    function scheduleUpdate(): void {
+      cancelTimer = clock.startTimer(
+        () => {
+          setCurrentTime(clock.getTime());
+          scheduleUpdate();
+        },
+        MINUTE_MS - (clock.getTime() % MINUTE_MS),
+      );
+    }
+    scheduleUpdate();
+    return () => cancelTimer();
+  }, [clock]);
   return currentTime;
 }

@@ -3,10 +3,10 @@ import type { ScheduleDay } from '../../domain/schedule';
 import { WEEKDAYS } from '../../domain/weekTime';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { getWeekdayName } from '../../ui/timeText';
+import { useDiscardGuard } from '../../ui/useDiscardGuard';
 import { useSheet } from '../../ui/useSheet';
 import { WeekdayChips } from '../../ui/WeekdayChips';
 import { OpenHoursFields } from './OpenHoursFields';
@@ -32,12 +32,16 @@ export function DayHoursSheet({ day, onApply, onClose }: DayHoursSheetProps): Re
     close: day.close ?? DEFAULT_HOURS.close,
   });
   const [copyWeekdays, setCopyWeekdays] = useState<number[]>([]);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const dayName = getWeekdayName(day.weekday);
   const hours = isOpen ? times : CLOSED_ALL_DAY;
   const weekdays = WEEKDAYS.filter(weekday => weekday === day.weekday || copyWeekdays.includes(weekday));
-  const hasChanges = hours.open !== day.open || hours.close !== day.close || copyWeekdays.length > 0;
+  const { onCloseRequest, discardDialog } = useDiscardGuard({
+    hasChanges: hours.open !== day.open || hours.close !== day.close || copyWeekdays.length > 0,
+    title: `Discard changes to ${dayName}?`,
+    message: 'These hours haven’t been set yet.',
+    onDiscard: closeSheet,
+  });
 
   function applyHours(): void {
     onApply(weekdays, hours);
@@ -56,7 +60,7 @@ export function DayHoursSheet({ day, onApply, onClose }: DayHoursSheetProps): Re
         />
       }
       onClose={onClose}
-      onCloseRequest={hasChanges ? () => setIsConfirmingDiscard(true) : undefined}
+      onCloseRequest={onCloseRequest}
     >
       <SegmentedControl
         accessibilityLabel={`${dayName} is`}
@@ -67,15 +71,7 @@ export function DayHoursSheet({ day, onApply, onClose }: DayHoursSheetProps): Re
       {isOpen && <OpenHoursFields weekday={day.weekday} times={times} onChange={setTimes} />}
       <SectionLabel>Copy to other days</SectionLabel>
       <WeekdayChips selectedWeekdays={copyWeekdays} fixedWeekday={day.weekday} onChange={setCopyWeekdays} />
-      {isConfirmingDiscard && (
-        <Dialog
-          title={`Discard changes to ${dayName}?`}
-          message="These hours haven’t been set yet."
-          action={{ label: 'Discard changes', variant: 'destructive', onPress: closeSheet }}
-          cancelLabel="Keep editing"
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
+      {discardDialog}
     </BottomSheet>
   );
 }

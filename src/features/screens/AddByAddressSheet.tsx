@@ -8,6 +8,7 @@ import { FieldError } from '../../ui/FieldError';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/tokens';
+import { useDiscardGuard } from '../../ui/useDiscardGuard';
 import { useSheet } from '../../ui/useSheet';
 import { EXAMPLE_HOST, WaitingTv } from './WaitingTv';
 
@@ -39,6 +40,12 @@ export function AddByAddressSheet({
   const [fields, setFields] = useState({ host: '', port: '' });
   const [error, setError] = useState<keyof typeof ERROR_MESSAGES | null>(null);
   const [isConnecting, setIsConnecting] = useState(false);
+  const { onCloseRequest, discardDialog } = useDiscardGuard({
+    hasChanges: fields.host !== '',
+    title: 'Discard this address?',
+    message: 'The TV hasn’t been added yet.',
+    onDiscard: closeSheet,
+  });
 
   function changeFields(changes: Partial<typeof fields>): void {
     setFields({ ...fields, ...changes });
@@ -71,6 +78,7 @@ export function AddByAddressSheet({
         />
       }
       onClose={onClose}
+      onCloseRequest={onCloseRequest}
     >
       <View style={styles.hint}>
         <WaitingTv width={PICTURE_WIDTH} />
@@ -104,6 +112,7 @@ export function AddByAddressSheet({
         </View>
         <FieldError message={error && ERROR_MESSAGES[error]} />
       </View>
+      {discardDialog}
     </BottomSheet>
   );
 }

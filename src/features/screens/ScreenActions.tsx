@@ -29,6 +29,7 @@ export function ScreenActions({ screen, isIdentifying, onIdentify }: ScreenActio
   const network = usePlayerNetwork();
   const { isLargeText } = useLayout();
   const [openSheet, setOpenSheet] = useState<'rename' | 'forget' | null>(null);
+  const tileStyle = isLargeText && styles.stackedTile;
   const playingNote = screen.publishedMenu ? ` The TV keeps playing ${screen.publishedMenu.name}.` : '';
 
   function forgetScreen(): void {
@@ -43,12 +44,14 @@ export function ScreenActions({ screen, isIdentifying, onIdentify }: ScreenActio
         label="Rename"
         subtitle={screen.name}
         onPress={() => setOpenSheet('rename')}
+        style={tileStyle}
       />
       <ActionTile
         icon={Lightbulb}
         label="Identify"
         subtitle={isIdentifying ? 'Connecting…' : 'Flash its name'}
         onPress={onIdentify}
+        style={tileStyle}
       />
       <ActionTile
         icon={CircleMinus}
@@ -56,6 +59,7 @@ export function ScreenActions({ screen, isIdentifying, onIdentify }: ScreenActio
         subtitle="Take off the list"
         isDestructive
         onPress={() => setOpenSheet('forget')}
+        style={tileStyle}
       />
       {openSheet === 'rename' && (
         <RenameSheet
@@ -80,4 +84,8 @@ export function ScreenActions({ screen, isIdentifying, onIdentify }: ScreenActio
   );
 }
 
-const styles = StyleSheet.create({ tiles: { gap: SPACING.control }, row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  tiles: { gap: SPACING.control },
+  row: { flexDirection: 'row' },
+  stackedTile: { flexBasis: 'auto' },
+});

@@ -17,7 +17,7 @@ const TV_GLOW = '0 10px 48px #FFBA3B2E';
 interface ScreenDetailLayoutProps {
   screen: ScreenStatus;
   footer: ReactNode;
-  /** Floats over the TV, where it covers no control. */
+  /** Floats above the footer. */
   snackbar: ReactNode;
   children: ReactNode;
 }
@@ -49,7 +49,9 @@ export function ScreenDetailLayout({
         </View>
         <View style={styles.panel}>{children}</View>
       </ScrollView>
-      <View style={styles.snackbar}>{snackbar}</View>
+      <View>
+        <View style={styles.snackbar}>{snackbar}</View>
+      </View>
       <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
     </RouteContainer>
   );
@@ -73,7 +75,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.backgroundSheet,
   },
-  snackbar: { position: 'absolute', top: SPACING.tiny, left: SPACING.group, right: SPACING.group },
+  snackbar: { position: 'absolute', bottom: 0, left: SPACING.margin, right: SPACING.margin },
   footer: {
     paddingHorizontal: SPACING.margin,
     paddingTop: SPACING.control,
