@@ -5,7 +5,7 @@ const COMMON_ABBREVIATIONS = [
   ...'usd eur gbp aud nzd cad chf sek nok dkk pln czk huf jpy inr aed euro euros'.split(' '),
   ...'kr fr sfr zł zl kč kc ft lei leu лв din дин ден tl руб р грн сом'.split(' '),
   ...'rs rm rp ksh ush tsh s/ bs gs dh dhs kd bd sr qr rmb yen baht'.split(' '),
-  ...'円 元 圓 원 đ vnđ บาท रु रू ريال درهم جنيه'.split(' '),
+  ...'円 元 圓 원 đ vnđ บาท रु रू ريال درهم جنيه رس دإ دك جم'.split(' '),
 ];
 
 const CURRENCY_SYMBOL = /^(?:[a-z]{0,3}\p{Sc}|\p{Sc}[a-z]{2,3})$/u;
@@ -26,6 +26,7 @@ export function listCurrencyAbbreviations(priceFormat: PriceFormat): string[] {
 
 /** Returns whether `text` is a currency symbol, code or abbreviation, such as "€", "A$", "CHF" or "kr.". */
 export function isCurrencyMark(text: string, priceFormat: PriceFormat): boolean {
+  if (CURRENCY_SYMBOL.test(text)) return true;
   const key = toCurrencyKey(text);
   return (
     CURRENCY_SYMBOL.test(key) ||

@@ -24,6 +24,7 @@ function convertDigit(digit: string): string {
 
 /** Maps full-width forms, special spaces, local digits and Arabic separators to ASCII. */
 export function normalizePriceText(text: string): string {
+  if (/^[ -~£€]*$/.test(text)) return text.trim();
   return text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')

@@ -40,7 +40,7 @@ function buildItem(item: ParsedItem, reportSkip: ReportSkip): ImportedItem | nul
     return null;
   }
   const isDescriptionValid = isWithinLength(item.description, MAX_DESCRIPTION_LENGTH);
-  if (!isDescriptionValid) reportSkip(item.descriptionSource ?? item.source, 'descriptionTooLong');
+  if (!isDescriptionValid) reportSkip(item.source, 'descriptionTooLong');
 
   const sizes = buildSizes(item.prices, reportSkip);
   const plainPrice = sizes.length === 1 && sizes[0]?.label === '' ? sizes[0] : null;

@@ -2,7 +2,7 @@ import type { ItemFields } from '../menuItem';
 import type { ImportColumn } from './table/importColumn';
 
 export interface SourceLine {
-  /** Counts from 1. For a table row that spans lines, the number of its first line. */
+  /** Counts from 1. For an item or a table row that spans lines, the number of its first line. */
   lineNumber: number;
   text: string;
 }
@@ -14,10 +14,13 @@ export type SkipReason =
   | 'nameTooLong'
   | 'emptyHeading'
   | 'aboveHeader'
+  | 'unknownHeader'
   | 'archived'
   | 'draft'
   | 'modifier'
   | 'unavailable'
+  // This line and all later ones are left out.
+  | 'tooManyLines'
   // The item or page is imported without the part that the reason names.
   | 'ambiguousPrice'
   | 'invalidPrice'

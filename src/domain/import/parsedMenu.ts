@@ -16,8 +16,6 @@ export interface ParsedItem {
   tags: DietaryTag[];
   soldOut: boolean;
   source: SourceLine;
-  /** Set when the description has a line of its own. */
-  descriptionSource?: SourceLine;
 }
 
 export interface ParsedSection {

@@ -1,14 +1,21 @@
 import type { SourceLine } from './importResult';
 
+/** Chat apps put this around text that they show in a fixed-width font. */
+const CODE_FENCE = /^```\w*$/;
+
 /** Converts every line terminator to LF, the only one that a text field and the line numbers use. */
 export function normalizeLineBreaks(text: string): string {
   return text.replace(/^\uFEFF/, '').replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
 }
 
-export function splitSourceLines(text: string): SourceLine[] {
+export function splitSourceLines(text: string, maxLineCount: number): SourceLine[] {
   return normalizeLineBreaks(text)
-    .split('\n')
-    .map((lineText, index) => ({ lineNumber: index + 1, text: lineText }));
+    .split('\n', maxLineCount)
+    .map((lineText, index) => ({ lineNumber: index + 1, text: CODE_FENCE.test(lineText) ? '' : lineText }));
+}
+
+export function joinSourceLines(firstLine: SourceLine, laterLines: SourceLine[]): SourceLine {
+  return { ...firstLine, text: laterLines.reduce((text, line) => `${text}\n${line.text}`, firstLine.text) };
 }
 
 export interface TextRange {
@@ -16,9 +23,10 @@ export interface TextRange {
   end: number;
 }
 
-/** Returns the UTF-16 offsets of the line `lineNumber` in `text`, whose line terminators must be LF. */
-export function findLineRange(text: string, lineNumber: number): TextRange {
-  const lines = text.split('\n', lineNumber);
-  const end = lines.join('\n').length;
-  return { start: end - (lines.at(-1)?.length ?? 0), end };
+/** Returns the UTF-16 offsets of `line` in `text`, whose line terminators must be LF. */
+export function findLineRange(text: string, line: SourceLine): TextRange {
+  const start = text
+    .split('\n', line.lineNumber - 1)
+    .reduce((offset, lineText) => offset + lineText.length + 1, 0);
+  return { start, end: start + line.text.length };
 }

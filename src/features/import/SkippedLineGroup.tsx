@@ -15,7 +15,7 @@ const ROW_COUNT_STEP = 50;
 interface SkippedLineGroupProps {
   reason: SkipReason;
   lines: SkippedLine[];
-  onFix?: (lineNumber: number) => void;
+  onFix?: (line: SkippedLine) => void;
 }
 
 /** The lines that are left out, in whole or in part, for one reason. */

@@ -16,7 +16,7 @@ const EXCERPT_LENGTH = 160;
 interface SkippedLineRowProps {
   line: SkippedLine;
   /** Omitted when the line cannot or need not be fixed here. */
-  onFix?: (lineNumber: number) => void;
+  onFix?: (line: SkippedLine) => void;
 }
 
 export function SkippedLineRow({ line, onFix }: SkippedLineRowProps): ReactElement {
@@ -43,7 +43,7 @@ export function SkippedLineRow({ line, onFix }: SkippedLineRowProps): ReactEleme
     <Touchable
       role="button"
       aria-label={`Fix line ${line.lineNumber}, ${excerpt}`}
-      onPress={() => onFix(line.lineNumber)}
+      onPress={() => onFix(line)}
       style={styles.row}
     >
       {content}

@@ -20,6 +20,11 @@ function createNote(singular: string, plural: string, consequence: string): Skip
 
 /** In the order of the review. */
 export const SKIP_MESSAGES: Record<SkipReason, SkipMessage> = {
+  tooManyLines: createProblem(
+    'file is too long',
+    'files are too long',
+    'This line and all after it are left out.',
+  ),
   notUnderstood: createProblem(
     'line wasn’t understood',
     'lines weren’t understood',
@@ -65,6 +70,11 @@ export const SKIP_MESSAGES: Record<SkipReason, SkipMessage> = {
     'headings have no items',
     'Add a price if it’s an item, or it’s left out.',
   ),
+  unknownHeader: createProblem(
+    'row was read as column names',
+    'rows were read as column names',
+    'If it’s an item, give it a number as its price.',
+  ),
   unknownTag: createNote(
     'row has an unknown tag',
     'rows have unknown tags',
@@ -74,9 +84,5 @@ export const SKIP_MESSAGES: Record<SkipReason, SkipMessage> = {
   draft: createNote('row is a draft', 'rows are drafts', 'Left out of the menu.'),
   modifier: createNote('row is a modifier', 'rows are modifiers', 'Left out of the menu.'),
   unavailable: createNote('row isn’t for sale', 'rows aren’t for sale', 'Left out of the menu.'),
-  aboveHeader: createNote(
-    'row is above the column names',
-    'rows are above the column names',
-    'Left out of the menu.',
-  ),
+  aboveHeader: createNote('row is above the table', 'rows are above the table', 'Left out of the menu.'),
 };

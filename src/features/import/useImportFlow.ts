@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { countItems, type ImportResult } from '../../domain/import/importResult';
+import { countItems, type ImportResult, type SourceLine } from '../../domain/import/importResult';
 import { parseMenuImport } from '../../domain/import/parseMenuImport';
 import { findLineRange, type TextRange } from '../../domain/import/splitSourceLines';
 import type { ColumnRole, ColumnRoleOverrides } from '../../domain/import/table/importColumn';
@@ -19,8 +19,8 @@ export interface ImportFlow {
   setShouldKeepExtraPages(shouldKeep: boolean): void;
   setColumnRole(columnIndex: number, role: ColumnRole): void;
   startReview(): void;
-  /** Returns to the text, with the line `lineNumber` selected if given. */
-  editText(lineNumber?: number): void;
+  /** Returns to the text, with `line` selected if given. */
+  editText(line?: SourceLine): void;
 }
 
 const NO_OVERRIDES: ColumnRoleOverrides = {};
@@ -70,8 +70,8 @@ export function useImportFlow(): ImportFlow {
       setRangeToFix(null);
       setIsReviewing(true);
     },
-    editText(lineNumber) {
-      setRangeToFix(lineNumber === undefined ? null : findLineRange(source.text, lineNumber));
+    editText(line) {
+      setRangeToFix(line ? findLineRange(source.text, line) : null);
       setIsReviewing(false);
     },
   };

@@ -1,4 +1,5 @@
 import type { PriceFormat } from '../../priceFormat';
+import type { SkipReason } from '../importResult';
 import type { ParsedPrice } from '../parsedMenu';
 import { isNotice } from '../text/isNotice';
 import { MAX_LINE_LENGTH } from '../text/readTextLines';
@@ -6,16 +7,15 @@ import { isUpperCase } from '../vocabulary/letterCase';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
 import { isSizeLabel } from '../vocabulary/sizeLabels';
 import { hasLetter, listWordKeys, toWordKey } from '../vocabulary/wordKey';
+import type { ColumnRole } from './importColumn';
 import { getPriceLabel } from './parseHeader';
 import { readRowFields, type RowFields } from './readRowFields';
 import { listPriceSlots, readRowPrices } from './readRowPrices';
-import { countValues, type Table, type TableRow } from './table';
+import { countValues, findHandleIndex, type Table, type TableRow } from './table';
 
-export type ClassifiedRow = { row: TableRow } & (
-  | { kind: 'item'; fields: RowFields; prices: ParsedPrice[] }
-  | { kind: 'heading'; title: string }
-  | { kind: 'extraCells' | 'notUnderstood' }
-);
+export type ItemRow = TableRow & { kind: 'item'; fields: RowFields; prices: ParsedPrice[] };
+export type HeadingRow = TableRow & { kind: 'heading'; title: string; pageNumber: string };
+export type ClassifiedRow = ItemRow | HeadingRow | (TableRow & { kind: 'skipped'; reason: SkipReason });
 
 const SUMMARY_KEYS = listWordKeys('total, totals, grand total, subtotal, sum, summe, gesamt, totale, totaal');
 
@@ -23,60 +23,69 @@ function getFirstValue(row: TableRow): string {
   return row.cells.find(cell => cell !== '') ?? '';
 }
 
+/** An unquoted comma, as in "2,50", shifts the cells after it. */
+function hasExtraCells(row: TableRow, { headerRow }: Table): boolean {
+  return headerRow !== null && row.cells.slice(headerRow.cells.length).some(cell => cell !== '');
+}
+
 /** Returns whether the row's price cells are headers again, as in "Wine, Glass, Bottle". */
 function isRepeatedHeader(row: TableRow, { columns }: Table): boolean {
   const priceColumns = columns.filter(({ role, index }) => role === 'price' && row.cells[index]);
   return (
     priceColumns.length > 0 &&
-    priceColumns.every(
-      ({ index, header }) =>
-        row.cells[index] === header ||
-        (isSizeLabel(row.cells[index] ?? '') && !/^0[.,]\d+$/.test(row.cells[index] ?? '')),
-    )
+    priceColumns.every(({ index, header }) => {
+      const cell = row.cells[index] ?? '';
+      return hasLetter(cell) && (cell === header || (priceColumns.length > 1 && isSizeLabel(cell)));
+    })
   );
 }
 
-/** Classifies a row that has one value: a heading, a note, or (null) an item without a price. */
-function classifyLoneValue(row: TableRow, name: string, table: Table): ClassifiedRow | null {
+/** Tells a heading from an item without a price, in a row whose only value is in the name column. */
+function isHeadingName(row: TableRow, { columns, hasHeadingRows }: Table): boolean {
+  const hasRole = (role: ColumnRole): boolean => columns.some(column => column.role === role);
+  if (hasRole('section')) return false;
+  const name = getFirstValue(row);
+  const isSetApart = hasRole('price') && (hasHeadingRows || row.isAfterEmptyRow);
+  return isSetApart || isUpperCase(name) || name.endsWith(':') || isSectionTitle(name);
+}
+
+/** Returns what an item row of another program's table really is: an item, a heading, a total or a note. */
+function reclassifyRow(row: ItemRow, table: Table, handleIndex: number): ClassifiedRow {
   const value = getFirstValue(row);
-  if (!hasLetter(value) || value.length > MAX_LINE_LENGTH || isNotice(value))
-    return { kind: 'notUnderstood', row };
-  const hasRole = (role: string): boolean => table.columns.some(column => column.role === role);
-  const [firstRow] = table.rows;
-  const startsWithHeading = firstRow !== undefined && countValues(firstRow) === 1;
-  const isHeadingLike = isUpperCase(value) || value.endsWith(':') || isSectionTitle(value);
-  const isHeading =
-    name === '' ||
-    (!hasRole('section') &&
-      (isHeadingLike || (hasRole('price') && (startsWithHeading || row.isAfterEmptyRow))));
-  return isHeading ? { kind: 'heading', title: value.replace(/:$/, ''), row } : null;
+  const skippedRow: ClassifiedRow = { ...row, kind: 'skipped', reason: 'notUnderstood' };
+  if (SUMMARY_KEYS.includes(toWordKey(value))) return skippedRow;
+  if (countValues(row) > 1 || row.fields.description !== '' || row.cells[handleIndex]) return row;
+  if (!hasLetter(value) || row.prices.length > 0 || value.length > MAX_LINE_LENGTH || isNotice(value))
+    return skippedRow;
+  const isHeading = row.fields.name === '' || isHeadingName(row, table);
+  return isHeading ? { ...row, kind: 'heading', title: value.replace(/:$/, ''), pageNumber: '' } : row;
+}
+
+/** In the app's export, a row with no item stands for an empty page. */
+function reclassifyExportedRow(row: ItemRow): ClassifiedRow {
+  const { name, description, sectionTitle, pageNumber } = row.fields;
+  const isEmptyPage = name === '' && description === '' && row.prices.length === 0;
+  return isEmptyPage ? { ...row, kind: 'heading', title: sectionTitle, pageNumber } : row;
 }
 
 /** Classifies each row. A repeated header relabels the price columns below it. */
-export function classifyRows(table: Table, priceFormat: PriceFormat): ClassifiedRow[] {
-  const usedTable = { ...table, columns: table.columns.filter(column => column.role !== 'ignored') };
-  const nameColumn = usedTable.columns.find(column => column.role === 'name');
-  const headerCellCount = (table.headerRow?.cells.findLastIndex(cell => cell !== '') ?? Infinity) + 1;
-  const hasRaggedRows = (row: TableRow): boolean =>
-    row.cells.length > (table.headerRow?.cells.length ?? Infinity) &&
-    row.cells.slice(headerCellCount).some(cell => cell !== '');
-  let slots = listPriceSlots(usedTable.columns, column => getPriceLabel(column.header, priceFormat));
+export function classifyRows(fullTable: Table, priceFormat: PriceFormat): ClassifiedRow[] {
+  const handleIndex = findHandleIndex(fullTable);
+  const table = { ...fullTable, columns: fullTable.columns.filter(column => column.role !== 'ignored') };
+  const nameHeader = table.columns.find(column => column.role === 'name')?.header;
+  let slots = listPriceSlots(table.columns, column => getPriceLabel(column.header, priceFormat));
 
   return table.rows.flatMap((row): ClassifiedRow | [] => {
-    const fields = readRowFields(row, usedTable);
-    if (hasRaggedRows(row)) return { kind: 'extraCells', row };
-    if (!table.isAppExport) {
-      if (isRepeatedHeader(row, usedTable)) {
-        slots = listPriceSlots(usedTable.columns, ({ index }) =>
-          getPriceLabel(row.cells[index] ?? '', priceFormat),
-        );
-        const hasTitle = fields.name !== '' && fields.name !== nameColumn?.header;
-        return hasTitle ? { kind: 'heading', title: fields.name, row } : [];
-      }
-      if (SUMMARY_KEYS.includes(toWordKey(getFirstValue(row)))) return { kind: 'notUnderstood', row };
-      const loneValueRow = countValues(row) === 1 ? classifyLoneValue(row, fields.name, usedTable) : null;
-      if (loneValueRow && fields.description === '') return loneValueRow;
+    if (hasExtraCells(row, table)) return { ...row, kind: 'skipped', reason: 'extraCells' };
+    const fields = readRowFields(row, table);
+    if (isRepeatedHeader(row, table)) {
+      slots = listPriceSlots(table.columns, ({ index }) =>
+        getPriceLabel(row.cells[index] ?? '', priceFormat),
+      );
+      const hasTitle = fields.name !== '' && fields.name !== nameHeader;
+      return hasTitle ? { ...row, kind: 'heading', title: fields.name, pageNumber: '' } : [];
     }
-    return { kind: 'item', fields, prices: readRowPrices(row, slots, priceFormat), row };
+    const itemRow: ItemRow = { ...row, kind: 'item', fields, prices: readRowPrices(row, slots, priceFormat) };
+    return table.isAppExport ? reclassifyExportedRow(itemRow) : reclassifyRow(itemRow, table, handleIndex);
   });
 }

@@ -1,11 +1,12 @@
 import type { ReportSkip } from '../buildItems';
-import type { SourceLine } from '../importResult';
+import type { SkipReason, SourceLine } from '../importResult';
 import type { ParsedPrice } from '../parsedMenu';
-import type { ClassifiedRow } from './classifyRows';
+import { toWordKey } from '../vocabulary/wordKey';
+import type { ClassifiedRow, HeadingRow, ItemRow } from './classifyRows';
 import type { RowFields } from './readRowFields';
-import type { Table } from './table';
+import { findHandleIndex, type Table } from './table';
 
-/** An item with the prices of all its rows. Without a name, it stands for an empty page of the app's export. */
+/** An item with the prices of all its rows. */
 export interface Product {
   kind: 'product';
   fields: RowFields;
@@ -13,67 +14,68 @@ export interface Product {
   source: SourceLine;
 }
 
-type Heading = Extract<ClassifiedRow, { kind: 'heading' }>;
-type ItemRow = Extract<ClassifiedRow, { kind: 'item' }>;
-
 function hasSizeLabel({ prices }: ItemRow): boolean {
   return prices.some(price => price.label !== '');
 }
 
-/** Returns whether a row without a name belongs to the row above: a further size, or a further image. */
-function continuesRow(entry: ItemRow, namedRow: ItemRow): boolean {
-  const handle = entry.row.cells[0] ?? '';
-  const hasSameHandle =
-    handle !== '' && handle === namedRow.row.cells[0] && handle !== entry.fields.sectionTitle;
-  return entry.fields.description === '' && (hasSizeLabel(entry) || hasSameHandle);
+/** Returns whether a row without a name belongs to `namedRow`, as a further size or a further image. */
+function continuesRow(row: ItemRow, namedRow: ItemRow, handleIndex: number): boolean {
+  const handle = row.cells[handleIndex];
+  return handle
+    ? toWordKey(handle) === toWordKey(namedRow.cells[handleIndex] ?? '')
+    : row.fields.description === '' && hasSizeLabel(row);
+}
+
+/** Shopify writes a product's status on its first row only. Availability is set for each variation. */
+function findExclusion(row: ItemRow, namedRow: ItemRow): SkipReason | null {
+  const inheritedExclusion = namedRow.fields.exclusion === 'unavailable' ? null : namedRow.fields.exclusion;
+  return row.fields.exclusion ?? inheritedExclusion;
 }
 
 /** Merges the rows of an item's variations into one product, and reports the rows that are left out. */
 export function groupProducts(
-  entries: ClassifiedRow[],
+  rows: ClassifiedRow[],
   table: Table,
   reportSkip: ReportSkip,
-): (Product | Heading)[] {
+): (Product | HeadingRow)[] {
   const hasRowPerSize = table.columns.filter(column => column.role === 'price').length === 1;
-  const results: (Product | Heading)[] = [];
+  const handleIndex = findHandleIndex(table);
+  const results: (Product | HeadingRow)[] = [];
   const productsByKey = new Map<string, Product>();
-  let namedRow: ItemRow | null = null;
 
-  for (const entry of entries) {
-    const { source } = entry.row;
-    if (entry.kind !== 'item') {
-      if (entry.kind === 'heading') results.push(entry);
-      else reportSkip(source, entry.kind);
-      if (entry.kind === 'heading') productsByKey.clear();
-      namedRow = null;
-      continue;
-    }
-    const isEmptyPage = table.isAppExport && entry.prices.length === 0 && entry.fields.description === '';
-    if (entry.fields.name !== '' || isEmptyPage) namedRow = entry;
-    else if (namedRow === null || !continuesRow(entry, namedRow)) {
-      reportSkip(source, 'notUnderstood');
-      continue;
-    } else if (entry.prices.length === 0) continue;
-
-    // Shopify writes a product's status on its first row only.
+  function addRow(row: ItemRow, namedRow: ItemRow): void {
     const { fields } = namedRow;
-    const exclusion =
-      entry.fields.exclusion ?? (fields.exclusion === 'unavailable' ? null : fields.exclusion);
-    if (exclusion) {
-      reportSkip({ ...source, itemName: fields.name }, exclusion);
-      continue;
-    }
-    if (entry.fields.hasUnknownTag) reportSkip(source, 'unknownTag');
+    const exclusion = findExclusion(row, namedRow);
+    if (exclusion) return reportSkip({ ...row.source, itemName: fields.name }, exclusion);
+    if (row.fields.hasUnknownTag) reportSkip(row.source, 'unknownTag');
 
     const key = `${fields.sectionTitle}\n${fields.name}`;
-    const isVariation = entry !== namedRow || (hasRowPerSize && hasSizeLabel(entry));
-    const product = isVariation ? productsByKey.get(key) : undefined;
-    if (product) {
-      entry.prices.forEach(price => product.prices.push(price));
-    } else {
-      const newProduct: Product = { kind: 'product', fields, prices: [...entry.prices], source };
-      productsByKey.set(key, newProduct);
-      results.push(newProduct);
+    const isVariation = row !== namedRow || (hasRowPerSize && hasSizeLabel(row));
+    let product = isVariation ? productsByKey.get(key) : undefined;
+    if (!product) {
+      product = { kind: 'product', fields, prices: [], source: row.source };
+      productsByKey.set(key, product);
+      results.push(product);
+    }
+    product.prices.push(...row.prices);
+  }
+
+  let namedRow: ItemRow | null = null;
+  for (const row of rows) {
+    if (row.kind === 'heading') {
+      results.push(row);
+      productsByKey.clear();
+      namedRow = null;
+    } else if (row.kind === 'skipped') {
+      reportSkip(row.source, row.reason);
+      namedRow = null;
+    } else if (row.fields.name !== '') {
+      namedRow = row;
+      addRow(row, row);
+    } else if (namedRow === null || !continuesRow(row, namedRow, handleIndex)) {
+      reportSkip(row.source, 'notUnderstood');
+    } else if (row.prices.length > 0) {
+      addRow(row, namedRow);
     }
   }
   return results;

@@ -38,7 +38,7 @@ export const HEADER_KEYS = {
   modifier: listWordKeys('modifier, is modifier'),
   status: listWordKeys('status, statut, estado, stato'),
   available: listWordKeys(
-    'available for sale, available, active, enabled, published, zum verkauf verfügbar, verfügbar, aktiv',
+    'available for sale, available, is available, active, is active, enabled, published, zum verkauf verfügbar, verfügbar, aktiv',
     'disponible à la vente, disponibles para la venta, disponible para la venta, disponible',
     'disponibile per la vendita, disponibile, disponível para venda, disponível, beschikbaar',
   ),

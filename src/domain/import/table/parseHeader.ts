@@ -12,17 +12,26 @@ import {
 
 export type HeaderRole = keyof typeof HEADER_KEYS;
 
-export type HeaderMeaning =
-  /** A lower `rank` is a better match for the role. */
-  | { kind: HeaderRole | 'price'; rank: number }
-  /** The price of one size: "Large", "Price 0.5 l", "Price 2". */
-  | { kind: 'sizePrice' | 'nonPrice' | 'unknown' };
+export interface HeaderMeaning {
+  /** `sizePrice` is the price of one size: "Large", "Price 0.5 l", "Price 2". */
+  kind: HeaderRole | 'price' | 'sizePrice' | 'nonPrice' | 'unknown';
+  /** Among headers of one kind, the lowest rank is the best match. */
+  rank: number;
+}
 
 const MAX_HEADER_LENGTH = 80;
 const PRICE_RANKS = { plain: 0, qualified: 1, secondary: 2 };
 
+const MEANINGS_BY_KEY = new Map(
+  (Object.keys(HEADER_KEYS) as HeaderRole[]).flatMap(kind =>
+    HEADER_KEYS[kind].map((key, rank) => [key, { kind, rank }] as const),
+  ),
+);
+
+/** Splits "item_name" and "itemName" too. Drops the store's name in "Price [Main store]". */
 function splitWords(header: string): string[] {
   return header
+    .replace(/\[[^\]]{2,}\]$/, '')
     .replace(/(?<=[a-z])(?=[A-Z][a-z])/g, ' ')
     .split(/[\s_()[\]:]+/)
     .filter(word => word !== '');
@@ -40,30 +49,26 @@ export function getPriceLabel(header: string, priceFormat: PriceFormat): string 
   return isQualifierOnly && !isSizeLabel(label) ? '' : label;
 }
 
-function findRole(header: string): HeaderMeaning | null {
-  // "Price [Main store]", "Body (HTML)" and "Option1 Value" match without their suffix or number.
-  const key = toWordKey(splitWords(header.replace(/[([].*/, '').replace(/\d/g, ' ')).join(' '));
-  for (const [role, keys] of Object.entries(HEADER_KEYS)) {
-    if (keys.includes(key)) return { kind: role as HeaderRole, rank: keys.indexOf(key) };
-  }
-  return null;
+/** "Body (HTML)" and "Option1 Value" match without their note or number. */
+function findRole(header: string): HeaderMeaning | undefined {
+  return MEANINGS_BY_KEY.get(toWordKey(splitWords(header.replace(/[(（].*|\d/g, ' ')).join(' ')));
+}
+
+function parsePriceHeader(header: string, priceFormat: PriceFormat): HeaderMeaning {
+  const words = toWordKey(splitWords(header).join(' ')).split(' ');
+  const label = getPriceLabel(header, priceFormat);
+  if (isSizeLabel(label)) return { kind: 'sizePrice', rank: 0 };
+  if (words.some(word => NON_PRICE_WORDS.has(word))) return { kind: 'nonPrice', rank: 0 };
+  if (!words.some(word => PRICE_WORDS.has(word)) && !isCurrencyMark(header, priceFormat))
+    return { kind: 'unknown', rank: 0 };
+  if (label === '') return { kind: /\d$/.test(header) ? 'sizePrice' : 'price', rank: PRICE_RANKS.plain };
+  const isSecondary = words.some(word => SECONDARY_PRICE_WORDS.has(word));
+  return { kind: 'price', rank: isSecondary ? PRICE_RANKS.secondary : PRICE_RANKS.qualified };
 }
 
 export function parseHeader(header: string, priceFormat: PriceFormat): HeaderMeaning {
-  if (header === '' || header.length > MAX_HEADER_LENGTH) return { kind: 'unknown' };
-  if (isSizeLabel(header)) return { kind: 'sizePrice' };
-  const role = header.includes('#') ? null : findRole(header);
-  if (role) return role;
-
-  const words = toWordKey(splitWords(header.replace(/\[.*/, '')).join(' ')).split(' ');
-  const label = getPriceLabel(header, priceFormat);
-  if (isSizeLabel(label)) return { kind: 'sizePrice' };
-  if (words.some(word => NON_PRICE_WORDS.has(word)) || header.includes('#')) return { kind: 'nonPrice' };
-  if (!words.some(word => PRICE_WORDS.has(word)) && !isCurrencyMark(header, priceFormat))
-    return { kind: 'unknown' };
-
-  if (label === '')
-    return /\d$/.test(header) ? { kind: 'sizePrice' } : { kind: 'price', rank: PRICE_RANKS.plain };
-  const isSecondary = words.some(word => SECONDARY_PRICE_WORDS.has(word));
-  return { kind: 'price', rank: isSecondary ? PRICE_RANKS.secondary : PRICE_RANKS.qualified };
+  if (header === '' || header.length > MAX_HEADER_LENGTH) return { kind: 'unknown', rank: 0 };
+  if (header.includes('#')) return { kind: 'nonPrice', rank: 0 };
+  if (isSizeLabel(header)) return { kind: 'sizePrice', rank: 0 };
+  return findRole(header) ?? parsePriceHeader(header, priceFormat);
 }

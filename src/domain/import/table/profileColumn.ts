@@ -2,8 +2,9 @@ import type { PriceFormat } from '../../priceFormat';
 import { getMedian, getShare, isMajority } from '../statistics';
 import { getAmountCents } from '../text/findAmounts';
 import { parseTagList } from '../vocabulary/dietaryTags';
+import { isSectionTitle } from '../vocabulary/sectionTitles';
 import { isSizeLabel } from '../vocabulary/sizeLabels';
-import { hasLetter } from '../vocabulary/wordKey';
+import { hasLetter, toWordKey } from '../vocabulary/wordKey';
 import { parseHeader, type HeaderMeaning } from './parseHeader';
 import { isPriceCell, parsePriceCell } from './parsePriceCell';
 
@@ -15,9 +16,9 @@ export interface ColumnProfile {
   meaning: HeaderMeaning;
   content: ColumnContent;
   valueCount: number;
-  /** The share of the values that differ from each other. */
-  distinctShare: number;
-  medianLength: number;
+  distinctCount: number;
+  /** Whether most values are common names of menu sections. */
+  hasSectionTitles: boolean;
   medianCents: number;
 }
 
@@ -62,8 +63,8 @@ export function profileColumn(
     meaning: parseHeader(header, priceFormat),
     content,
     valueCount: values.length,
-    distinctShare: new Set(values).size / Math.max(1, values.length),
-    medianLength: getMedian(values.map(value => value.length)),
+    distinctCount: new Set(shortValues.map(toWordKey)).size,
+    hasSectionTitles: content === 'text' && isMajority(shortValues, isSectionTitle),
     medianCents: isNumeric
       ? getMedian(shortValues.flatMap(value => parsePriceCell(value, priceFormat)).map(getAmountCents))
       : 0,

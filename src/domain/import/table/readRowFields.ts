@@ -1,9 +1,9 @@
 import type { DietaryTag } from '../../menuItem';
 import { normalizeText } from '../../text';
 import type { SkipReason } from '../importResult';
-import { stripHtml } from '../stripHtml';
+import { stripEmphasis, stripHtml } from '../stripMarkup';
 import { findDietaryTag, parseTagList } from '../vocabulary/dietaryTags';
-import { extractMarkers } from '../vocabulary/extractMarkers';
+import { extractMarkers, type MarkedText } from '../vocabulary/extractMarkers';
 import { listWordKeys, toWordKey } from '../vocabulary/wordKey';
 import type { ColumnRole, ImportColumn } from './importColumn';
 import type { Table, TableRow } from './table';
@@ -19,6 +19,9 @@ export interface RowFields {
   /** Why the export itself marks the row as not for sale. */
   exclusion: SkipReason | null;
 }
+
+/** A longer cell is over every limit even without its markup, so it is not analyzed. */
+const MAX_CELL_LENGTH = 5000;
 
 const YES_KEYS = listWordKeys('y, yes, true, 1, x, j, ja, wahr, oui, o, vrai, sí, s, sim, tak, да');
 const NO_KEYS = listWordKeys('n, no, false, 0, nein, falsch, non, faux, não, nee, nej, nei, nie, нет');
@@ -49,15 +52,13 @@ function cleanSectionTitle(cell: string, header: string): string {
 function readTags(row: TableRow, { index, header }: ImportColumn): (DietaryTag | undefined)[] {
   const cell = row.cells[index] ?? '';
   const headerTag = findDietaryTag(header);
-  if (headerTag)
-    return isYes(cell) || (findDietaryTag(cell) === headerTag && !NO_KEYS.includes(toWordKey(cell)))
-      ? [headerTag]
-      : [];
-  return parseTagList(cell);
+  if (headerTag) return isYes(cell) || toWordKey(cell) === toWordKey(header) ? [headerTag] : [];
+  return cell.length > MAX_CELL_LENGTH ? [undefined] : parseTagList(cell);
 }
 
 function toPlainText(cell: string): string {
-  return normalizeText(stripHtml(cell, ' ')).replace(/\s{2,}/g, ' ');
+  if (cell.length > MAX_CELL_LENGTH) return cell;
+  return normalizeText(stripEmphasis(stripHtml(cell, ' '))).replace(/\s{2,}/g, ' ');
 }
 
 /** Reads every field of a row but its prices. `columns` holds only the columns that have a role. */
@@ -71,7 +72,7 @@ export function readRowFields(
       .map(({ index }) => row.cells[index] ?? '')
       .filter(cell => cell !== '')
       .join(' ');
-  const readText = (role: ColumnRole): ReturnType<typeof extractMarkers> =>
+  const readText = (role: ColumnRole): MarkedText =>
     isAppExport
       ? { text: getCell(role), tags: [], soldOut: false }
       : extractMarkers(toPlainText(getCell(role)));

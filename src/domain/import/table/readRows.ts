@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { unescapeFormula } from '../../export/menuCsvFormat';
 import { normalizeText } from '../../text';
 import type { SourceLine } from '../importResult';
+import { joinSourceLines } from '../splitSourceLines';
 import type { TableRow } from './table';
 
 interface RawRow {
@@ -28,7 +29,8 @@ function readRawRows(lines: SourceLine[], delimiter: string): RawRow[] {
     lineIndex += rowLines.length;
     // A stray quotation mark makes one cell of all the lines up to the next mark.
     if (malformedRowIndexes.has(rowIndex)) return rowLines.map(line => readSingleLine(line, delimiter));
-    return rowLines.slice(0, 1).map(source => ({ cells, source }));
+    const [firstLine, ...otherLines] = rowLines;
+    return firstLine ? [{ cells, source: joinSourceLines(firstLine, otherLines) }] : [];
   });
 }
 

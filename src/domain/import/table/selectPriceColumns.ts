@@ -3,15 +3,11 @@ import type { ColumnProfile } from './profileColumn';
 /** A size seldom costs more than this multiple of the next smaller one. A price usually does, of its cost. */
 const MAX_SIZE_PRICE_RATIO = 2.2;
 
-function getRank({ meaning }: ColumnProfile): number {
-  return 'rank' in meaning ? meaning.rank : 0;
-}
-
 /** Returns the best match among the columns of one role. A column with values beats one without. */
 export function selectBestColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   const isEmpty = (column: ColumnProfile): number => Number(column.content === 'empty');
   return [...columns].sort(
-    (first, second) => isEmpty(first) - isEmpty(second) || getRank(first) - getRank(second),
+    (first, second) => isEmpty(first) - isEmpty(second) || first.meaning.rank - second.meaning.rank,
   )[0];
 }
 

@@ -9,11 +9,13 @@ export interface TableRow {
 }
 
 export interface Table {
-  /** The rows above the header. */
+  /** The rows above the table itself. */
   titleRows: TableRow[];
   headerRow: TableRow | null;
   rows: TableRow[];
   columns: ImportColumn[];
+  /** Whether the first row and a later one have a single value each, which makes such rows headings. */
+  hasHeadingRows: boolean;
   /** Whether `formatMenuCsv` wrote the table. Its cells are then read literally. */
   isAppExport: boolean;
 }
@@ -24,4 +26,9 @@ export function listColumnValues(rows: TableRow[], columnIndex: number): string[
 
 export function countValues(row: TableRow): number {
   return row.cells.filter(cell => cell !== '').length;
+}
+
+/** Returns the index of the column that identifies a product in a point-of-sale export, or -1. */
+export function findHandleIndex({ columns }: Table): number {
+  return columns.findIndex(column => /\b(?:handle|token)$/i.test(column.header));
 }

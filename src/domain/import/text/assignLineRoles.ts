@@ -1,22 +1,14 @@
-import { MAX_ITEM_NAME_LENGTH } from '../../menuItem';
-import { getShare } from '../statistics';
-import { startsInLowerCase } from '../vocabulary/letterCase';
+import { isTitleCase, isUpperCase } from '../vocabulary/letterCase';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
-import type { TextLine } from './textLine';
+import { detectTextStyle, isUpperCaseDescription, type TextStyle } from './detectTextStyle';
+import { splitNameAndDescription } from './splitNameAndDescription';
+import { listLinePrices, type TextLine } from './textLine';
 import { isDescriptionLike, isEvidentHeading, isTitleLike } from './textShape';
 
 export type LineRole = 'heading' | 'item' | 'description' | 'sizeHeader' | 'skipped';
 
-/** The conventions of the whole text, which settle lines that could be read either way. */
-interface TextStyle {
-  hasPrices: boolean;
-  hasDescriptionsBelow: boolean;
-  hasBlankLinesBeforeDescriptions: boolean;
-  /** Whether headings stand out by markup, capitals or a blank line. */
-  hasDistinctHeadings: boolean;
-}
-
 interface LineContext {
+  style: TextStyle;
   /** The item that a description would belong to. */
   itemLine: TextLine | null;
   previousLine: TextLine | undefined;
@@ -24,90 +16,90 @@ interface LineContext {
   isBeforeItem: boolean;
 }
 
-const MIN_DESCRIBED_ITEM_SHARE = 0.45;
-
-function detectTextStyle(lines: TextLine[]): TextStyle {
-  const isPlainText = (line?: TextLine): line is TextLine => line?.kind === 'text' && !isEvidentHeading(line);
-  const linesBelowItems = lines.flatMap((line, index) => (line.kind === 'item' ? [lines[index + 1]] : []));
-  const textBelowItems = linesBelowItems.filter(isPlainText);
-  const hasDescriptionsBelow =
-    textBelowItems.length > 1 && getShare(linesBelowItems, isPlainText) >= MIN_DESCRIBED_ITEM_SHARE;
-  const firstItemIndex = lines.findIndex(line => line.kind === 'item');
-  const firstHeading = lines[firstItemIndex - 1];
-  return {
-    hasPrices: firstItemIndex !== -1,
-    hasDescriptionsBelow,
-    hasBlankLinesBeforeDescriptions:
-      hasDescriptionsBelow &&
-      textBelowItems.every(line => line.isAfterBlankLine) &&
-      textBelowItems.some(line => isDescriptionLike(line.text)),
-    hasDistinctHeadings:
-      firstHeading?.kind !== 'text' ||
-      (isEvidentHeading(firstHeading) && !isSectionTitle(firstHeading.text)) ||
-      firstHeading.hasHeadingMarkup ||
-      (firstHeading.text === firstHeading.text.toUpperCase() &&
-        firstHeading.text !== firstHeading.text.toLowerCase()) ||
-      lines.slice(firstItemIndex).some(line => line.kind === 'text' && line.isAfterBlankLine),
-  };
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function isPlainHeading(line: TextLine, context: LineContext, style: TextStyle): boolean {
+function isBeforeItem(lines: TextLine[], index: number): boolean {
+  const startsItems = (line?: TextLine): boolean => line?.kind === 'item' || line?.kind === 'sizeHeader';
+  const nextLine = lines[index + 1];
+  const isBeforeProse =
+    nextLine !== undefined && (nextLine.kind === 'notice' || isDescriptionLike(nextLine.text));
+  return (
+    startsItems(nextLine) ||
+    (lines[index]?.isAfterBlankLine === true && isBeforeProse && startsItems(lines[index + 2]))
+  );
+}
+
+/** Returns whether a line without heading markup is a heading by its position. */
+function isPlainHeading(line: TextLine, context: LineContext): boolean {
+  const { style, itemLine, previousLine } = context;
   if (!context.isBeforeItem || line.tags.length > 0) return false;
-  const isBelowItem = context.previousLine?.kind === 'item';
+  const isBelowItem = previousLine?.kind === 'item';
   const isSetApart = line.isAfterBlankLine && !(isBelowItem && style.hasBlankLinesBeforeDescriptions);
-  if (isSetApart || !context.previousLine)
-    return isTitleLike(line.text.charAt(0).toUpperCase() + line.text.slice(1));
-  if (context.itemLine === null) return isTitleLike(line.text) && !isEvidentHeading(context.previousLine);
-  return isTitleLike(line.text) && !style.hasDistinctHeadings && !(isBelowItem && style.hasDescriptionsBelow);
+  if (isSetApart || previousLine === undefined) return isTitleLike(capitalizeText(line.text));
+  if (itemLine === null) return isTitleLike(line.text) && !isEvidentHeading(previousLine);
+  const couldBeDescription =
+    isBelowItem && style.hasDescriptionsBelow && (style.hasTitleCaseDescriptions || !isTitleCase(line.text));
+  return isTitleLike(line.text) && style.hasUnmarkedHeadings && !couldBeDescription;
 }
 
-function isDescription(line: TextLine, { itemLine, previousLine }: LineContext, style: TextStyle): boolean {
+function isDescription(line: TextLine, { style, itemLine, previousLine }: LineContext): boolean {
   if (itemLine === null) return false;
   if (line.isAfterBlankLine) return style.hasBlankLinesBeforeDescriptions && previousLine === itemLine;
-  // A second description is more likely a note, unless it continues the line above.
-  const hasInlineDescription = /\t| [-–—] /.test(itemLine.entries.at(-1)?.text ?? '');
-  return !hasInlineDescription || style.hasDescriptionsBelow || line.text === '';
+  // Below an item that has its description already, a line is more likely a note.
+  const { description } = splitNameAndDescription(itemLine.entries.at(-1)?.text ?? '');
+  return description === '' || isUpperCase(description) || style.hasDescriptionsBelow || line.text === '';
 }
 
-function getTextRole(line: TextLine, context: LineContext, style: TextStyle): LineRole {
+/** In a text with no price at all, every short line is an item. */
+function getUnpricedListRole(line: TextLine): LineRole {
+  const isHeading =
+    line.hasHeadingMarkup ||
+    (isEvidentHeading(line) && (line.isAfterBlankLine || !isSectionTitle(line.text)));
+  if (isHeading && !line.hasListMarker) return 'heading';
+  return isDescriptionLike(capitalizeText(splitNameAndDescription(line.text).name)) ? 'skipped' : 'item';
+}
+
+function getTextRole(line: TextLine, context: LineContext): LineRole {
   const { itemLine } = context;
-  if (!style.hasPrices) {
-    if (isEvidentHeading(line) && !line.hasListMarker) return 'heading';
-    const name = line.text.split(/\t| [-–—] /)[0] ?? '';
-    const isName =
-      name.length <= MAX_ITEM_NAME_LENGTH &&
-      (startsInLowerCase(name) ? isTitleLike(name.toUpperCase()) : !isDescriptionLike(name));
-    return isName ? 'item' : 'skipped';
-  }
   const isIndented = itemLine !== null && line.indentWidth > itemLine.indentWidth;
   if (line.hasListMarker && itemLine?.hasListMarker && !isIndented && !line.hasHeadingMarkup) return 'item';
+  if (itemLine && context.style.hasUpperCaseDescriptions && isUpperCaseDescription(line))
+    return 'description';
   if (isEvidentHeading(line)) return 'heading';
   if (isIndented && (itemLine.hasListMarker || !line.isAfterBlankLine)) return 'description';
-  if (isPlainHeading(line, context, style)) return 'heading';
-  return isDescription(line, context, style) ? 'description' : 'skipped';
+  if (isPlainHeading(line, context)) return 'heading';
+  return isDescription(line, context) ? 'description' : 'skipped';
+}
+
+function getLineRole(line: TextLine, context: LineContext): LineRole {
+  switch (line.kind) {
+    case 'text':
+      return context.style.hasPrices ? getTextRole(line, context) : getUnpricedListRole(line);
+    case 'prices': {
+      // With no name above it, the size in "Bowl 12" is the name.
+      const prices = listLinePrices(line);
+      return prices.length === 1 && prices[0]?.label !== '' ? 'item' : 'skipped';
+    }
+    case 'notice':
+      return 'skipped';
+    default:
+      return line.kind;
+  }
 }
 
 /** Returns the role of each line, in order. */
 export function assignLineRoles(lines: TextLine[]): LineRole[] {
   const style = detectTextStyle(lines);
-  const startsItems = (line?: TextLine): boolean => line?.kind === 'item' || line?.kind === 'sizeHeader';
   let itemLine: TextLine | null = null;
-
   return lines.map((line, index) => {
-    const nextLine = lines[index + 1];
-    const isBeforeProse =
-      nextLine !== undefined && (nextLine.kind === 'notice' || isDescriptionLike(nextLine.text));
-    const isBeforeItem =
-      startsItems(nextLine) || (line.isAfterBlankLine && isBeforeProse && startsItems(lines[index + 2]));
-    const context = { itemLine, previousLine: lines[index - 1], isBeforeItem };
-
-    let role: LineRole = 'skipped';
-    if (line.kind === 'text') role = getTextRole(line, context, style);
-    if (line.kind === 'item' || line.kind === 'sizeHeader') role = line.kind;
-    // A size alone, such as "Bowl 12", with no name above it.
-    if (line.kind === 'prices' && line.entries[0]?.prices.length === 1 && line.entries[0].prices[0]?.label)
-      role = 'item';
-
+    const role = getLineRole(line, {
+      style,
+      itemLine,
+      previousLine: lines[index - 1],
+      isBeforeItem: isBeforeItem(lines, index),
+    });
     if (role !== 'description') itemLine = role === 'item' ? line : null;
     return role;
   });

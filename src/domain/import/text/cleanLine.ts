@@ -1,5 +1,5 @@
 import { normalizeText } from '../../text';
-import { stripHtml } from '../stripHtml';
+import { stripEmphasis, stripHtml } from '../stripMarkup';
 
 export interface CleanLine {
   /** Plain text in which a tab separates fields. */
@@ -12,18 +12,21 @@ const MARKDOWN_HEADING = /^#{1,6}(?![#\d])\s*/;
 const DECORATED_HEADING =
   /^(?:[-=~_*—–★☆◆■•·]+ ?|[[【])([^-=~_*—–★☆◆■•·[【].*?)(?: ?[-=~_—–★☆◆■•·]+| \*+|\*{3,}|[\]】])$/;
 const WHOLE_LINE_EMPHASIS = /^(?:\*\*[^*]+\*\*|\*[^*a-z,][^*,]*\*)$/;
-const EMPHASIS = /(?<![\w*])(\*\*|__|\*|_)(?![\s*_])(.+?)(?<![\s*_])\1(?![\w*])/g;
 /** The end of a bold name that a description follows directly. */
 const BOLD_NAME_END = /(?<=^\W*\*\*[^*]{2,}[^*\d.]\*\*) (?=[A-Za-zÀ-ÿ*_])/;
 const BULLET = /^(?:[-–—*>][ \t]|-(?=[A-Za-z])|[•·◦▪▫●○■□◆◇►▶➤→✓✔★☆・\uF0B7]\uFE0F?)[ \t]*/;
-/** "1.", "12a)", "N3.", "(4)", "#5" and "a)", but not the start of "1.5 l" or "3.50". */
-const NUMBERING =
-  /^(?:\(?[A-Z]{0,2}\d{1,3}[a-z]?(?:[.)](?![\d-])|[ \t]?[-–:][ \t](?=\D+\d)|\t(?=\D+\d))|#\d{1,3}[.:]?[ \t]|[a-z]\)[ \t])[ \t]*(?=\S)/;
-const FIELD_SEPARATOR = /\t|\||(?: ?[.·_]){3,}|\.\.|…+|-{2,}| {3,}|(?<=\d) {2}(?=\d)|\u3000/;
+/** "1.", "12a)" and "N3.", but not the start of "1.5 l". */
+const ITEM_CODE = /^\(?[A-Z]{0,2}\d{1,3}[a-z]?[.)](?![\d-])\s*(?=\S)/;
+/** "12 - " and "12" before a tab, when a price follows. */
+const SEPARATED_ITEM_CODE = /^[A-Z]{0,2}\d{1,3}[a-z]?(?: ?[-–:] |\t)(?=\D+\d)/;
+/** "#5", "23a" and "a)". */
+const OTHER_ITEM_CODE = /^(?:#\d{1,3}[.:]?|\d{1,3}[a-e](?= [A-Z])|[a-z]\))\s+/;
+const FIELD_SEPARATOR = /\||(?: ?[.·_・]){3,}|\.\.|…+|-{2,}| {3,}|(?<=\d) {2}(?=\d)|\u3000/g;
 
 function normalizeSeparators(text: string): string {
   return text
-    .split(FIELD_SEPARATOR)
+    .replace(FIELD_SEPARATOR, '\t')
+    .split('\t')
     .map(field => normalizeText(field).replace(/ {2,}/g, ' '))
     .filter(field => field !== '')
     .join('\t');
@@ -35,13 +38,13 @@ export function cleanLine(lineText: string): CleanLine {
     .replace(/[\u00a0\u2000-\u200a\u202f]/g, ' ')
     .replace(/[\u200b\u2060\ufeff]/g, '')
     .trim();
-  const plainText = markedText
-    .replace(MARKDOWN_HEADING, '')
-    .replace(BOLD_NAME_END, '\t')
-    .replace(EMPHASIS, '$2');
+  const plainText = stripEmphasis(markedText.replace(MARKDOWN_HEADING, '').replace(BOLD_NAME_END, '\t'));
   const decoratedTitle = /\d/.test(plainText) ? undefined : DECORATED_HEADING.exec(plainText)?.[1];
   const listText = normalizeSeparators(decoratedTitle ?? plainText);
-  const text = listText.replace(BULLET, '').replace(NUMBERING, '');
+  const text = [BULLET, ITEM_CODE, SEPARATED_ITEM_CODE, OTHER_ITEM_CODE].reduce(
+    (rest, marker) => rest.replace(marker, ''),
+    listText,
+  );
   return {
     text: text.replace(/ ?[:：]$/, ''),
     hasListMarker: text !== listText,

@@ -1,38 +1,40 @@
-import { MAX_ITEM_NAME_LENGTH } from '../../menuItem';
-import { isWithinLength } from '../../text';
 import type { ParsedItem } from '../parsedMenu';
+import { parseTagList } from '../vocabulary/dietaryTags';
+import { parseSizeHeader } from './parseSizeHeader';
+import { splitNameAndDescription } from './splitNameAndDescription';
 import type { LineEntry } from './splitPricedLine';
 import type { TextLine } from './textLine';
-import { trimSeparators } from './trimSeparators';
 
-/** A tab, a spaced dash or a colon, outside parentheses. */
-const NAME_END = /\t|(?: ?[-–] | [-–]|—|: |：)(?![^(]*\))/;
-const LONG_NAME_END = /, |\. | (?=\(|with |served )/;
-
-function splitNameAndDescription(text: string): Pick<ParsedItem, 'name' | 'description'> {
-  const endIndex = text.search(NAME_END);
-  const firstField = endIndex === -1 ? text : text.slice(0, endIndex);
-  const name = isWithinLength(firstField, MAX_ITEM_NAME_LENGTH)
-    ? firstField
-    : (firstField.split(LONG_NAME_END)[0] ?? '');
-  const descriptionFields = text.slice(name.length).split('\t').map(trimSeparators);
-  return { name: name.trim(), description: descriptionFields.filter(field => field !== '').join(' ') };
+/** Gives unlabeled prices the labels at the end of the name, as in "Juice (S / L)", or those of the columns. */
+function labelPrices({ text, prices }: LineEntry, columnLabels: string[]): LineEntry {
+  if (text === '')
+    return { text: prices[0]?.label ?? '', prices: prices.map(price => ({ ...price, label: '' })) };
+  if (prices.length < 2 || prices.some(price => price.label !== '')) return { text, prices };
+  const header = parseSizeHeader(text);
+  const hasOwnLabels = header !== null && header.title !== '' && header.labels.length === prices.length;
+  const labels = hasOwnLabels ? header.labels : columnLabels;
+  return {
+    text: hasOwnLabels ? header.title : text,
+    prices:
+      labels.length === prices.length
+        ? prices.map((price, index) => ({ ...price, label: labels[index] ?? '' }))
+        : prices,
+  };
 }
 
-/** Returns the line's items. `columnLabels` name the prices of an item that has as many unlabeled prices. */
 export function createLineItems(line: TextLine, columnLabels: string[]): ParsedItem[] {
   const entries: LineEntry[] = line.entries.length > 0 ? line.entries : [{ text: line.text, prices: [] }];
-  return entries.map(({ text, prices }) => {
-    const isNamedBySize = text === '';
-    const defaultLabels = prices.length === columnLabels.length ? columnLabels : [];
+  return entries.map(entry => {
+    const { text, prices } = labelPrices(entry, columnLabels);
+    const { name, description } = splitNameAndDescription(text);
+    // "Flapjack 2.20 vegan"
+    const listedTags = parseTagList(description);
+    const descriptionTags = listedTags.every(tag => tag !== undefined) ? listedTags : [];
     return {
-      ...splitNameAndDescription(isNamedBySize ? (prices[0]?.label ?? '') : text),
-      prices: prices.map(({ label, result }, index) => ({
-        label: isNamedBySize ? '' : label || (defaultLabels[index] ?? ''),
-        result,
-        source: line.priceSources?.[index] ?? line.source,
-      })),
-      tags: [...line.tags],
+      name,
+      description: descriptionTags.length > 0 ? '' : description,
+      prices: prices.map((price, index) => ({ ...price, source: line.priceSources?.[index] ?? line.source })),
+      tags: [...line.tags, ...descriptionTags],
       soldOut: line.soldOut,
       source: line.source,
     };

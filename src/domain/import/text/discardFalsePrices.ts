@@ -1,44 +1,52 @@
-import { getMedian } from '../statistics';
+import { getMedian, getShare } from '../statistics';
 import { startsInLowerCase } from '../vocabulary/letterCase';
 import { getAmountCents } from './findAmounts';
-import type { TextLine } from './textLine';
+import { listLinePrices, type TextLine } from './textLine';
 
 const OUTLIER_RATIO = 10;
-/** Four or more digits after a single space: a year, a postal code or a phone number, unless others are alike. */
+const MIN_OWN_LINE_SHARE = 0.5;
 const LONG_FINAL_NUMBER = /(?:^|[^\t$£€¥] )\d{4,}$/;
 const FINAL_INTEGER = /[^\t$£€¥:–-] \d+$/;
-const ADD_ON_START = /^(?:\+|add |extra |with |mit |avec |con )/i;
+/** An extra that is offered before the line's first number. */
+const ADD_ON = /^(?:\+|(?:add|extra|with|mit|avec|con) |[^\d]*[.,;] [Aa]dd )/;
+const PRICE_IN_SENTENCE = /\b(?:for|only|just|over|under|of|save|für|pour|por) [$£€]?\d[\d.,]* ?€? [a-z]/;
 
-/** Turns back into text the lines whose number is not a price, judging by the lines around them. */
+/** "Since 1998": a year, a postal code or a phone number, unless the other prices are as large. */
+function isOutlier(line: TextLine, medianCents: number): boolean {
+  return (
+    LONG_FINAL_NUMBER.test(line.text) &&
+    listLinePrices(line).every(
+      price => !price.result.isValid || getAmountCents(price) > medianCents * OUTLIER_RATIO,
+    )
+  );
+}
+
+/** "Chicken 65", which is a name if its price is on a line of its own. */
+function endsInInteger(line: TextLine): boolean {
+  return line.kind === 'item' && listLinePrices(line).length === 1 && FINAL_INTEGER.test(line.text);
+}
+
+function isLonePrice(line: TextLine | undefined): boolean {
+  const prices = line?.kind === 'prices' ? listLinePrices(line) : [];
+  return prices.length === 1 && prices[0]?.label === '';
+}
+
+/** "add bacon 2", below "Burger 12". */
+function isAddOn(line: TextLine, previousLine: TextLine | undefined): boolean {
+  return ADD_ON.test(line.text) && previousLine !== undefined && !startsInLowerCase(previousLine.text);
+}
+
+/** Turns back into text the lines whose number is not an item's price, judging by the lines around them. */
 export function discardFalsePrices(lines: TextLine[]): TextLine[] {
-  const listPriceCents = (line: TextLine): number[] =>
-    line.entries.flatMap(entry => entry.prices.map(getAmountCents));
-  const medianCents = getMedian(lines.flatMap(listPriceCents));
+  const pricedLines = lines.filter(line => line.entries.length > 0);
+  const medianCents = getMedian(pricedLines.flatMap(listLinePrices).map(getAmountCents));
+  const hasPricesOnOwnLines = getShare(pricedLines, isLonePrice) >= MIN_OWN_LINE_SHARE;
 
   return lines.map((line, index) => {
     if (line.entries.length === 0) return line;
-    const [previousLine, nextLine] = [lines[index - 1], lines[index + 1]];
-    const priceCents = listPriceCents(line);
-
-    const isOutlier =
-      LONG_FINAL_NUMBER.test(line.text) &&
-      priceCents.every(cents => cents === 0 || cents > medianCents * OUTLIER_RATIO);
-    if (isOutlier && nextLine?.kind !== 'prices') return { ...line, kind: 'notice', entries: [] };
-
-    // "Chicken 65" above "12.50".
-    const endsName =
-      line.kind === 'item' &&
-      priceCents.length === 1 &&
-      FINAL_INTEGER.test(line.text) &&
-      nextLine?.kind === 'prices' &&
-      nextLine.entries[0]?.prices.length === 1 &&
-      nextLine.entries[0].prices[0]?.label === '';
-    // "add bacon 2" below "Burger 12".
-    const isAddOn =
-      ADD_ON_START.test(line.text) &&
-      (line.text.startsWith('+') || startsInLowerCase(line.text)) &&
-      previousLine?.kind === 'item' &&
-      !startsInLowerCase(previousLine.text);
-    return endsName || isAddOn ? { ...line, kind: 'text', entries: [] } : line;
+    const isName = endsInInteger(line) && (hasPricesOnOwnLines || isLonePrice(lines[index + 1]));
+    if (isName || isAddOn(line, lines[index - 1])) return { ...line, kind: 'text', entries: [] };
+    const isNotice = isOutlier(line, medianCents) || PRICE_IN_SENTENCE.test(line.text);
+    return isNotice ? { ...line, kind: 'notice', entries: [] } : line;
   });
 }

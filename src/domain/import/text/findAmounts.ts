@@ -14,7 +14,8 @@ export interface Amount {
 }
 
 const LATIN_LETTER = 'A-Za-zÀ-ÖØ-öø-ž';
-const BARE_NUMBER = /^(?:\d+[ .,'’])*?\d+$/;
+const DIGIT = /\p{Nd}/u;
+const BARE_NUMBER = /^\d(?:[\d .,'’]*\d)?$/;
 const TWO_DECIMALS = /[.,]\d\d$/;
 
 const patternCache = new LRUCache<string, RegExp>({ max: 4 });
@@ -22,6 +23,8 @@ const patternCache = new LRUCache<string, RegExp>({ max: 4 });
 function createMarkPattern(priceFormat: PriceFormat): string {
   const abbreviations = listCurrencyAbbreviations(priceFormat)
     .filter(abbreviation => /^[\p{L}\p{M}/]+$/u.test(abbreviation))
+    // Abbreviations such as "ج.م." have a period after any letter.
+    .map(abbreviation => [...abbreviation].join('\\.?'))
     .join('|');
   const dollar = `(?<![${LATIN_LETTER}])(?:a|au|us|nz|c|ca|r|hk|nt|mx)\\$`;
   return `(?:${dollar}|\\p{Sc}|(?<!\\p{L})(?:${abbreviations})(?!\\p{L})\\.?)`;
@@ -46,14 +49,21 @@ function getAmountPattern(priceFormat: PriceFormat): RegExp {
 }
 
 export function findAmounts(text: string, priceFormat: PriceFormat): Amount[] {
+  if (!DIGIT.test(text)) return [];
   const maskedText = maskNonPrices(text);
-  if (!/\d/.test(maskedText)) return [];
-  return [...maskedText.matchAll(getAmountPattern(priceFormat))].map(({ 0: amountText, index }) => ({
-    start: index,
-    end: index + amountText.length,
-    result: parsePrice(amountText.replaceAll('\t', ' '), priceFormat),
-    isExplicit: !BARE_NUMBER.test(amountText) || TWO_DECIMALS.test(amountText),
-  }));
+  const pattern = getAmountPattern(priceFormat);
+  const amounts: Amount[] = [];
+  // Unlike matchAll, exec does not copy the pattern for each line.
+  for (let match = pattern.exec(maskedText); match !== null; match = pattern.exec(maskedText)) {
+    const [amountText] = match;
+    amounts.push({
+      start: match.index,
+      end: match.index + amountText.length,
+      result: parsePrice(amountText.replace('\t', ' '), priceFormat),
+      isExplicit: !BARE_NUMBER.test(amountText) || TWO_DECIMALS.test(amountText),
+    });
+  }
+  return amounts;
 }
 
 /** Returns 0 for an amount that is not a valid price. */

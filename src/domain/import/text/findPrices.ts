@@ -4,7 +4,8 @@ import { findAmounts, getAmountCents, type Amount } from './findAmounts';
 import { trimSeparators } from './trimSeparators';
 
 /** What may follow a number without decimals for it to be a price: the end, a separator, a note or a unit. */
-const BARE_PRICE_END = /^(?:\.?$| \([^()]*\)$| ?\/ ?[a-z]| (?:each|ea|pp|per)\b)/i;
+const BARE_PRICE_END =
+  /^(?:\.?$| \([^()]*\)$| ?\/ ?[a-z]| (?:each|ea|pp|per|[Vv]egan|[Vv]egetarian|v|vg|gf)\b|(?:,? [A-Z]{1,3})+$)/;
 const FIELD_START = /(?:\t| [-–—/] |: )$/;
 const FIELD_END = /^(?:\t| [-–—/] )/;
 const ADD_ON = /[ \t(](?:add\b|\+ ?(?=[$£€]?\d))/i;
@@ -53,7 +54,7 @@ function groupAmounts(text: string, amounts: Amount[]): Amount[][] {
 
 /** Returns whether the amount ends an entry of a list such as "Tea 2, Coffee 3". */
 function isListEntry(text: string, amount: Amount): boolean {
-  return amount.start > 0 && /^(?:$|[,;] | [•·] )/.test(text.slice(amount.end));
+  return amount.start > 0 && /^(?:$|(?:[,;]| [•·]) \D)/.test(text.slice(amount.end));
 }
 
 function selectPrices(text: string, amounts: Amount[]): Amount[] {
@@ -68,7 +69,10 @@ function selectPrices(text: string, amounts: Amount[]): Amount[] {
 /** Returns the amounts of a cleaned line that are its prices. Other numbers belong to the text. */
 export function findPrices(text: string, priceFormat: PriceFormat): Amount[] {
   const amounts = findAmounts(text, priceFormat);
+  if (amounts.length === 0) return [];
   const addOnIndex = text.search(ADD_ON);
+  if (addOnIndex === -1) return selectPrices(text, amounts);
+
   const baseAmounts = amounts.filter(amount => amount.end <= addOnIndex);
   const basePrices = selectPrices(trimSeparators(text.slice(0, addOnIndex)), baseAmounts);
   return basePrices.length > 0 ? basePrices : selectPrices(text, amounts);

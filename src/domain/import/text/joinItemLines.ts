@@ -1,7 +1,8 @@
+import { joinSourceLines } from '../splitSourceLines';
 import { isMajority } from '../statistics';
 import { startsInLowerCase } from '../vocabulary/letterCase';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
-import type { TextLine } from './textLine';
+import { listLinePrices, type TextLine } from './textLine';
 import { isDescriptionLike, isEvidentHeading } from './textShape';
 
 /** A name and up to three lines of description. */
@@ -48,19 +49,24 @@ function mergeLines(firstLine: TextLine, otherLines: TextLine[]): TextLine {
   const [name = '', ...descriptions] = lines
     .map(line => line.entries[0]?.text ?? line.text)
     .filter(text => text !== '');
-  const getPrices = (line: TextLine): TextLine['entries'][number]['prices'] => line.entries[0]?.prices ?? [];
   return {
     ...firstLine,
     kind: 'item',
-    entries: [{ text: [name, descriptions.join(' ')].join('\t').trim(), prices: lines.flatMap(getPrices) }],
-    priceSources: lines.flatMap(line => getPrices(line).map(() => line.source)),
+    source: joinSourceLines(
+      firstLine.source,
+      otherLines.map(line => line.source),
+    ),
+    entries: [
+      { text: [name, descriptions.join(' ')].join('\t').trim(), prices: lines.flatMap(listLinePrices) },
+    ],
+    priceSources: lines.flatMap(line => listLinePrices(line).map(() => line.source)),
     tags: lines.flatMap(line => line.tags),
     soldOut: lines.some(line => line.soldOut),
   };
 }
 
 function hasSizeLabel(line: TextLine): boolean {
-  return line.entries[0]?.prices[0]?.label !== '';
+  return listLinePrices(line)[0]?.label !== '';
 }
 
 /** Returns the price lines below `lines[index]` that give further sizes of the same item. */
@@ -84,7 +90,7 @@ function isPricedDescription(line: TextLine, lineAbove?: TextLine, lineBelow?: T
     !line.hasListMarker &&
     line.entries.length === 1 &&
     (lineBelow?.kind !== 'item' || (startsInLowerCase(text) && !startsInLowerCase(lineBelow.text))) &&
-    isDescriptionLike(text.split(/\t| [-–—] /)[0] ?? '')
+    isDescriptionLike(text.split(/\t| [-–—] /, 1)[0] ?? '')
   );
 }
 

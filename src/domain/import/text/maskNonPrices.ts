@@ -6,6 +6,8 @@ const NON_ASCII_PRICE_CHARACTER = /(?![0-9])\p{Nd}|[٫٬．，／￥＄￦]/gu;
 const NUMBER = '(?<![\\d$£€¥.,])\\d+(?:[.,]\\d+)?';
 
 const NON_PRICE_PATTERNS = {
+  date: /\d{1,2}[./-]\d{1,2}[./-](?:19|20)\d\d|(?:19|20)\d\d[./-]\d\d[./-]\d\d/g,
+  scientificNotation: /\d[.,]\d+E[+-]\d+/gi,
   quantity: new RegExp(`${NUMBER} ?(?:(?:${UNIT_PATTERN})(?![\\p{L}'’])|[%°"”″])`, 'giu'),
   // A spaced capital L is also the size in "M 3.50 L 4.00".
   liters: /(?<![\d$£€¥.,])(?:\d+(?:[.,]\d+)? l|(?:0[.,]\d+|1(?:[.,]5)?) L)(?![\wÀ-ÿ'’])/g,
@@ -13,7 +15,8 @@ const NON_PRICE_PATTERNS = {
   fraction: /(?<![\d.,/])[1-3]\/[2348](?= ?[A-Za-z])/g,
   clockTime: /\d{1,2}:\d\d|\d{1,2}(?:\.\d\d)?(?: ?[-–] ?\d{1,2}(?:\.\d\d)?)? ?(?:am|pm|uhr|h)\b/gi,
   range: /(?<![\d$£€¥.,])\d+[-–]\d+(?![\d.,])/g,
-  date: /\d{1,2}[./]\d{1,2}[./](?:19|20)\d\d/g,
+  rangeInSentence: /(?<![\d$£€¥.,])\d+ [-–] \d+(?=, | [a-z]{4})/g,
+
   ordinal: /(?:\b(?:no|nr|n°|nº|serves|feeds|since|est|page|of)\.? ?|#)\d+(?![.,]?\d)/gi,
   setMenuNumber: /\b(?:men[uüúy]|combo|set|for|für|pour|para) \d(?=[ \t].*\d)/gi,
 };

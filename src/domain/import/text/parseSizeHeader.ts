@@ -7,18 +7,22 @@ export interface SizeHeader {
   labels: string[];
 }
 
+/** A slash between labels, but not the one in "1/2". */
+const LABEL_SLASH = /(?<!\d) ?\/ ?| \/ /g;
+
 /** Reads a line that labels the price columns below it, such as "Small Large" or "Wine (glass / bottle)". */
 export function parseSizeHeader(text: string): SizeHeader | null {
+  let title = text.replace(/\)$/, '').replace(LABEL_SLASH, '\t');
+  const isSpaceSeparated = !title.includes('\t');
   const labels: string[] = [];
-  let title = text.replace(/\)$/, '').replace(/(?<!\d) ?\/ ?| \/ /g, '\t');
-  for (;;) {
-    const [rest, label] = splitTrailingLabel(title);
-    if (label === '') break;
-    // Two words that are each a label, as in "Half Pint", are two columns unless a tab separates others.
+  for (
+    let [rest, label] = splitTrailingLabel(title);
+    label !== '';
+    [rest, label] = splitTrailingLabel(title)
+  ) {
+    // Between single spaces, "Half Pint" is two columns.
     const words = label.split(' ');
-    labels.unshift(
-      ...(!text.includes('\t') && !text.includes('/') && words.every(isSizeLabel) ? words : [label]),
-    );
+    labels.unshift(...(isSpaceSeparated && words.every(isSizeLabel) ? words : [label]));
     title = trimSeparators(rest);
   }
   return labels.length > 1 ? { title, labels } : null;

@@ -1,11 +1,13 @@
 import type { PriceFormat } from '../../priceFormat';
 import type { SkippedLine, SourceLine } from '../importResult';
 import type { ParsedItem, ParsedMenu, ParsedSection } from '../parsedMenu';
+import { joinSourceLines } from '../splitSourceLines';
 import { startsInLowerCase } from '../vocabulary/letterCase';
 import { assignLineRoles } from './assignLineRoles';
 import { createLineItems } from './createLineItems';
 import { discardFalsePrices } from './discardFalsePrices';
 import { joinItemLines } from './joinItemLines';
+import { readLeadingPrices } from './readLeadingPrices';
 import { readTextLines } from './readTextLines';
 import { removeItemNumbers } from './removeItemNumbers';
 import type { TextLine } from './textLine';
@@ -16,15 +18,16 @@ function appendDescription(item: ParsedItem, line: TextLine): void {
   if (text !== '') {
     const isContinuation = startsInLowerCase(text) || /[,.&]/.test(item.description.slice(-1));
     item.description += item.description === '' ? text : `${isContinuation ? ' ' : ' · '}${text}`;
-    item.descriptionSource ??= line.source;
   }
+  item.source = joinSourceLines(item.source, [line.source]);
   item.tags.push(...line.tags);
   item.soldOut ||= line.soldOut;
 }
 
 /** Reads a menu that is written as free text. */
 export function parseText(sourceLines: SourceLine[], priceFormat: PriceFormat): ParsedMenu {
-  const lines = joinItemLines(discardFalsePrices(readTextLines(sourceLines, priceFormat)));
+  const singleLines = discardFalsePrices(readTextLines(sourceLines, priceFormat));
+  const lines = joinItemLines(readLeadingPrices(singleLines, priceFormat));
   const roles = assignLineRoles(lines);
   const sections: ParsedSection[] = [];
   const skippedLines: SkippedLine[] = [];
@@ -44,7 +47,9 @@ export function parseText(sourceLines: SourceLine[], priceFormat: PriceFormat): 
       startSection(line.text, line.source);
       columnLabels = [];
     } else if (line.sizeHeader) {
-      if (line.sizeHeader.title !== '') startSection(line.sizeHeader.title, line.source);
+      // Labels in parentheses are part of the heading: "Sashimi (3 pieces / 6 pieces)".
+      const { title } = line.sizeHeader;
+      if (title !== '') startSection(line.text.endsWith(')') ? line.text : title, line.source);
       columnLabels = line.sizeHeader.labels;
     } else if (role === 'item') {
       (section ?? startSection('', line.source)).items.push(...createLineItems(line, columnLabels));

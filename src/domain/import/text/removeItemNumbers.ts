@@ -3,13 +3,13 @@ import { getShare } from '../statistics';
 import { startsInLowerCase } from '../vocabulary/letterCase';
 import { isSizeLabel } from '../vocabulary/sizeLabels';
 
-const NUMBERED_NAME = /^[A-Z]{0,2}(\d{1,3})[a-z]? (.+)$/;
+const NUMBERED_NAME = /^(?:[A-Z]{0,2}|\d\.)(\d{1,3})[a-z]? (.+)$/;
 const MIN_NUMBERED_SHARE = 0.75;
 const MIN_CONSECUTIVE_SHARE = 0.5;
 
 function parseNumberedName(name: string): { number: number; name: string } | null {
   const [, digits, rest = ''] = NUMBERED_NAME.exec(name) ?? [];
-  const isQuantity = startsInLowerCase(rest) || isSizeLabel(`${digits} ${rest.split(' ')[0]}`);
+  const isQuantity = startsInLowerCase(rest) || isSizeLabel(name.split(' ', 2).join(' '));
   return digits === undefined || isQuantity ? null : { number: Number(digits), name: rest };
 }
 

@@ -23,7 +23,7 @@ function createEntry(texts: string[], prices: Amount[], labels: string[] = []): 
 
 function splitSinglePrice(head: string, tail: string, prices: Amount[]): LineEntry {
   if (tail === '' && isSizeLabel(head)) return createEntry([], prices, [head]);
-  if (head === '' && isSizeLabel(tail)) return createEntry([], prices, [tail]);
+  if (head === '' && isSizeLabel(tail) && startsInLowerCase(tail)) return createEntry([], prices, [tail]);
   return createEntry([head, tail], prices);
 }
 

@@ -25,3 +25,10 @@ export interface TextLine extends CleanLine, MarkedText {
   indentWidth: number;
   isAfterBlankLine: boolean;
 }
+
+export function listLinePrices(line: TextLine): LineEntry['prices'] {
+  const [firstEntry] = line.entries;
+  return firstEntry && line.entries.length === 1
+    ? firstEntry.prices
+    : line.entries.flatMap(entry => entry.prices);
+}

@@ -15,6 +15,7 @@ function countWords(text: string): number {
 /** Returns whether `text` reads as a list of ingredients or a sentence, and not as a name. */
 export function isDescriptionLike(text: string): boolean {
   return (
+    text === '' ||
     startsInLowerCase(text) ||
     DESCRIPTION_START.test(text) ||
     /[,、，]\D|[.!。]$/.test(text) ||

@@ -11,12 +11,15 @@ const TAG_PHRASES: Record<DietaryTag, string> = {
   spicy: 'spicy, scharf, épicé, picante, piccante, pittig',
 };
 
+const MAX_PHRASE_LENGTH = 24;
+const TAG_CODES = /^ ?(?:[a-z]{1,2} ){1,5}[a-z]{1,2} ?$/i;
+
 const TAGS_BY_KEY = new Map(
   DIETARY_TAGS.flatMap(tag => listWordKeys(TAG_PHRASES[tag]).map(key => [key, tag] as const)),
 );
 
 export function findDietaryTag(phrase: string): DietaryTag | undefined {
-  return TAGS_BY_KEY.get(toWordKey(phrase));
+  return phrase.length > MAX_PHRASE_LENGTH ? undefined : TAGS_BY_KEY.get(toWordKey(phrase));
 }
 
 /** Reads a list such as "V, GF" or "vegan / gluten free". An unknown entry gives `undefined`. */
@@ -25,7 +28,10 @@ export function parseTagList(text: string): (DietaryTag | undefined)[] {
     .split(/[,;/|&+]/)
     .filter(phrase => phrase.trim() !== '')
     .flatMap(phrase => {
-      const wordTags = phrase.trim().split(' ').map(findDietaryTag);
-      return wordTags.includes(undefined) ? [findDietaryTag(phrase)] : wordTags;
+      const tag = findDietaryTag(phrase);
+      // "V GF"
+      return tag === undefined && TAG_CODES.test(phrase)
+        ? phrase.trim().split(' ').map(findDietaryTag)
+        : [tag];
     });
 }

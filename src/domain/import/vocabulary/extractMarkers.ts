@@ -11,7 +11,7 @@ export interface MarkedText {
 const BRACKETED_TEXT = / ?[([]([^()[\]]{1,60})[)\]]/g;
 /** Codes without brackets, at the end or before a price. A lone "V" counts only after a price: "Henry V". */
 const BARE_CODES =
-  /(?:[ \t](?:VG|VE|GF|DF|V(?=[,/ ] ?(?:VG|GF|DF))|(?<=\d[ \t])V)(?:[,/](?:VG|VE|GF|DF|V))*,?){1,4}(?=$|\t| [$£€\d])/g;
+  /(?:[ \t](?:VG|VE|GF|DF|V(?=[,/ ] ?(?:VG|GF|DF))|(?<=\d[ \t])V)(?:[,/](?:VG|VE|GF|DF|V))*,?){1,4}(?=$|\t| [$£€\d]| [A-Z]{2,3}$)/g;
 const CHILLI_EMOJI = / ?(?:\uD83C\uDF36\uFE0F?)+/g;
 const SOLD_OUT = / ?[([]?\b(?:sold out|ausverkauft|épuisé|agotado|esaurito|uitverkocht)[)\]]?/i;
 

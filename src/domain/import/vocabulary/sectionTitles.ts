@@ -1,5 +1,7 @@
 import { listWordKeys, toWordKey } from './wordKey';
 
+const MAX_TITLE_LENGTH = 24;
+
 const SECTION_KEYS = new Set(
   listWordKeys(
     'starters, appetizers, appetisers, small plates, mains, main courses, entrees, sides, desserts, puddings, sweets',
@@ -19,5 +21,5 @@ const SECTION_KEYS = new Set(
 
 /** Returns whether `text` is a common name of a menu section. */
 export function isSectionTitle(text: string): boolean {
-  return SECTION_KEYS.has(toWordKey(text));
+  return text.length <= MAX_TITLE_LENGTH && SECTION_KEYS.has(toWordKey(text));
 }

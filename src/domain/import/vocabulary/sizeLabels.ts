@@ -13,10 +13,14 @@ const QUANTITY = new RegExp(
   'i',
 );
 
+const MAX_LABEL_LENGTH = 24;
+const LAST_TWO_WORDS = /(?:^|[ \t(])([^ \t(]+ [^ \t(]+)$/;
+const LAST_WORD = /(?:^|[ \t(])([^ \t(]+)$/;
+
 const SIZE_KEYS = new Set(
   listWordKeys(
     'xs, s, m, l, xl, sm, sml, med, md, lg, lrg, lge, reg, small, medium, large, extra large, regular, big, mini',
-    'short, tall, grande, venti, single, double, triple, half, full, whole, quarter, family, kids, side, main',
+    'short, tall, grande, venti, single, double, triple, half, full, whole, quarter, family, kids, x large, jumbo',
     'glass, gl, bottle, btl, carafe, pint, half pint, pitcher, jug, schooner, pot, cup, mug, bowl, can, cone, tub',
     'slice, loaf, each, dozen, half dozen, hot, iced, cold, eat in, dine in, takeaway, take away, lunch, dinner',
     'klein, kl, mittel, groß, gross, gr, normal, glas, flasche, tasse, kännchen, groot, middel, fles',
@@ -30,19 +34,19 @@ const SIZE_KEYS = new Set(
 
 /** Returns whether `text` names a size or a quantity, such as "Large", "Glass", "250 ml" or "Small 12oz". */
 export function isSizeLabel(text: string): boolean {
+  if (text === '' || text.length > MAX_LABEL_LENGTH) return false;
   if (SIZE_KEYS.has(toWordKey(text)) || QUANTITY.test(text)) return true;
   const [, word = '', quantity = ''] = /^(\S+) \(?([^()]+)\)?$/.exec(text) ?? [];
   return (
-    (SIZE_KEYS.has(toWordKey(word)) && QUANTITY.test(quantity)) ||
+    (QUANTITY.test(quantity) && SIZE_KEYS.has(toWordKey(word))) ||
     (QUANTITY.test(word) && SIZE_KEYS.has(toWordKey(quantity)))
   );
 }
 
 /** Splits a size label of one or two words off the end of `text`. The label is empty if there is none. */
 export function splitTrailingLabel(text: string): [rest: string, label: string] {
-  const candidates = [/(?:^|[ \t(])([^ \t(]+ [^ \t(]+)$/, /(?:^|[ \t(])([^ \t(]+)$/].map(
-    pattern => pattern.exec(text)?.[1] ?? '',
-  );
+  const ending = text.slice(-MAX_LABEL_LENGTH - 1);
+  const candidates = [LAST_TWO_WORDS, LAST_WORD].map(pattern => pattern.exec(ending)?.[1] ?? '');
   const label = candidates.find(candidate => !/^[-–—/|,:]/.test(candidate) && isSizeLabel(candidate)) ?? '';
   return [text.slice(0, text.length - label.length), label.replace(/\)$/, '')];
 }
