@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { MenuDraft } from '../../domain/createMenuDocument';
 import { STYLE_IDS, type StyleId } from '../../domain/menu';
+import { MAX_PAGE_TITLE_LENGTH } from '../../domain/page';
+import { isWithinLength } from '../../domain/text';
 import { BoardFrame } from '../../ui/BoardFrame';
 import { STYLE_NAMES } from '../../ui/styleNames';
 import { Text } from '../../ui/Text';
@@ -12,6 +14,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useHaptics } from '../../ui/useHaptics';
 import { useLayout } from '../../ui/useLayout';
 import { CarouselItem, NEIGHBOR_SCALE } from './CarouselItem';
+import { DraftPicture } from './DraftPicture';
 import { useCarouselPosition } from './useCarouselPosition';
 
 const MAX_BOARD_WIDTH = 420;
@@ -23,6 +26,10 @@ interface StyleCarouselProps {
   onChange: (styleId: StyleId) => void;
 }
 
+function getPreviewTitle(name: string): string {
+  return name !== '' && isWithinLength(name, MAX_PAGE_TITLE_LENGTH) ? name : 'Your menu';
+}
+
 /** Shows the draft in its style, between its neighbors. A swipe, or a tap on a neighbor, changes the style. */
 export function StyleCarousel({ draft, onChange }: StyleCarouselProps): ReactElement {
   const styles = useStyles();
@@ -30,6 +37,11 @@ export function StyleCarousel({ draft, onChange }: StyleCarouselProps): ReactEle
   const width = Math.min(useLayout().contentWidth - 2 * SPACING.margin, MAX_BOARD_WIDTH);
   const itemInterval = (width * (1 + NEIGHBOR_SCALE)) / 2 + SPACING.group;
   const selectedIndex = STYLE_IDS.indexOf(draft.styleId);
+
+  // A menu with no content yet shows its name.
+  const [firstPage] = draft.pages;
+  const title = firstPage ? '' : getPreviewTitle(draft.name);
+  const pages = useMemo(() => [firstPage ?? { title, items: [] }], [firstPage, title]);
 
   function selectIndex(index: number): void {
     const styleId = STYLE_IDS[index];
@@ -64,7 +76,11 @@ export function StyleCarousel({ draft, onChange }: StyleCarouselProps): ReactEle
                   isDisabled={!isInView}
                   onPress={() => selectIndex(index)}
                 >
-                  <BoardFrame width={width} hasShadow />
+                  {isInView ? (
+                    <DraftPicture styleId={styleId} pages={pages} width={width} hasShadow />
+                  ) : (
+                    <BoardFrame width={width} />
+                  )}
                 </Touchable>
               </CarouselItem>
             );
