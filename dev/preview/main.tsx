@@ -1,5 +1,6 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { InteractionManager } from 'react-native';
 import { device } from './device';
 import type { PreviewPhone } from './PreviewPhone';
 import { renderInto } from './renderInto';
@@ -8,6 +9,11 @@ import { createPreviewServices } from './services/createPreviewServices';
 import { emulateFontScale } from './shell/emulateFontScale';
 import { loadInterfaceFonts } from './shell/loadInterfaceFonts';
 import { SystemOverlay } from './shell/SystemOverlay';
+
+const INTERACTION_DEADLINE_MS = 50;
+
+// Without a deadline, lists render further rows in an idle callback, which a busy Chromium can withhold.
+InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
 
 const services = createPreviewServices();
 
