@@ -2,14 +2,14 @@ import type { FallbackFonts } from '../../src/services/FallbackFonts';
 
 /** Paths under `@expo-google-fonts`. */
 export const NOTO_FONT_PATHS = {
-  arabic: 'noto-sans-arabic/600SemiBold/NotoSansArabic_600SemiBold.ttf',
-  devanagari: 'noto-sans-devanagari/600SemiBold/NotoSansDevanagari_600SemiBold.ttf',
-  hebrew: 'noto-sans-hebrew/600SemiBold/NotoSansHebrew_600SemiBold.ttf',
-  thai: 'noto-sans-thai/600SemiBold/NotoSansThai_600SemiBold.ttf',
-  emoji: 'noto-emoji/600SemiBold/NotoEmoji_600SemiBold.ttf',
-  japanese: 'noto-sans-jp/600SemiBold/NotoSansJP_600SemiBold.ttf',
-  korean: 'noto-sans-kr/600SemiBold/NotoSansKR_600SemiBold.ttf',
-  chinese: 'noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf',
+  arabic: 'noto-sans-arabic/500Medium/NotoSansArabic_500Medium.ttf',
+  devanagari: 'noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf',
+  hebrew: 'noto-sans-hebrew/500Medium/NotoSansHebrew_500Medium.ttf',
+  thai: 'noto-sans-thai/500Medium/NotoSansThai_500Medium.ttf',
+  emoji: 'noto-emoji/500Medium/NotoEmoji_500Medium.ttf',
+  japanese: 'noto-sans-jp/500Medium/NotoSansJP_500Medium.ttf',
+  korean: 'noto-sans-kr/500Medium/NotoSansKR_500Medium.ttf',
+  chinese: 'noto-sans-sc/500Medium/NotoSansSC_500Medium.ttf',
 };
 
 export type NotoFontName = keyof typeof NOTO_FONT_PATHS;

@@ -4,6 +4,7 @@ import { fitList, fitOversizedList } from './fitList';
 import type { Rect } from './geometry';
 import { CARD_TITLE_SCALE, layoutCards } from './layoutCards';
 import type { LayoutContext } from './LayoutContext';
+import { narrowColumns } from './narrowColumns';
 import type { PageContent } from './PageContent';
 import { placeList } from './placeList';
 import { shapeList, type ShapedList } from './shapeList';
@@ -20,7 +21,12 @@ export interface ItemsLayout {
 }
 
 function placeRows(fit: ListFit): ItemsLayout {
-  return { box: fit.list.box, isOnPanel: false, titleScale: fit.grid.titleScale, lists: placeList(fit) };
+  return {
+    box: fit.list.box,
+    isOnPanel: false,
+    titleScale: fit.grid.titleScale,
+    lists: placeList(narrowColumns(fit)),
+  };
 }
 
 /** A short page with a background photo goes on a panel, which leaves the photo's subject in view. */

@@ -6,14 +6,14 @@ const SHORT_LIST_LENGTH = 12;
 const WIDE_AREA_WIDTH = 1200;
 
 const FACTORS = {
-  unevenColumns: 0.85,
+  emptyRowShare: 0.75,
   longColumns: 0.85,
-  wrappedNames: 0.86,
-  wrappedNameShare: 0.3,
+  wrappedNames: 0.92,
+  wrappedNameShare: 0.4,
   brokenWords: 0.6,
   tagsOnOwnLine: 0.78,
   tagsAfterDescription: 0.93,
-  unevenDescriptions: 0.92,
+  unevenDescriptions: 0.95,
   longDescriptionShare: 0.12,
   photoSizeExponent: 0.7,
 };
@@ -23,7 +23,8 @@ export function scoreGrid(list: ShapedList, grid: Grid): number {
   const itemCount = list.items.length;
   const totalColumnCount = grid.columnCount * grid.slideCount;
   let score = grid.nameSize * list.context.style.extraColumnFactor ** (grid.columnCount - 1);
-  if (itemCount < SHORT_LIST_LENGTH && itemCount % grid.columnCount !== 0) score *= FACTORS.unevenColumns;
+  const rowSlotCount = Math.ceil(itemCount / totalColumnCount) * totalColumnCount;
+  if (itemCount < SHORT_LIST_LENGTH) score *= 1 - FACTORS.emptyRowShare * (1 - itemCount / rowSlotCount);
   if (itemCount / totalColumnCount > SHORT_LIST_LENGTH && grid.area.width > WIDE_AREA_WIDTH) {
     score *= FACTORS.longColumns;
   }

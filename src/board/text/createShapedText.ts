@@ -60,7 +60,10 @@ export function createShapedText(
     for (const breaks of knownBreaks) {
       if (breaks.width <= maxWidth && maxWidth <= breaks.wrapWidth) return breaks;
     }
-    const breaks = measureLines(getParagraph(), displayText, maxWidth);
+    const measured = measureLines(getParagraph(), displayText, maxWidth);
+    // A line that mixes fonts is taller than one that does not. Reserving that height for every line lets the
+    // layout move words between lines without changing the height.
+    const breaks = { ...measured, height: measured.lines.length * oneLine.height };
     knownBreaks.unshift(breaks);
     knownBreaks.splice(MAX_KNOWN_BREAKS_COUNT);
     return breaks;
