@@ -22,14 +22,13 @@ export const PANEL_TEXT_BOXES: Record<Orientation, Rect> = {
 export const UNTITLED_HEADER_HEIGHT = 40;
 
 const MIN_WIDE_BOX_WIDTH = 1400;
-const WIDE_FOOTER_HEIGHT = 76;
-const NARROW_FOOTER_HEIGHT = 104;
+const FOOTER_HEIGHTS = { pageMarksOnly: 48, wideLegend: 76, narrowLegend: 104 };
 
 export function isNarrowBox(box: Rect): boolean {
   return box.width < MIN_WIDE_BOX_WIDTH;
 }
 
 /** Returns the part of `body` above the footer. */
-export function excludeFooter(body: Rect, box: Rect): Rect {
-  return insetEdges(body, { bottom: isNarrowBox(box) ? NARROW_FOOTER_HEIGHT : WIDE_FOOTER_HEIGHT });
-}
+export function excludeFooter(body: Rect, box: Rect, hasLegend: boolean): Rect {
+const legendHeight = isNarrowBox(box) ? FOOTER_HEIGHTS.narrowLegend : FOOTER_HEIGHTS.wideLegend;
+return insetEdges(body, { bottom: hasLegend ? legendHeight : FOOTER_HEIGHTS.pageMarksOnly }); }

@@ -1,4 +1,4 @@
-import { excludeFooter } from './boardGeometry';
+
 import { clampNumber, type Rect } from './geometry';
 import { getTextSizes, type TextSizes } from './getTextSizes';
 import {
@@ -9,7 +9,7 @@ import {
   type PriceColumns,
   type RowSpec,
 } from './RowSpec';
-import type { ShapedList } from './shapeList';
+import { getListArea, type ShapedList } from './shapeList';
 
 const GUTTER = { ratio: 2.1, min: 64, max: 120 };
 const COLUMN_WIDTH_LIMIT = { ratio: 19, min: 1240 };
@@ -101,12 +101,8 @@ function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoS
 }
 
 export function createGrid(list: ShapedList, choice: GridChoice): Grid {
-  const { box, page, context } = list;
-  const sizes = getTextSizes(choice.nameSize, context);
-  const area = excludeFooter(
-    context.style.getBody({ box, title: page.title, titleScale: choice.titleScale }),
-    box,
-  );
+  const sizes = getTextSizes(choice.nameSize, list.context);
+const area = getListArea(list, choice.titleScale);
   const gutter = clampNumber(GUTTER.ratio * choice.nameSize, GUTTER.min, GUTTER.max);
   const labelHeight = measureLabelHeight(list, sizes);
   const minGap = getMinGap(list, choice);

@@ -1,10 +1,10 @@
-import { excludeFooter } from './boardGeometry';
+
 import { getBottom, type Rect } from './geometry';
 import { getTextSizes, MIN_NAME_SIZE } from './getTextSizes';
 import { placeItem } from './placeItem';
 import { planItem, type ItemPlan } from './planItem';
 import { createLoneRowSpec, type RowSpec } from './RowSpec';
-import type { ShapedList } from './shapeList';
+import { getListArea, type ShapedList } from './shapeList';
 import type { ColumnLayout, ListLayout } from './SlideLayout';
 
 export const CARD_TITLE_SCALE = 0.8;
@@ -64,11 +64,8 @@ function placeCard(plan: ItemPlan, { spec, textHeight }: CardFit, bounds: Rect):
 /** Lays out up to three items as photos with text below. Returns null if the page does not suit cards. */
 export function layoutCards(list: ShapedList): ListLayout | null {
   if (!canUseCards(list)) return null;
-  const { box, page, items, context } = list;
-  const area = excludeFooter(
-    context.style.getBody({ box, title: page.title, titleScale: CARD_TITLE_SCALE }),
-    box,
-  );
+  const { items } = list;
+const area = getListArea(list, CARD_TITLE_SCALE);
   const guttersWidth = GUTTER * (items.length - 1);
   const width = Math.min(MAX_CARD_WIDTH, (area.width - guttersWidth) / items.length);
   const fit = fitCards(list, width, area.height);

@@ -1,6 +1,6 @@
 import type { DietaryTag } from '../../domain/menuItem';
-import { excludeFooter } from './boardGeometry';
-import { getBottom, getRight, insetEdges, sumNumbers, type Point, type Rect } from './geometry';
+
+import { getBottom, getRight,  sumNumbers, type Point, type Rect } from './geometry';
 import type { LayoutContext } from './LayoutContext';
 import { mirrorLegend } from './mirrorLayout';
 import type { FooterLayout, LegendEntry } from './SlideLayout';
@@ -62,14 +62,13 @@ function placeLine(entries: MeasuredEntry[], start: Point): LegendEntry[] {
   });
 }
 
-/** Lays out the legend of `tags` at the bottom of `body`, clear of the page marks. */
+/** Lays out the legend of `tags` at the bottom of `bounds`, clear of the page marks. */
 export function layoutFooter(
   tags: DietaryTag[],
-  body: Rect,
-  box: Rect,
+  bounds: Rect,
   context: LayoutContext,
 ): FooterLayout {
-  const bounds = insetEdges(body, { top: excludeFooter(body, box).height });
+  
   const maxWidth = bounds.width - PAGE_MARKS_WIDTH;
   const centerY = getBottom(bounds) - CENTER_LINE_OFFSET;
 

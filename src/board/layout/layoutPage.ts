@@ -1,6 +1,6 @@
 import { DIETARY_TAGS, type DietaryTag } from '../../domain/menuItem';
-import { PANEL_TEXT_BOXES, TEXT_BOXES } from './boardGeometry';
-import { getCenter, insetRect, type Rect } from './geometry';
+import { excludeFooter, PANEL_TEXT_BOXES, TEXT_BOXES } from './boardGeometry';
+import { getBottom, getCenter, insetRect, type Rect } from './geometry';
 import type { LayoutContext } from './LayoutContext';
 import { layoutFooter } from './layoutFooter';
 import { layoutFullScreenSlide } from './layoutFullScreenSlide';
@@ -20,6 +20,10 @@ function getBackdrop(imageId: string | null, box: Rect, isOnPanel: boolean): Bac
   return { kind: 'panel', imageId, panel: insetRect(box, -PANEL_OUTSET.x, -PANEL_OUTSET.y) };
 }
 
+function getFooterBounds(listArea: Rect, box: Rect): Rect {
+return { ...listArea, y: getBottom(listArea), height: getBottom(box) - getBottom(listArea) };
+}
+
 function listShownTags(list: ListLayout): DietaryTag[] {
   const badges = list.columns.flatMap(column => column.items).flatMap(item => item.tags);
   return DIETARY_TAGS.filter(tag => badges.some(badge => badge.tag === tag));
@@ -32,7 +36,8 @@ function layoutSlideWithoutItems(
   const { style, measurer, orientation } = context;
   const box = (backgroundImageId ? PANEL_TEXT_BOXES : TEXT_BOXES)[orientation];
   const header = { box, title, titleScale: STANDALONE_TITLE_SCALE, centerY: getCenter(box).y };
-  const isPhotoAlone = backgroundImageId !== null && title === '';
+  const emptyArea = excludeFooter(style.getBody({ ...header, title: '' }), box, false);
+const isPhotoAlone = backgroundImageId !== null && title === '';
   return {
     kind: 'list',
     backdrop: isPhotoAlone
@@ -42,7 +47,7 @@ function layoutSlideWithoutItems(
     titleScale: STANDALONE_TITLE_SCALE,
     title: title === '' ? null : layoutStandaloneTitle(header, style, measurer),
     list: null,
-    footer: layoutFooter([], style.getBody({ ...header, title: '' }), box, context),
+    footer: layoutFooter([], getFooterBounds(emptyArea, box), context),
   };
 }
 
@@ -50,7 +55,7 @@ function layoutListSlides(page: PageContent, context: LayoutContext): ListSlideL
   const { box, isOnPanel, titleScale, lists } = layoutItems(page, context);
   const header = { box, title: page.title, titleScale };
   const title = layoutTitle(header, context.style, context.measurer);
-  const body = context.style.getBody(header);
+  
   const isMirrored = isMostlyRightToLeft(page.items.map(item => item.name));
   return lists.map(list => ({
     kind: 'list',
@@ -59,7 +64,7 @@ function layoutListSlides(page: PageContent, context: LayoutContext): ListSlideL
     titleScale,
     title,
     list: isMirrored ? mirrorList(list, getCenter(list.area).x) : list,
-    footer: layoutFooter(listShownTags(list), body, box, context),
+    footer: layoutFooter(listShownTags(list), getFooterBounds(list.area, box), context),
   }));
 }
 

@@ -1,3 +1,4 @@
+import { excludeFooter } from './boardGeometry';
 import { findPriceLabels } from './findPriceLabels';
 import { sumNumbers, type Rect } from './geometry';
 import type { LayoutContext } from './LayoutContext';
@@ -23,6 +24,7 @@ export interface ShapedList {
   unwrappedDescriptionsHeight: number;
   photoCount: number;
   descriptionCount: number;
+hasTags: boolean;
 }
 
 function measureWidest(texts: (ShapedText | null)[]): number {
@@ -69,5 +71,11 @@ export function shapeList(
     unwrappedDescriptionsHeight: sumUnwrappedHeights(items.map(item => item.description)),
     photoCount: items.filter(item => item.imageId).length,
     descriptionCount: items.filter(item => item.description).length,
+hasTags: items.some(item => item.tags.length > 0),
   };
+}
+
+/** Returns the area between the header and the footer. */
+export function getListArea({ page, box, context, hasTags }: ShapedList, titleScale: number): Rect {
+  return excludeFooter(context.style.getBody({ box, title: page.title, titleScale }), box, hasTags);
 }
