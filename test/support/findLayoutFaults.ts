@@ -5,6 +5,10 @@ import { listSlideItems, listSlideTexts } from '../../src/board/layout/slideCont
 /** Line boxes are measured to a hundredth of an em, so neighbors may touch by a fraction of a pixel. */
 const TOLERANCE = 1;
 
+/** The extent of letters above and below their baseline, in em. */
+const ASCENT = 0.8;
+const DESCENT = 0.25;
+
 function isInside(inner, outer) {
   return (
     inner.x >= outer.x - TOLERANCE &&
@@ -23,11 +27,11 @@ function isOverlapping(first, second) {
 /** Returns the rectangle of each line, since a badge may sit beside the short last line of a text. */
 function splitIntoLines(text) {
   if (text.role === 'title') return [text];
-  const height = text.height / text.breaks.lines.length;
-  return text.breaks.lines.map((line, index) => {
+  const height = (ASCENT + DESCENT) * text.fontSize;
+  return text.breaks.lines.map(line => {
     const width = line.width * text.fontSize;
     const x = text.x + (text.width - width) * { left: 0, center: 0.5, right: 1 }[text.align];
-    return { ...text, x, y: text.y + index * height, width, height };
+    return { ...text, x, y: text.y + (line.baseline - ASCENT) * text.fontSize, width, height };
   });
 }
 

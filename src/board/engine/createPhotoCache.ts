@@ -42,7 +42,8 @@ export function createPhotoCache(
     ignoreFetchAbort: true,
     dispose: ({ image }) => image?.dispose(),
     async fetchMethod(_key, _staleValue, { context: { imageId, variant } }) {
-      const data = await loadData(imageId);
+      // A photo that cannot be read must not keep the menu's text off the board.
+      const data = await loadData(imageId).catch(() => null);
       const image = data && skia.Image.MakeImageFromEncoded(data);
       data?.dispose();
       return { image: image && variant === 'small' ? shrinkPhoto(skia, image) : image };

@@ -30,6 +30,8 @@ export interface RowSpec {
   isPriceBelow: boolean;
   /** The side of a dish photo. 0 if the rows show none. */
   photoSize: number;
+  /** False if some rows lack a photo. Names then start at the top of their rows, in line with each other. */
+  isTextCenteredOnPhoto: boolean;
   /** The width of the prices left of the names. 0 unless the arrangement is `priceFirst`. */
   leadingPriceWidth: number;
   priceColumns: PriceColumns | null;
@@ -44,6 +46,7 @@ export function createLoneRowSpec(arrangement: ItemArrangement, sizes: TextSizes
     hasLeaders: false,
     isPriceBelow: arrangement === 'centered',
     photoSize: 0,
+    isTextCenteredOnPhoto: false,
     leadingPriceWidth: 0,
     priceColumns: null,
   };

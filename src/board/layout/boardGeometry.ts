@@ -22,7 +22,7 @@ export const PANEL_TEXT_BOXES: Record<Orientation, Rect> = {
 export const UNTITLED_HEADER_HEIGHT = 40;
 
 const MIN_WIDE_BOX_WIDTH = 1400;
-const FOOTER_HEIGHTS = { pageMarksOnly: 48, wideLegend: 76, narrowLegend: 104 };
+const FOOTER_HEIGHTS = { pageMarksOnly: 58, wideLegend: 76, narrowLegend: 104 };
 
 export function isNarrowBox(box: Rect): boolean {
   return box.width < MIN_WIDE_BOX_WIDTH;
@@ -30,5 +30,6 @@ export function isNarrowBox(box: Rect): boolean {
 
 /** Returns the part of `body` above the footer. */
 export function excludeFooter(body: Rect, box: Rect, hasLegend: boolean): Rect {
-const legendHeight = isNarrowBox(box) ? FOOTER_HEIGHTS.narrowLegend : FOOTER_HEIGHTS.wideLegend;
-return insetEdges(body, { bottom: hasLegend ? legendHeight : FOOTER_HEIGHTS.pageMarksOnly }); }
+  const legendHeight = isNarrowBox(box) ? FOOTER_HEIGHTS.narrowLegend : FOOTER_HEIGHTS.wideLegend;
+  return insetEdges(body, { bottom: hasLegend ? legendHeight : FOOTER_HEIGHTS.pageMarksOnly });
+}

@@ -1,4 +1,3 @@
-
 import { clampNumber, type Rect } from './geometry';
 import { getTextSizes, type TextSizes } from './getTextSizes';
 import {
@@ -13,12 +12,14 @@ import { getListArea, type ShapedList } from './shapeList';
 
 const GUTTER = { ratio: 2.1, min: 64, max: 120 };
 const COLUMN_WIDTH_LIMIT = { ratio: 19, min: 1240 };
-const COMPACT_GAP_FACTOR = 0.55;
+const COMPACT_GAP_FACTOR = 0.45;
 const PRICE_LABEL_GAP = 0.45;
 const MAX_LEADING_PRICE_SHARE = 0.4;
 
 export const MAX_PHOTO_SIZE = 260;
 const MIN_PHOTO_SIZE = 110;
+/** Photo frames reach past their photos. */
+const MIN_PHOTO_ROW_GAP = 32;
 const MAX_PHOTO_SHARE = 0.34;
 const PRICE_BELOW_PHOTO = { minPhotoSize: 170, maxColumnWidth: 1000 };
 
@@ -51,7 +52,8 @@ function getColumnWidth(list: ShapedList, choice: GridChoice, area: Rect, gutter
 }
 
 function getMinGap(list: ShapedList, { gapRatio, nameSize }: GridChoice): number {
-  const isCompact = list.descriptionCount < list.items.length / 2 && list.photoCount === 0;
+  if (list.photoCount > 0) return Math.max(MIN_PHOTO_ROW_GAP, gapRatio * nameSize);
+  const isCompact = list.descriptionCount < list.items.length / 2;
   return gapRatio * nameSize * (isCompact ? COMPACT_GAP_FACTOR : 1);
 }
 
@@ -84,8 +86,9 @@ function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoS
   const priceColumns = measurePriceColumns(list, sizes);
   const priceWidth = list.maxPriceWidth * sizes.price;
   const canPricesLead = list.arrangement === 'priceFirst' && priceWidth <= MAX_LEADING_PRICE_SHARE * width;
+  const hasPhotoInEveryRow = list.photoCount === list.items.length;
   const hasLargePhotos =
-    list.photoCount === list.items.length &&
+    hasPhotoInEveryRow &&
     photoSize >= PRICE_BELOW_PHOTO.minPhotoSize &&
     width < PRICE_BELOW_PHOTO.maxColumnWidth;
   return {
@@ -95,6 +98,7 @@ function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoS
     hasLeaders: list.context.style.hasLeaders && list.arrangement === 'priceLast',
     isPriceBelow: list.items.length === 1 || (hasLargePhotos && !priceColumns),
     photoSize,
+    isTextCenteredOnPhoto: hasPhotoInEveryRow,
     leadingPriceWidth: canPricesLead ? priceWidth : 0,
     priceColumns,
   };
@@ -102,7 +106,7 @@ function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoS
 
 export function createGrid(list: ShapedList, choice: GridChoice): Grid {
   const sizes = getTextSizes(choice.nameSize, list.context);
-const area = getListArea(list, choice.titleScale);
+  const area = getListArea(list, choice.titleScale);
   const gutter = clampNumber(GUTTER.ratio * choice.nameSize, GUTTER.min, GUTTER.max);
   const labelHeight = measureLabelHeight(list, sizes);
   const minGap = getMinGap(list, choice);

@@ -14,7 +14,7 @@ const DENSE_TIER: Tier = {
 
 const TIERS: Tier[] = [
   { titleScale: 1, minNameSize: 38, maxNameSize: 84, gapRatio: 0.7, weight: 1 },
-  { titleScale: 0.8, minNameSize: 33, maxNameSize: 58, gapRatio: 0.55, weight: 0.91 },
+  { titleScale: 0.8, minNameSize: 33, maxNameSize: 58, gapRatio: 0.55, weight: 0.93 },
   DENSE_TIER,
 ];
 

@@ -1,7 +1,7 @@
 import type { LayoutContext } from './LayoutContext';
 
 export const MIN_NAME_SIZE = 30;
-const MIN_SMALL_TEXT_SIZE = 22;
+export const MIN_SMALL_TEXT_SIZE = 22;
 const MIN_TAG_HEIGHT = 27;
 
 /** The font sizes of an item, in board pixels. */

@@ -1,4 +1,3 @@
-
 import { getBottom, type Rect } from './geometry';
 import { getTextSizes, MIN_NAME_SIZE } from './getTextSizes';
 import { placeItem } from './placeItem';
@@ -65,7 +64,7 @@ function placeCard(plan: ItemPlan, { spec, textHeight }: CardFit, bounds: Rect):
 export function layoutCards(list: ShapedList): ListLayout | null {
   if (!canUseCards(list)) return null;
   const { items } = list;
-const area = getListArea(list, CARD_TITLE_SCALE);
+  const area = getListArea(list, CARD_TITLE_SCALE);
   const guttersWidth = GUTTER * (items.length - 1);
   const width = Math.min(MAX_CARD_WIDTH, (area.width - guttersWidth) / items.length);
   const fit = fitCards(list, width, area.height);

@@ -1,6 +1,6 @@
 import type { DietaryTag } from '../../domain/menuItem';
 
-import { getBottom, getRight,  sumNumbers, type Point, type Rect } from './geometry';
+import { getBottom, getRight, sumNumbers, type Point, type Rect } from './geometry';
 import type { LayoutContext } from './LayoutContext';
 import { mirrorLegend } from './mirrorLayout';
 import type { FooterLayout, LegendEntry } from './SlideLayout';
@@ -63,12 +63,7 @@ function placeLine(entries: MeasuredEntry[], start: Point): LegendEntry[] {
 }
 
 /** Lays out the legend of `tags` at the bottom of `bounds`, clear of the page marks. */
-export function layoutFooter(
-  tags: DietaryTag[],
-  bounds: Rect,
-  context: LayoutContext,
-): FooterLayout {
-  
+export function layoutFooter(tags: DietaryTag[], bounds: Rect, context: LayoutContext): FooterLayout {
   const maxWidth = bounds.width - PAGE_MARKS_WIDTH;
   const centerY = getBottom(bounds) - CENTER_LINE_OFFSET;
 

@@ -21,7 +21,7 @@ function getBackdrop(imageId: string | null, box: Rect, isOnPanel: boolean): Bac
 }
 
 function getFooterBounds(listArea: Rect, box: Rect): Rect {
-return { ...listArea, y: getBottom(listArea), height: getBottom(box) - getBottom(listArea) };
+  return { ...listArea, y: getBottom(listArea), height: getBottom(box) - getBottom(listArea) };
 }
 
 function listShownTags(list: ListLayout): DietaryTag[] {
@@ -37,7 +37,7 @@ function layoutSlideWithoutItems(
   const box = (backgroundImageId ? PANEL_TEXT_BOXES : TEXT_BOXES)[orientation];
   const header = { box, title, titleScale: STANDALONE_TITLE_SCALE, centerY: getCenter(box).y };
   const emptyArea = excludeFooter(style.getBody({ ...header, title: '' }), box, false);
-const isPhotoAlone = backgroundImageId !== null && title === '';
+  const isPhotoAlone = backgroundImageId !== null && title === '';
   return {
     kind: 'list',
     backdrop: isPhotoAlone
@@ -55,7 +55,7 @@ function layoutListSlides(page: PageContent, context: LayoutContext): ListSlideL
   const { box, isOnPanel, titleScale, lists } = layoutItems(page, context);
   const header = { box, title: page.title, titleScale };
   const title = layoutTitle(header, context.style, context.measurer);
-  
+
   const isMirrored = isMostlyRightToLeft(page.items.map(item => item.name));
   return lists.map(list => ({
     kind: 'list',

@@ -25,7 +25,8 @@ function measureItemWidth({
 /** Narrows columns that have nothing at their far edge to their text, so that the list looks centered. */
 export function narrowColumns(fit: ListFit): ListFit {
   const { list, grid, plans } = fit;
-  if (grid.row.leadingPriceWidth === 0 || list.items.some(item => item.price.kind === 'soldOut')) return fit;
+  if (grid.row.leadingPriceWidth === 0 || plans.some(plan => plan.price?.placement === 'trailing'))
+    return fit;
   const textWidth = Math.max(...plans.map(measureItemWidth)) + WIDTH_MARGIN * grid.nameSize;
   const row = { ...grid.row, width: Math.min(grid.row.width, textWidth) };
   return { list, grid: { ...grid, row }, plans: list.items.map(item => planItem(item, row)) };

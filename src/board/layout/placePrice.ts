@@ -1,5 +1,5 @@
 import { createCenteredRect, getCenter, getRight, type Point, type Rect } from './geometry';
-import type { PricePlan } from './planItem';
+import type { PricePlan } from './planPrice';
 import type { PriceColumns, RowSpec } from './RowSpec';
 import type { ShapedPrice } from './shapeItem';
 import type { SoldOutBadge, TextBox } from './SlideLayout';

@@ -1,9 +1,8 @@
-import type { Size } from './geometry';
+import { planPrice, type PricePlan } from './planPrice';
 import {
   CENTERED_PRICE_GAP,
   DESCRIPTION_GAP,
   EXTRA_LINE_GAP,
-  MIN_NAME_WIDTH,
   NAME_TO_PRICE_GAP,
   PHOTO_GAP,
   PRICE_TO_NAME_GAP,
@@ -12,17 +11,6 @@ import {
 import type { ShapedItem } from './shapeItem';
 import { getLeadingGap, measureBadges } from './tagBadges';
 import { wrapText, type TextBlock } from './textBlock';
-
-/** The space around the label of a sold-out badge, in label sizes. */
-const SOLD_OUT_PADDING_X = 0.5;
-const SOLD_OUT_PADDING_Y = 0.1;
-
-/** A price, a line of sizes, the price cells or the sold-out badge. */
-export interface PricePlan extends Size {
-  /** Null for a row of price cells that are all empty. */
-  text: TextBlock | null;
-  placement: 'leading' | 'trailing' | 'below';
-}
 
 /** The decisions about one item at one size: where its lines break and where its price and tags go. */
 export interface ItemPlan {
@@ -46,50 +34,6 @@ export interface ItemPlan {
 function getTextOffset(item: ShapedItem, spec: RowSpec): number {
   if (spec.leadingPriceWidth > 0) return spec.leadingPriceWidth + PRICE_TO_NAME_GAP * spec.sizes.base;
   return item.imageId && spec.photoSize > 0 ? spec.photoSize + PHOTO_GAP * spec.sizes.base : 0;
-}
-
-/** True if a price that is `width` wide can share a line with the name. */
-function hasRoomBesideName(width: number, item: ShapedItem, spec: RowSpec, textWidth: number): boolean {
-  const { base, name } = spec.sizes;
-  if (spec.isPriceBelow) return false;
-  const oneLineWidth = item.name.breakLines(Infinity).width * name;
-  if (spec.arrangement === 'centered') return oneLineWidth + CENTERED_PRICE_GAP * base + width <= textWidth;
-  return Math.min(oneLineWidth, MIN_NAME_WIDTH * base) + NAME_TO_PRICE_GAP * base + width <= textWidth;
-}
-
-function planPrice(item: ShapedItem, spec: RowSpec, textWidth: number): PricePlan | null {
-  const { price } = item;
-  const { sizes, priceColumns } = spec;
-  if (price.kind === 'none') return null;
-  if (price.kind === 'cells') {
-    const firstCell = price.cells.find(cell => cell !== null);
-    const text = firstCell ? wrapText(firstCell, sizes.cellPrice) : null;
-    return { text, width: priceColumns?.width ?? 0, height: text?.height ?? 0, placement: 'trailing' };
-  }
-  if (price.kind === 'sizeLine') {
-    const text = wrapText(price.text, sizes.sizeLine, textWidth);
-    return { text, width: text.width, height: text.height, placement: 'below' };
-  }
-  if (price.kind === 'soldOut') {
-    const padding = 2 * SOLD_OUT_PADDING_X * sizes.soldOut;
-    const text = wrapText(price.text, sizes.soldOut, textWidth - padding);
-    const width = text.width + padding;
-    const height = text.height + 2 * SOLD_OUT_PADDING_Y * sizes.soldOut;
-    return {
-      text,
-      width,
-      height,
-      placement: hasRoomBesideName(width, item, spec, textWidth) ? 'trailing' : 'below',
-    };
-  }
-  if (priceColumns || spec.leadingPriceWidth > 0) {
-    const text = wrapText(price.text, priceColumns ? sizes.cellPrice : sizes.price);
-    const width = priceColumns?.width ?? text.width;
-    return { text, width, height: text.height, placement: priceColumns ? 'trailing' : 'leading' };
-  }
-  const text = wrapText(price.text, sizes.price, textWidth);
-  const placement = hasRoomBesideName(text.width, item, spec, textWidth) ? 'trailing' : 'below';
-  return { text, width: text.width, height: text.height, placement };
 }
 
 function getNameWidth(price: PricePlan | null, spec: RowSpec, textWidth: number): number {

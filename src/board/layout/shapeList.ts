@@ -24,7 +24,7 @@ export interface ShapedList {
   unwrappedDescriptionsHeight: number;
   photoCount: number;
   descriptionCount: number;
-hasTags: boolean;
+  hasTags: boolean;
 }
 
 function measureWidest(texts: (ShapedText | null)[]): number {
@@ -46,7 +46,11 @@ function chooseArrangement(
   context: LayoutContext,
 ): ItemArrangement {
   if (hasPriceColumns || items.some(item => item.imageId)) return 'priceLast';
-  return items.length === 1 ? 'centered' : context.style.getArrangement(items.length);
+  if (items.length === 1) return 'centered';
+  const arrangement = context.style.getArrangement(items.length);
+  // Prices before the names look misplaced when most of that column is empty.
+  const sizeLineCount = items.filter(item => item.price.kind === 'sizeLine').length;
+  return arrangement === 'priceFirst' && sizeLineCount >= items.length / 2 ? 'priceLast' : arrangement;
 }
 
 export function shapeList(
@@ -71,7 +75,7 @@ export function shapeList(
     unwrappedDescriptionsHeight: sumUnwrappedHeights(items.map(item => item.description)),
     photoCount: items.filter(item => item.imageId).length,
     descriptionCount: items.filter(item => item.description).length,
-hasTags: items.some(item => item.tags.length > 0),
+    hasTags: items.some(item => item.tags.length > 0),
   };
 }
 

@@ -12,6 +12,10 @@ const COMPLEX_SCRIPT_LINE_HEIGHT = 1.45;
 const FULL_HEIGHT_SCRIPT = /[\u3040-\u9FFF\uAC00-\uD7AF]/;
 const FULL_HEIGHT_SCRIPT_LINE_HEIGHT = 1.25;
 
+/** Unicode allows a break between any two Hangul syllables. Signs break only between words. */
+const HANGUL_WORD_INTERIOR = /[\uAC00-\uD7A3](?=[\uAC00-\uD7A3])/g;
+const WORD_JOINER = '\u2060';
+
 function getMinLineHeight(text: string): number {
   if (COMPLEX_SCRIPT.test(text)) return COMPLEX_SCRIPT_LINE_HEIGHT;
   return FULL_HEIGHT_SCRIPT.test(text) ? FULL_HEIGHT_SCRIPT_LINE_HEIGHT : 0;
@@ -24,8 +28,8 @@ function getFontWeight({ asset }: FontSpec): number {
 
 /** Returns the characters to draw for the owner's `text`. */
 export function getDisplayText(text: string, font: FontSpec, locale: string): string {
-  // The payload of another phone may hold line feeds, which the layout does not expect.
-  const line = text.replace(/[\p{Cc}\u2028\u2029]/gu, ' ');
+  // A payload from another sender may hold line feeds, which would force line breaks.
+  const line = text.replace(/[\p{Cc}\u2028\u2029]/gu, ' ').replace(HANGUL_WORD_INTERIOR, `$&${WORD_JOINER}`);
   return font.letterCase === 'upper' ? line.toLocaleUpperCase(locale) : line;
 }
 
@@ -44,7 +48,9 @@ export function createTextStyle(
     fontFeatures: [{ name: 'lnum', value: 1 }, ...smallCaps],
     heightMultiplier: Math.max(font.lineHeight, getMinLineHeight(text)),
     halfLeading: true,
-    letterSpacing: COMPLEX_SCRIPT.test(text) ? 0 : (font.tracking ?? 0) * REFERENCE_SIZE,
+    // Tracking would pull joined letters apart, and would apply to each word joiner too.
+    letterSpacing:
+      COMPLEX_SCRIPT.test(text) || text.includes(WORD_JOINER) ? 0 : (font.tracking ?? 0) * REFERENCE_SIZE,
     wordSpacing: (font.wordSpacing ?? 0) * REFERENCE_SIZE,
     locale,
   };

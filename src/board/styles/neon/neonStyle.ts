@@ -9,9 +9,12 @@ import { drawTitle, getSignHeight, getTitleSlot, ROUND_FONT, SCRIPT_FONT } from 
 import { drawPathTube, GASES } from './tubes';
 
 const SANS_FONT: FontSpec = { asset: BASE_FONT_ASSET, lineHeight: 1.18, capHeight: 0.66 };
+const PRICE_FONT: FontSpec = { ...ROUND_FONT, lineHeight: 1.14 };
+/** Comfortaa is wide. Tighter names can be set as large as those of the other styles. */
+const NAME_FONT: FontSpec = { ...PRICE_FONT, tracking: -0.02 };
 const DESCRIPTION_COLOR = '#D9CFE2';
 
-const CONTENT_INSETS = { wide: { side: 36, top: 0 }, narrow: { side: 16, top: 18 } };
+const CONTENT_INSETS = { wide: { side: 16, top: 0 }, narrow: { side: 16, top: 18 } };
 const PHOTO_TUBE = { cornerRadius: 22, width: 5, glow: 0.5 };
 const PLATE_TUBE = { inset: 20, cornerRadius: 26, width: 6 };
 const PAGE_MARK = { radius: 6.5, strokeWidth: 1.6, idleOpacity: 0.7, haloRadius: 10, haloBlur: 5 };
@@ -36,9 +39,9 @@ export const neonStyle: BoardStyle = {
     leader: '#9A90A8',
   },
   fonts: {
-    name: ROUND_FONT,
+    name: NAME_FONT,
     description: { ...SANS_FONT, sizeRatio: 1.06 },
-    price: ROUND_FONT,
+    price: PRICE_FONT,
     label: { ...ROUND_FONT, tracking: 0.04, embolden: 0.015 },
     legend: SANS_FONT,
   },

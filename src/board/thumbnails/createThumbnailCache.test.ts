@@ -1,0 +1,94 @@
+import { createFakeClock, flushPromises } from '../../../test/fakes/fakeClock';
+import { createMemoryFileSystem } from '../../../test/fakes/memoryFileSystem';
+import { createIdleQueue, QUIET_PERIOD_MS } from './createIdleQueue';
+import { createThumbnailCache, MAX_THUMBNAIL_COUNT } from './createThumbnailCache';
+
+function createTestCache(fileSystem = createMemoryFileSystem()) {
+  const clock = createFakeClock();
+  const idleQueue = createIdleQueue(clock);
+  const encodeScene = jest.fn(async scene => Buffer.from(scene.contentKey));
+  const cache = createThumbnailCache({ encodeScene }, fileSystem, idleQueue);
+
+  async function requestThumbnail(contentKey, signal = new AbortController().signal) {
+    const result = cache.loadUri({ scene: { contentKey }, scale: 0.2 }, signal).catch(error => error);
+    await flushPromises();
+    return { result };
+  }
+
+  async function loadThumbnail(contentKey) {
+    const { result } = await requestThumbnail(contentKey);
+    await clock.advanceTime(1000);
+    return result;
+  }
+
+  return { clock, idleQueue, encodeScene, fileSystem, requestThumbnail, loadThumbnail };
+}
+
+test('two requests for one content render once', async () => {
+  const { encodeScene, requestThumbnail, loadThumbnail } = createTestCache();
+  await requestThumbnail('dinner');
+
+  await loadThumbnail('dinner');
+
+  expect(encodeScene).toHaveBeenCalledTimes(1);
+});
+
+test('a thumbnail from an earlier launch is not rendered again', async () => {
+  const earlierLaunch = createTestCache();
+  await earlierLaunch.loadThumbnail('dinner');
+  const { encodeScene, loadThumbnail } = createTestCache(earlierLaunch.fileSystem);
+
+  await loadThumbnail('dinner');
+
+  expect(encodeScene).not.toHaveBeenCalled();
+});
+
+test('a thumbnail that the system deleted is rendered again', async () => {
+  const { fileSystem, loadThumbnail } = createTestCache();
+  await loadThumbnail('dinner');
+  await fileSystem.deletePath('/cache/thumbnails');
+
+  await loadThumbnail('dinner');
+
+  expect(fileSystem.files.size).toBe(1);
+});
+
+test('a request that is aborted while it waits renders nothing', async () => {
+  const { clock, encodeScene, requestThumbnail } = createTestCache();
+  const controller = new AbortController();
+  await requestThumbnail('dinner', controller.signal);
+
+  controller.abort();
+  await clock.advanceTime(1000);
+
+  expect(encodeScene).not.toHaveBeenCalled();
+});
+
+test('nothing renders while the owner keeps editing', async () => {
+  const { clock, idleQueue, encodeScene, requestThumbnail } = createTestCache();
+  await requestThumbnail('dinner');
+
+  for (let editCount = 0; editCount < 10; editCount++) {
+    idleQueue.postponeTasks();
+    await clock.advanceTime(QUIET_PERIOD_MS / 2);
+  }
+
+  expect(encodeScene).not.toHaveBeenCalled();
+});
+
+test('a failed render does not block the next', async () => {
+  const { encodeScene, loadThumbnail } = createTestCache();
+  encodeScene.mockRejectedValueOnce(new Error('Out of memory'));
+  await loadThumbnail('dinner');
+
+  expect(await loadThumbnail('lunch')).toMatch(/^data:image/);
+});
+
+test('the oldest thumbnail is deleted when the cache is full', async () => {
+  const { fileSystem, loadThumbnail } = createTestCache();
+  const contentKeys = Array.from({ length: MAX_THUMBNAIL_COUNT + 1 }, (_key, index) => `menu ${index}`);
+
+  for (const contentKey of contentKeys) await loadThumbnail(contentKey);
+
+  expect([...fileSystem.files.values()].map(String)).toEqual(contentKeys.slice(1));
+});
