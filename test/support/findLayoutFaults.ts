@@ -27,11 +27,13 @@ function isOverlapping(first, second) {
 /** Returns the rectangle of each line, since a badge may sit beside the short last line of a text. */
 function splitIntoLines(text) {
   if (text.role === 'title') return [text];
-  const height = (ASCENT + DESCENT) * text.fontSize;
+
   return text.breaks.lines.map(line => {
     const width = line.width * text.fontSize;
     const x = text.x + (text.width - width) * { left: 0, center: 0.5, right: 1 }[text.align];
-    return { ...text, x, y: text.y + (line.baseline - ASCENT) * text.fontSize, width, height };
+    const y = text.y + Math.max(0, line.baseline - ASCENT) * text.fontSize;
+    const bottom = Math.min(getBottom(text), text.y + (line.baseline + DESCENT) * text.fontSize);
+    return { ...text, x, y, width, height: bottom - y };
   });
 }
 

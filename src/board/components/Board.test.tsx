@@ -128,7 +128,9 @@ describe('BoardThumbnail', () => {
 });
 
 describe('useMenuSlides', () => {
-  const longItems = createItems(30, { description: 'With buttered greens and new potatoes' });
+  const longItems = createItems(30, {
+    description: 'With buttered greens, new potatoes and a jug of red wine gravy',
+  });
   const { menu } = createTestPayload({
     pages: ['Starters', 'Mains'].map(title => ({ title, items: longItems })),
   });
