@@ -1,10 +1,11 @@
-import { Canvas, Group, Paint, Picture } from '@shopify/react-native-skia';
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BOARD_BOUNDS } from '../layout/boardGeometry';
 import type { Scene } from '../scenes/Scene';
-import { useCrossFade } from './useCrossFade';
+import { FadingPicture } from './FadingPicture';
 import { useFrameDisposal } from './useFrameDisposal';
+import { useOutgoingFrame } from './useOutgoingFrame';
 import { useSceneFrame } from './useSceneFrame';
 
 export interface BoardProps {
@@ -19,7 +20,7 @@ export interface BoardProps {
 /** A live board. It is transparent until its first scene has loaded, and never shows a partly loaded one. */
 export function Board({ scene, width, accessibilityLabel }: BoardProps): ReactElement {
   const frame = useSceneFrame(scene);
-  const { outgoingFrame, opacity } = useCrossFade(frame);
+  const outgoingFrame = useOutgoingFrame(frame);
   useFrameDisposal(frame);
 
   const bounds = BOARD_BOUNDS[scene.orientation];
@@ -40,9 +41,7 @@ export function Board({ scene, width, accessibilityLabel }: BoardProps): ReactEl
           <Group transform={[{ scale }]} clip={bounds}>
             <Picture picture={frame.picture} />
             {outgoingFrame && (
-              <Group layer={<Paint opacity={opacity} />}>
-                <Picture picture={outgoingFrame.picture} />
-              </Group>
+              <FadingPicture key={outgoingFrame.scene.transitionKey} picture={outgoingFrame.picture} />
             )}
           </Group>
         )}

@@ -46,6 +46,7 @@ export function BoardThumbnail({
       role={isLabelled ? 'img' : undefined}
       aria-label={accessibilityLabel}
       aria-hidden={!isLabelled}
+      aria-busy={uri === null}
       style={{ width, height, backgroundColor }}
     >
       {shownUris.map(shownUri => (

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { getThumbnailKey, type ThumbnailRequest } from '../thumbnails/createThumbnailCache';
+import type { ThumbnailRequest } from '../thumbnails/createThumbnailCache';
 import { useBoardRuntime } from './BoardContext';
 
 /** A thumbnail that already shows a picture waits this long, so that a run of edits costs one update. */
@@ -10,9 +10,8 @@ const UPDATE_DELAY_MS = 200;
 export function useThumbnailUri(request: ThumbnailRequest): string | null {
   const { thumbnails } = useBoardRuntime();
   const { clock } = useServices();
-  const [uri, setUri] = useState(() => thumbnails.findUri(request));
+  const [uri, setUri] = useState(() => thumbnails.findUri(request.scene));
   const isFirstRequest = useRef(true);
-  const key = getThumbnailKey(request);
 
   const loadThumbnail = useEffectEvent((signal: AbortSignal) => {
     thumbnails.loadUri(request, signal).then(
@@ -32,7 +31,7 @@ export function useThumbnailUri(request: ThumbnailRequest): string | null {
       cancelTimer?.();
       controller.abort();
     };
-  }, [key, clock]);
+  }, [request.scene.contentKey, request.scale, clock]);
 
   return uri;
 }

@@ -61,7 +61,11 @@ export function createPainter(canvas: SkCanvas, resources: DrawingResources, sco
     },
     drawLayer(layer, draw) {
       if (layer.opacity === 0) return;
-      canvas.saveLayer(createLayerPaint(layer, skia, scope), layer.bounds ?? null);
+      // The native binding reads a plain rectangle after freeing its copy of it. A host rectangle stays alive.
+      const bounds =
+        layer.bounds &&
+        skia.XYWHRect(layer.bounds.x, layer.bounds.y, layer.bounds.width, layer.bounds.height);
+      canvas.saveLayer(createLayerPaint(layer, skia, scope), bounds ?? null);
       draw();
       canvas.restore();
     },

@@ -1,6 +1,6 @@
 import { createFakeClock, flushPromises } from '../../../test/fakes/fakeClock';
 import { createMemoryFileSystem } from '../../../test/fakes/memoryFileSystem';
-import { createIdleQueue, QUIET_PERIOD_MS } from './createIdleQueue';
+import { createIdleQueue, QUIET_PERIOD_MS, TASK_INTERVAL_MS } from './createIdleQueue';
 import { createThumbnailCache, MAX_THUMBNAIL_COUNT } from './createThumbnailCache';
 
 function createTestCache(fileSystem = createMemoryFileSystem()) {
@@ -9,14 +9,14 @@ function createTestCache(fileSystem = createMemoryFileSystem()) {
   const encodeScene = jest.fn(async scene => Buffer.from(scene.contentKey));
   const cache = createThumbnailCache({ encodeScene }, fileSystem, idleQueue);
 
-  async function requestThumbnail(contentKey, signal = new AbortController().signal) {
-    const result = cache.loadUri({ scene: { contentKey }, scale: 0.2 }, signal).catch(error => error);
+  async function requestThumbnail(contentKey, { scale = 0.2, signal = new AbortController().signal } = {}) {
+    const result = cache.loadUri({ scene: { contentKey }, scale }, signal).catch(error => error);
     await flushPromises();
     return { result };
   }
 
-  async function loadThumbnail(contentKey) {
-    const { result } = await requestThumbnail(contentKey);
+  async function loadThumbnail(contentKey, options) {
+    const { result } = await requestThumbnail(contentKey, options);
     await clock.advanceTime(1000);
     return result;
   }
@@ -31,6 +31,31 @@ test('two requests for one content render once', async () => {
   await loadThumbnail('dinner');
 
   expect(encodeScene).toHaveBeenCalledTimes(1);
+});
+
+test('a larger thumbnail serves a request for a smaller one', async () => {
+  const { encodeScene, loadThumbnail } = createTestCache();
+  await loadThumbnail('dinner', { scale: 0.4 });
+
+  await loadThumbnail('dinner', { scale: 0.2 });
+
+  expect(encodeScene).toHaveBeenCalledTimes(1);
+});
+
+test('the newest requests render before older ones that still wait', async () => {
+  const { clock, encodeScene, requestThumbnail, loadThumbnail } = createTestCache();
+  await Promise.all(['card 1', 'card 2'].map(contentKey => requestThumbnail(contentKey)));
+  await clock.advanceTime(TASK_INTERVAL_MS);
+  await requestThumbnail('sheet 1');
+
+  await loadThumbnail('sheet 2');
+
+  expect(encodeScene.mock.calls.map(([scene]) => scene.contentKey)).toEqual([
+    'card 1',
+    'sheet 1',
+    'sheet 2',
+    'card 2',
+  ]);
 });
 
 test('a thumbnail from an earlier launch is not rendered again', async () => {
@@ -56,7 +81,7 @@ test('a thumbnail that the system deleted is rendered again', async () => {
 test('a request that is aborted while it waits renders nothing', async () => {
   const { clock, encodeScene, requestThumbnail } = createTestCache();
   const controller = new AbortController();
-  await requestThumbnail('dinner', controller.signal);
+  await requestThumbnail('dinner', { signal: controller.signal });
 
   controller.abort();
   await clock.advanceTime(1000);

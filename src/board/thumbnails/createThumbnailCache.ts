@@ -18,14 +18,14 @@ export interface ThumbnailRequest {
 }
 
 export interface ThumbnailCache {
-  /** Returns the URI of a thumbnail that has been loaded since launch. */
-  findUri(request: ThumbnailRequest): string | null;
+  /** Returns the URI of the scene's thumbnail, at any scale, if one has been loaded since launch. */
+  findUri(scene: Scene): string | null;
   /** Renders the thumbnail unless its file exists. Resolves to null if `signal` aborts first. */
   loadUri(request: ThumbnailRequest, signal: AbortSignal): Promise<string | null>;
 }
 
-export function getThumbnailKey({ scene, scale }: ThumbnailRequest): string {
-  return `${RENDERER_VERSION} ${scale} ${scene.contentKey}`;
+function getFileName({ scene, scale }: ThumbnailRequest): string {
+  return `${bytesToHex(sha256(utf8ToBytes(`${RENDERER_VERSION} ${scale} ${scene.contentKey}`)))}.jpg`;
 }
 
 /** Keeps rendered scenes as JPEG files, named by their content, in the cache directory. */
@@ -36,7 +36,7 @@ export function createThumbnailCache(
 ): ThumbnailCache {
   const directory = `${fileSystem.cacheDirectory}/thumbnails`;
   const temporaryPath = `${directory}/partial`;
-  const urisByKey = new LRUCache<string, string>({ max: MAX_THUMBNAIL_COUNT });
+  const loadedByContent = new LRUCache<string, { scale: number; uri: string }>({ max: MAX_THUMBNAIL_COUNT });
   const usedFileNames = new LRUCache<string, true>({ max: MAX_THUMBNAIL_COUNT });
 
   /** Deletes the files over the limit: first those unused since launch, then the least recently used. */
@@ -66,20 +66,22 @@ export function createThumbnailCache(
   }
 
   return {
-    findUri: request => urisByKey.get(getThumbnailKey(request)) ?? null,
-    async loadUri(request, signal) {
-      const key = getThumbnailKey(request);
-      const fileName = `${bytesToHex(sha256(utf8ToBytes(key)))}.jpg`;
+    findUri: scene => loadedByContent.get(scene.contentKey)?.uri ?? null,
+    async loadUri({ scene, scale }, signal) {
+      const loaded = loadedByContent.get(scene.contentKey);
+      // A larger thumbnail of the scene serves a smaller request.
+      const request = { scene, scale: Math.max(scale, loaded?.scale ?? 0) };
+      const fileName = getFileName(request);
       const path = `${directory}/${fileName}`;
       usedFileNames.set(fileName, true);
-      // The system may clear the cache directory at any time, so a remembered URI is checked too.
-      if (!(await hasFile(path))) {
-        urisByKey.delete(key);
-        await idleQueue.runTask(() => renderFile(request, path), signal);
-      }
+
+      // The system may clear the cache directory at any time, so the file of a loaded thumbnail is checked too.
+      const isStored = await hasFile(path);
+      if (isStored && loaded?.scale === request.scale) return loaded.uri;
+      if (!isStored) await idleQueue.runTask(() => renderFile(request, path), signal);
       if (signal.aborted) return null;
-      const uri = urisByKey.get(key) ?? (await fileSystem.getFileUri(path));
-      urisByKey.set(key, uri);
+      const uri = await fileSystem.getFileUri(path);
+      loadedByContent.set(scene.contentKey, { scale: request.scale, uri });
       return uri;
     },
   };
