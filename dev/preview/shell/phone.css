@@ -137,3 +137,8 @@ div:has(> div > [data-testid='wheel-row']) {
 [data-testid='wheel-row'] {
   scroll-snap-align: center;
 }
+
+/* A browser modal focuses its first element, the scrim, and would outline the whole screen. */
+[data-testid='sheet-scrim'] {
+  outline: none;
+}

@@ -13,10 +13,10 @@ const BAR_LABEL_INSET = 10;
 const BAR_HEIGHT = 38;
 const BAR_RADIUS = 11;
 const MIN_BAR_WIDTH = 6;
-const MIN_MOON_WIDTH = 18;
+const MIN_MOON_WIDTH = 16;
 
 /** The mean advance of a label's characters at the default text size, rounded up. */
-const CHARACTER_WIDTH = 7;
+const CHARACTER_WIDTH = 6.5;
 
 interface ScheduleBarProps {
   span: MinuteSpan;
@@ -35,14 +35,15 @@ export function ScheduleBar({ span, axis, trackWidth, label, isToday }: Schedule
   const left = getX(span.start);
   const width = Math.max(MIN_BAR_WIDTH, getX(span.end) - left);
   const overnightWidth = Math.max(0, getX(span.end) - getX(MINUTES_PER_DAY));
-  const labelWidth = label.length * CHARACTER_WIDTH * fontScale + BAR_LABEL_INSET;
-  const isLabelInside = labelWidth <= width - overnightWidth;
+  const textWidth = label.length * CHARACTER_WIDTH * fontScale;
+  const isLabelInside = textWidth + BAR_LABEL_INSET <= width - overnightWidth;
 
-  const spaceAfter = trackWidth - left - width;
+  // Where neither side has room, the label covers the end of the bar and stays within the track.
+  const clampOffset = (offset: number): number => Math.min(offset + SPACING.small, trackWidth - textWidth);
   const outsidePosition =
-    spaceAfter >= left
-      ? { left: left + width + SPACING.small }
-      : { right: trackWidth - left + SPACING.small };
+    trackWidth - left - width >= left
+      ? { left: clampOffset(left + width) }
+      : { right: clampOffset(trackWidth - left) };
   const labelPosition = isLabelInside ? { left: left + BAR_LABEL_INSET } : outsidePosition;
 
   return (

@@ -9,7 +9,7 @@ import { useCurrentTime } from '../../ui/useCurrentTime';
 import { useLayout } from '../../ui/useLayout';
 import { ScreenThumbnail } from '../publish/ScreenThumbnail';
 import type { ScreenStatus } from '../status/ScreenStatus';
-import { describeLastPublish, describeScreenState, getScreenBadge } from './screenText';
+import { describeLastPublish, getScreenBadge, getStateLabel } from './screenText';
 
 const ROW_HEIGHT = 120;
 const MIN_TEXT_WIDTH = 150;
@@ -21,7 +21,9 @@ interface ScreenRowProps {
 
 export function ScreenRow({ screen, onPress }: ScreenRowProps): ReactElement {
   const { contentWidth, isLargeText } = useLayout();
-  const stateText = describeScreenState(screen);
+  const menuName = screen.assignedMenu?.name ?? 'No menu';
+  const stateLabel = getStateLabel(screen);
+  const stateSuffix = stateLabel ? ` · ${stateLabel}` : '';
   const publishText = describeLastPublish(screen, useCurrentTime());
   const badge = getScreenBadge(screen);
   const isOnline = screen.connection === 'online';
@@ -30,7 +32,7 @@ export function ScreenRow({ screen, onPress }: ScreenRowProps): ReactElement {
   return (
     <Touchable
       role="button"
-      aria-label={[screen.name, isOnline && 'online', stateText, publishText, badge?.label]
+      aria-label={[screen.name, isOnline && 'online', menuName + stateSuffix, publishText, badge?.label]
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
@@ -44,9 +46,14 @@ export function ScreenRow({ screen, onPress }: ScreenRowProps): ReactElement {
           </Text>
           <StatusDot isOnline={isOnline} />
         </View>
-        <Text variant="callout" weight="medium" numberOfLines={1} ellipsizeMode="middle">
-          {stateText}
-        </Text>
+        <View style={styles.stateRow}>
+          <Text variant="callout" weight="medium" numberOfLines={1} style={styles.name}>
+            {menuName}
+          </Text>
+          <Text variant="callout" weight="medium" style={styles.state}>
+            {stateSuffix}
+          </Text>
+        </View>
         <Text variant="footnote" color="textSecondary">
           {publishText}
         </Text>
@@ -66,6 +73,8 @@ const styles = StyleSheet.create({
   text: { gap: SPACING.hairline },
   sideText: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control },
+  stateRow: { flexDirection: 'row' },
+  state: { flexShrink: 0 },
   name: { flexShrink: 1 },
   badge: { marginTop: SPACING.tiny },
 });

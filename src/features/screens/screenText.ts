@@ -7,12 +7,11 @@ import type { ScreenStatus } from '../status/ScreenStatus';
 
 export const CONNECTION_LABELS = { online: 'Online', offline: 'Offline', unknown: 'No Wi-Fi' };
 
-/** Returns "Dinner · Open". Without a network the state is unknown, and is left out. */
-export function describeScreenState({ assignedMenu, connection, scheduleState }: ScreenStatus): string {
-  const menuName = assignedMenu?.name ?? 'No menu';
-  if (connection === 'unknown') return menuName;
-  if (connection === 'offline') return `${menuName} · Offline`;
-  return `${menuName} · ${scheduleState === 'open' ? 'Open' : 'Closed'}`;
+/** Returns "Open", "Closed" or "Offline", or null without a network, when the state is unknown. */
+export function getStateLabel({ connection, scheduleState }: ScreenStatus): string | null {
+  if (connection === 'unknown') return null;
+  if (connection === 'offline') return CONNECTION_LABELS.offline;
+  return scheduleState === 'open' ? 'Open' : 'Closed';
 }
 
 export function describeLastPublish({ lastPublishedAt }: ScreenStatus, currentTimeMs: number): string {
