@@ -25,6 +25,8 @@ function createComponentProject(platform) {
     testEnvironment: '<rootDir>/test/setup/SkiaEnvironment.js',
     resolver: 'react-native-reanimated/jest/resolver.js',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    // Metro bundles this package's source, which its `react-native` field names and Jest ignores.
+    moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
     setupFiles: ['<rootDir>/test/setup/setUpComponentTests.ts'],
     // Library animations would otherwise update state between assertions.
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },

@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useImperativeHandle, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { SheetModal, type SheetModalProps } from './SheetModal';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { RADIUS, SPACING } from './tokens';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useLayout } from './useLayout';
 import { useSheet } from './useSheet';
 
@@ -47,7 +47,7 @@ export function BottomSheet({
   useImperativeHandle(ref, () => ({ close: closeSheet }), [closeSheet]);
 
   const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - SPACING.control;
-  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const paddingBottom = Math.max(useLayout().bottomPadding, keyboardHeight + SPACING.group);
 
   return (

@@ -12,6 +12,8 @@ const LARGE_TEXT_COLUMN_COUNT = 2;
 interface StyleGridProps {
   accessibilityLabel: string;
   selectedStyleId: StyleId;
+  /** Portrait boards fit in one row, without labels. */
+  isPortrait?: boolean;
   onSelect: (styleId: StyleId) => void;
   /** Returns a board in a `BoardFrame` of this width. */
   renderPicture: (styleId: StyleId, width: number) => ReactNode;
@@ -21,12 +23,15 @@ interface StyleGridProps {
 export function StyleGrid({
   accessibilityLabel,
   selectedStyleId,
+  isPortrait = false,
   onSelect,
   renderPicture,
 }: StyleGridProps): ReactElement {
   const { contentWidth, isLargeText } = useLayout();
-  const columnCount = isLargeText ? LARGE_TEXT_COLUMN_COUNT : COLUMN_COUNT;
-  const width = Math.floor((contentWidth - (columnCount - 1) * SPACING.group) / columnCount);
+  const landscapeColumnCount = isLargeText ? LARGE_TEXT_COLUMN_COUNT : COLUMN_COUNT;
+  const columnCount = isPortrait ? STYLE_IDS.length : landscapeColumnCount;
+  const gap = isPortrait ? SPACING.control : SPACING.group;
+  const width = Math.floor((contentWidth - (columnCount - 1) * gap) / columnCount);
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.grid}>
       {STYLE_IDS.map(styleId => (
@@ -34,6 +39,7 @@ export function StyleGrid({
           key={styleId}
           label={STYLE_NAMES[styleId]}
           width={width}
+          isLabelHidden={isPortrait}
           isSelected={styleId === selectedStyleId}
           onPress={() => onSelect(styleId)}
         >
@@ -45,5 +51,5 @@ export function StyleGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.group },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.padding },
 });

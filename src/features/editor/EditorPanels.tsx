@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../ui/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../ui/tokens';
-import { useLayout } from '../../ui/useLayout';
+import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
 import { EditorNotices } from './EditorNotices';
 import { useEditorState } from './EditorSessionContext';
 import { ItemForm } from './item/ItemForm';
@@ -11,7 +12,6 @@ import { PageSettingsPanel } from './pageSettings/PageSettingsPanel';
 import { PagesPanel } from './pages/PagesPanel';
 import { StylePanel } from './style/StylePanel';
 import { useEntranceStyle } from './useEntranceStyle';
-import { useKeyboardHeight } from './useKeyboardHeight';
 
 /** The lower half of the editor. The list stays mounted under an open panel and keeps its scroll position. */
 export const EditorPanels = memo(function EditorPanels(): ReactElement {
@@ -19,8 +19,8 @@ export const EditorPanels = memo(function EditorPanels(): ReactElement {
   const entranceStyle = useEntranceStyle();
   const panel = useEditorState(state => state.panel);
   const pageId = useEditorState(state => state.pageId);
-  const { bottomPadding: safeBottomPadding } = useLayout();
-  const bottomPadding = useKeyboardHeight() > 0 ? 0 : safeBottomPadding;
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useKeyboardHeight() > 0 ? 0 : insets.bottom;
   const isListCovered = panel.kind !== 'pages';
 
   return (
@@ -39,7 +39,9 @@ export const EditorPanels = memo(function EditorPanels(): ReactElement {
           )}
         </Animated.View>
       )}
-      <EditorNotices bottomOffset={bottomPadding + CONTROL_HEIGHT + SPACING.group} />
+      <EditorNotices
+        bottomOffset={Math.max(bottomPadding, SPACING.padding) + CONTROL_HEIGHT + SPACING.control}
+      />
     </View>
   );
 });

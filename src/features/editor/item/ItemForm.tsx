@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Dialog } from '../../../ui/Dialog';
 import { SPACING } from '../../../ui/tokens';
@@ -11,6 +11,7 @@ import { KeyboardToolbar } from './KeyboardToolbar';
 import { MoveItemButton } from './MoveItemButton';
 import { TagChips } from './TagChips';
 import { useItemForm } from './useItemForm';
+import { useMessageScroll } from './useMessageScroll';
 
 const NEXT_ITEM_RISE_DISTANCE = 12;
 const NEXT_ITEM_DURATION_MS = 180;
@@ -26,7 +27,7 @@ export function ItemForm({ pageId, itemId, bottomPadding }: ItemFormProps): Reac
   const { model, state, form, actions, nameInputRef } = useItemForm(pageId, itemId);
   const { fields } = state;
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const { scrollViewRef, onViewportLayout, onFieldsLayout } = useMessageScroll(form.message);
   const fieldOffset = useSharedValue(0);
   const riseStyle = useAnimatedStyle(() => ({ transform: [{ translateY: fieldOffset.get() }] }));
 
@@ -34,7 +35,7 @@ export function ItemForm({ pageId, itemId, bottomPadding }: ItemFormProps): Reac
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     fieldOffset.set(NEXT_ITEM_RISE_DISTANCE);
     fieldOffset.set(withTiming(0, { duration: NEXT_ITEM_DURATION_MS }));
-  }, [model, fieldOffset]);
+  }, [model, fieldOffset, scrollViewRef]);
 
   useAndroidBack(() => {
     if (state.itemId !== null || !hasItemDetails(fields)) return actions.finishItem();
@@ -44,15 +45,22 @@ export function ItemForm({ pageId, itemId, bottomPadding }: ItemFormProps): Reac
 
   return (
     <>
-      <ScrollView ref={scrollViewRef} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={onViewportLayout}
+      >
         <Animated.View style={[styles.fields, riseStyle]}>
-          <ItemTextFields
-            model={model}
-            state={state}
-            form={form}
-            nameInputRef={nameInputRef}
-            onSubmit={() => !form.hasInvalidText && actions.addNextItem()}
-          />
+          <View onLayout={onFieldsLayout}>
+            <ItemTextFields
+              model={model}
+              state={state}
+              form={form}
+              nameInputRef={nameInputRef}
+              onSubmit={() => !form.hasInvalidText && actions.addNextItem()}
+            />
+          </View>
           <TagChips model={model} tags={fields.tags} />
           <ItemOptions
             model={model}

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type RefObject } from 'react';
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_DESCRIPTION_LENGTH } from '../../../domain/menuItem';
 import { FieldError } from '../../../ui/FieldError';
@@ -39,6 +39,15 @@ export function ItemTextFields({
   const priceInputRef = useRef<TextInput>(null);
   const descriptionInputRef = useRef<TextInput>(null);
 
+  // Adding or removing sizes replaces the price input, which would close the keyboard if it had the focus.
+  const hasSizes = sizeSlots !== null;
+  const previousRef = useRef({ model, hasSizes });
+  useEffect(() => {
+    const previous = previousRef.current;
+    previousRef.current = { model, hasSizes };
+    if (previous.model === model && previous.hasSizes !== hasSizes) priceInputRef.current?.focus();
+  }, [model, hasSizes]);
+
   const getMessage = (...fieldKeys: string[]): string | null =>
     form.message && fieldKeys.includes(form.message.fieldKey) ? form.message.text : null;
   const priceProps = form.getFieldProps({
@@ -50,7 +59,7 @@ export function ItemTextFields({
   const priceWidth = Math.min(MAX_PRICE_WIDTH, priceProps.value.length * PRICE_CHARACTER_WIDTH);
 
   return (
-    <View>
+    <>
       <View style={!isLargeText && styles.row}>
         <InlineField
           ref={nameInputRef}
@@ -108,7 +117,7 @@ export function ItemTextFields({
           onSubmit={onSubmit}
         />
       )}
-    </View>
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import { View, type TextInput as NativeTextInput } from 'react-native';
 import { FieldError } from '../../../ui/FieldError';
 import { FieldOutline } from '../../../ui/FieldOutline';
-import { TextInput } from '../../../ui/TextInput';
+import { TextInput, type TextInputProps } from '../../../ui/TextInput';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
 import { useLayout } from '../../../ui/useLayout';
@@ -44,7 +44,10 @@ export function SizeFields({
     else onSubmit();
   }
 
-  function getInputProps({ isInvalid, onBlur, ...props }: FieldProps, index: number): object {
+  function getInputProps(
+    { isInvalid, onBlur, ...props }: FieldProps,
+    index: number,
+  ): Partial<TextInputProps> {
     return {
       ...props,
       style: styles.input,

@@ -84,7 +84,7 @@ export const BackgroundPicker = memo(function BackgroundPicker({
         {renderChoice(
           null,
           'No background',
-          <View style={[styles.tile, styles.noneTile]}>
+          <View style={[styles.tile, imageId !== null && styles.noneTile]}>
             <Text variant="label" color="textSecondary">
               None
             </Text>

@@ -1,8 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_DWELL_SECONDS, MIN_DWELL_SECONDS } from '../../../domain/page';
+import { DwellStepper, getDwellErrorMessage } from '../../../ui/DwellStepper';
 import { FieldError } from '../../../ui/FieldError';
-import { Stepper } from '../../../ui/Stepper';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { useEditorState } from '../EditorSessionContext';
@@ -10,9 +9,6 @@ import { useUndoGroup } from '../fields/useUndoGroup';
 import { listPageSlides } from '../preview/previewSlides';
 import { SettingRow } from './SettingRow';
 import type { UpdatePage } from './UpdatePage';
-
-const DWELL_STEP_SECONDS = 5;
-const RANGE_MESSAGE = `Show each page for ${MIN_DWELL_SECONDS} to ${MAX_DWELL_SECONDS} seconds.`;
 
 interface DwellSettingProps {
   dwellSeconds: number;
@@ -29,19 +25,15 @@ export const DwellSetting = memo(function DwellSetting({
   return (
     <View>
       <SettingRow label="Show for">
-        <Stepper
+        <DwellStepper
           accessibilityLabel="Show for"
-          value={dwellSeconds}
-          min={MIN_DWELL_SECONDS}
-          max={MAX_DWELL_SECONDS}
-          step={DWELL_STEP_SECONDS}
-          unit="sec"
+          dwellSeconds={dwellSeconds}
           onChange={seconds => updatePage({ dwellSeconds: seconds }, { undoGroup })}
           onChangeEnd={endGroup}
           onValidityChange={setIsValid}
         />
       </SettingRow>
-      <FieldError message={isValid ? null : `${RANGE_MESSAGE} It’s back to ${dwellSeconds}.`} />
+      <FieldError message={isValid ? null : getDwellErrorMessage(dwellSeconds)} />
       {slideCount > 1 && (
         <Text variant="footnote" color="textSecondary" style={styles.note}>
           This page runs to {slideCount} slides. Each shows for {dwellSeconds} seconds.

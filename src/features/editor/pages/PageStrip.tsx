@@ -19,7 +19,8 @@ export const PageStrip = memo(function PageStrip(): ReactElement {
   const library = useLibrary();
   const session = useEditorSession();
   const { menuId } = session;
-  const selectedPageId = useEditorState(state => state.pageId);
+  // A new title changes the chip's width, so the strip scrolls again when the page settings close.
+  const visiblePageId = useEditorState(state => (state.panel.kind === 'pageSettings' ? null : state.pageId));
   const pageIds = useLibraryQuery(queries => queries.getMenu(menuId)?.pages.map(page => page.id) ?? []);
   const movePage = useCallback(
     (pageId: string, index: number) => library.movePage(menuId, pageId, index),
@@ -28,7 +29,7 @@ export const PageStrip = memo(function PageStrip(): ReactElement {
 
   function addPage(): void {
     if (pageIds.length >= MAX_PAGES_PER_MENU) return session.showNotice(PAGE_LIMIT_MESSAGE);
-    const [pageId = selectedPageId] = library.addPages(menuId, [{ title: '', items: [] }]);
+    const [pageId = ''] = library.addPages(menuId, [{ title: '', items: [] }]);
     session.showSlide(pageId);
     session.openPanel({ kind: 'pageSettings', shouldFocusTitle: true });
   }
@@ -38,7 +39,7 @@ export const PageStrip = memo(function PageStrip(): ReactElement {
       <SortableList
         direction="horizontal"
         ids={pageIds}
-        visibleId={selectedPageId}
+        visibleId={visiblePageId}
         initialRowCount={MAX_PAGES_PER_MENU}
         renderRow={renderPageChip}
         onMove={movePage}

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Modal, StatusBar, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
@@ -14,7 +14,7 @@ import { PreviewBoard } from './PreviewBoard';
 import { findCurrentSlide } from './previewSlides';
 import { usePreviewOrientation } from './usePreviewMenu';
 
-const CONTROL_ROW_HEIGHT = TOUCH_TARGET_SIZE + 2 * SPACING.small;
+const CONTROL_ROW_HEIGHT = TOUCH_TARGET_SIZE + SPACING.control;
 
 /** Turns a landscape board and its controls by 90° on an upright phone. The app itself does not rotate. */
 export function FullScreenPreview(): ReactElement {
@@ -28,10 +28,8 @@ export function FullScreenPreview(): ReactElement {
   const closePreview = (): void => updateState({ isFullScreen: false, isPlaying: false });
 
   const isRotated = isLandscape && frame.height > frame.width;
-  // The close button sits in a corner, beside the notch, so the top inset is not added to its row.
-  const topHeight = Math.max(insets.top, CONTROL_ROW_HEIGHT + SPACING.group);
-  const bottomHeight = Math.max(insets.bottom / 2, SPACING.small) + CONTROL_ROW_HEIGHT;
-  const availableHeight = frame.height - topHeight - bottomHeight;
+  const bottomPadding = Math.max(insets.bottom, SPACING.control);
+  const availableHeight = frame.height - insets.top - CONTROL_ROW_HEIGHT - bottomPadding;
   const aspectRatio = isLandscape ? BOARD_ASPECT_RATIO : 1 / BOARD_ASPECT_RATIO;
   const boardWidth = isRotated
     ? Math.min(availableHeight, frame.width * aspectRatio)
@@ -47,9 +45,16 @@ export function FullScreenPreview(): ReactElement {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={closePreview}
     >
-      <StatusBar hidden />
-      <View onAccessibilityEscape={closePreview} style={styles.backdrop}>
-        <View style={[styles.closeRow, { height: topHeight }]}>
+      <View
+        onAccessibilityEscape={closePreview}
+        style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: bottomPadding }]}
+      >
+        <View style={styles.stage}>
+          <View style={[styles.board, rotation]}>
+            <PreviewBoard width={boardWidth} />
+          </View>
+        </View>
+        <View style={[styles.controls, isRotated && styles.reversed]}>
           <IconButton
             icon={X}
             accessibilityLabel="Close"
@@ -57,13 +62,6 @@ export function FullScreenPreview(): ReactElement {
             color="onPreview"
             onPress={closePreview}
           />
-        </View>
-        <View style={styles.stage}>
-          <View style={[styles.board, rotation]}>
-            <PreviewBoard width={boardWidth} />
-          </View>
-        </View>
-        <View style={[styles.controls, isRotated && styles.reversed, { height: bottomHeight }]}>
           <IconButton
             icon={ChevronLeft}
             accessibilityLabel="Previous slide"
@@ -94,12 +92,6 @@ export function FullScreenPreview(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   backdrop: { flex: 1, backgroundColor: 'black' },
-  closeRow: {
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    paddingRight: SPACING.large,
-    paddingBottom: SPACING.small,
-  },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   board: { position: 'absolute' },
   rotated: { transform: [{ rotate: '90deg' }] },

@@ -9,7 +9,7 @@ const TALL_PORTRAIT_HEIGHT = 352;
 const RESERVED_HEIGHTS: Record<EditorPanel['kind'], number> = {
   pages: 420,
   item: 296,
-  pageSettings: 340,
+  pageSettings: 280,
   style: 420,
 };
 

@@ -14,7 +14,7 @@ import { useMenuStatus } from '../../status/useMenuStatus';
 import { useEditorSession } from '../EditorSessionContext';
 import { useUndoGroup } from '../fields/useUndoGroup';
 import { SettingsPanel } from '../SettingsPanel';
-import { StyleGrid } from './StyleGrid';
+import { StylePicker } from './StylePicker';
 
 const FULL_PERCENT = 100;
 const STEP_PERCENT = 5;
@@ -55,7 +55,7 @@ export function StylePanel(): ReactElement | null {
   );
   return (
     <SettingsPanel heading={heading}>
-      <StyleGrid />
+      <StylePicker />
       <View>
         <Slider
           label="Text size"

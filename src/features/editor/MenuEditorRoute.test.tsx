@@ -1,0 +1,159 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createItems,
+  defineAndroidTest,
+  getPreviewLabel,
+  pressAndroidBack,
+  pressControl,
+  renderEditor,
+  typeText,
+} from '../../../test/renderEditor';
+import { Switch } from '../../ui/Switch';
+import { ItemRow } from './pages/ItemRow';
+
+function performAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+test('a keystroke re-renders no other item row', async () => {
+  await renderEditor({ pages: [{ title: 'Mains', items: createItems(30) }] });
+  await pressControl(/^Dish 2$/);
+  // Each render of a row creates a new props object for its switch.
+  const listSwitchProps = () => screen.UNSAFE_getAllByType(ItemRow).map(row => row.findByType(Switch).props);
+  const renderCounts = listSwitchProps().map(() => 0);
+
+  for (const text of ['a', 'ab', 'abc']) {
+    const previousProps = listSwitchProps();
+    fireEvent.changeText(screen.getByLabelText('Description'), text);
+    listSwitchProps().forEach(
+      (props, index) => (renderCounts[index] += Number(props !== previousProps[index])),
+    );
+  }
+
+  expect(renderCounts).toEqual([0, 3, 0, 0, 0, 0, 0]);
+});
+
+test('the header says Saving until the autosave has finished', async () => {
+  const { advanceTime } = await renderEditor();
+
+  await pressControl('Sold out: Pie', 'switch');
+  expect(screen.getByText('Saving…')).toBeOnTheScreen();
+  await advanceTime(500);
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('the sold-out switch marks the item on the board', async () => {
+  await renderEditor();
+
+  await pressControl('Sold out: Pie', 'switch');
+
+  expect(getPreviewLabel()).toContain('Pie sold out');
+});
+
+test('Redo repeats an undone edit', async () => {
+  const { getItem } = await renderEditor();
+  await pressControl('Sold out: Steak', 'switch');
+  await pressControl('Undo');
+
+  await pressControl('Redo');
+
+  expect(getItem().soldOut).toBe(true);
+});
+
+test('Undo shows the page that it changed', async () => {
+  await renderEditor();
+  await pressControl('Sold out: Steak', 'switch');
+  await pressControl('Desserts', 'tab');
+
+  await pressControl('Undo');
+
+  expect(screen.getByRole('tab', { name: 'Mains' })).toBeSelected();
+});
+
+test('a later edit withdraws the offer to undo a deletion', async () => {
+  await renderEditor();
+  await pressControl(/^Pie/);
+  await pressControl('Delete item');
+  expect(screen.getByText('Deleted Pie.')).toBeOnTheScreen();
+
+  await pressControl('Sold out: Steak', 'switch');
+
+  expect(screen.queryByText('Deleted Pie.')).toBeNull();
+});
+
+test.each([
+  ['Pie', 'moveEarlier', ['Pie', 'Steak', 'Soup']],
+  ['Pie', 'moveLater', ['Steak', 'Soup', 'Pie']],
+  ['Steak', 'moveEarlier', ['Steak', 'Pie', 'Soup']],
+])('on the row %s the action %s gives %j', async (name, actionName, expectedNames) => {
+  const { listItemNames } = await renderEditor();
+
+  performAction(screen.getByRole('button', { name: new RegExp(`^${name}`) }), actionName);
+
+  expect(listItemNames()).toEqual(expectedNames);
+});
+
+test('a move action reorders the pages', async () => {
+  const { listPageTitles } = await renderEditor();
+
+  performAction(screen.getByRole('tab', { name: 'Mains' }), 'moveLater');
+
+  expect(listPageTitles()).toEqual(['Desserts', 'Mains']);
+});
+
+test('a new page opens its settings, and is empty once titled', async () => {
+  await renderEditor();
+
+  await pressControl('Add page');
+  typeText('Page title', 'Specials');
+  await pressControl('Done');
+
+  expect(screen.getByRole('heading', { name: 'Nothing on Specials yet' })).toBeOnTheScreen();
+});
+
+test('the thirteenth page is refused with the limit', async () => {
+  await renderEditor({ pages: Array(12).fill({ title: 'Mains', items: [] }) });
+
+  await pressControl('Add page');
+
+  expect(screen.getByText('A menu holds up to 12 pages.')).toBeOnTheScreen();
+});
+
+test('Add item on a full page is refused with the limit', async () => {
+  await renderEditor({ pages: [{ title: 'Mains', items: createItems(30) }] });
+
+  await pressControl('Add item');
+
+  expect(screen.getByText('A page holds up to 30 items.')).toBeOnTheScreen();
+});
+
+test('an empty page takes a pasted list', async () => {
+  const { listItemNames } = await renderEditor({ pages: [{ title: 'Mains', items: [] }] });
+
+  await pressControl('Paste a list');
+  fireEvent.changeText(screen.getByLabelText('Menu text'), 'Fish 9.50\nChips 3.00');
+  await pressControl(/^Review/);
+  await pressControl('Add 2 items');
+
+  expect(listItemNames()).toEqual(['Fish', 'Chips']);
+});
+
+test('Publish opens the Publish sheet for the menu', async () => {
+  await renderEditor();
+
+  await pressControl('Publish');
+
+  expect(screen.getByText('Set up a TV to show Dinner on.')).toBeOnTheScreen();
+});
+
+for (const buttonName of ['Style', /^Page settings/]) {
+  defineAndroidTest(`Android’s Back closes the panel of ${buttonName} and stays in the editor`, async () => {
+    await renderEditor();
+    await pressControl(buttonName);
+
+    await pressAndroidBack();
+
+    expect(screen.getByRole('button', { name: 'Add item' })).toBeOnTheScreen();
+  });
+}

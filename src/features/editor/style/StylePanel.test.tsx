@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getPreviewLabel, pressControl, renderEditor } from '../../../../test/renderEditor';
+
+function dragSlider(label, percents) {
+  percents.forEach(percent => fireEvent(screen.getByLabelText(label), 'valueChange', percent));
+  fireEvent(screen.getByLabelText(label), 'slidingComplete', percents.at(-1));
+}
+
+let app;
+
+beforeEach(async () => {
+  app = await renderEditor();
+  await pressControl('Style');
+});
+
+test('choosing a style redraws the preview in it', async () => {
+  await pressControl('Chalk', 'radio');
+
+  expect(getPreviewLabel()).toContain('Mains in Chalk');
+});
+
+test.each([
+  ['Text size', 80, { textScale: 0.8 }],
+  ['Text size', 160, { textScale: 1.6 }],
+  ['Glow', 0, { glow: 0 }],
+  ['Glow', 100, { glow: 1 }],
+])('%s at %i percent stores %j', (label, percent, expectedFields) => {
+  dragSlider(label, [percent]);
+
+  expect(app.getMenu()).toMatchObject(expectedFields);
+});
+
+test('each drag of a slider is one undo step', async () => {
+  dragSlider('Text size', [105, 110, 120]);
+  dragSlider('Text size', [130, 140]);
+
+  await pressControl('Undo');
+
+  expect(app.getMenu().textScale).toBe(1.2);
+});
+
+test('Portrait turns the board', async () => {
+  await pressControl('Portrait', 'radio');
+
+  const { width, height } = screen.getByRole('img', { name: /^Preview of/ }).props.style;
+  expect(width / height).toBeCloseTo(9 / 16);
+});

@@ -1,0 +1,160 @@
+import { screen } from '@testing-library/react-native';
+import { createHeicBytes, createJpeg } from '../../../test/factories/photos';
+import { flushUpdates } from '../../../test/renderApp';
+import { getPreviewLabel, pressControl, renderEditor, typeText } from '../../../test/renderEditor';
+
+const PICKED_PATH = '/cache/picked.jpg';
+
+/** The compressor returns its input, so that the import needs no real time. */
+function offerPhoto({ services }, bytes) {
+  services.imageCompressor.compressImage.mockImplementation(async path => path);
+  services.photoPicker.pickPhoto.mockImplementation(async () => {
+    await services.fileSystem.writeBytes(PICKED_PATH, bytes);
+    return { status: 'picked', path: PICKED_PATH, width: 400, height: 300 };
+  });
+}
+
+describe('a background photo', () => {
+  let app;
+  const getBackgroundId = (pageIndex = 0) => app.getMenu().pages[pageIndex].backgroundImageId;
+
+  beforeEach(async () => {
+    app = await renderEditor();
+    offerPhoto(app, await createJpeg());
+    await pressControl(/^Page settings/);
+  });
+
+  test('is stored and selected', async () => {
+    await pressControl('Choose background photo');
+
+    expect(app.library.getImage(getBackgroundId())).toMatchObject({ width: 400, height: 300 });
+    expect(screen.getByRole('radio', { name: 'Background 1' })).toBeChecked();
+  });
+
+  test('can be chosen again after None', async () => {
+    await pressControl('Choose background photo');
+    const imageId = getBackgroundId();
+    await pressControl('No background', 'radio');
+
+    await pressControl('Background 1', 'radio');
+
+    expect(getBackgroundId()).toBe(imageId);
+  });
+
+  test('shows progress, and reaches its own page after the owner has moved on', async () => {
+    let finishCompression;
+    app.services.imageCompressor.compressImage.mockReturnValue(
+      new Promise(resolve => (finishCompression = resolve)),
+    );
+    await pressControl('Choose background photo');
+    await pressControl('Done');
+    await pressControl('Desserts', 'tab');
+    expect(screen.getByRole('progressbar', { name: 'Adding photo…' })).toBeOnTheScreen();
+
+    finishCompression(PICKED_PATH);
+    await flushUpdates();
+
+    expect([getBackgroundId(0), getBackgroundId(1)]).toEqual([expect.any(String), null]);
+  });
+
+  test('a double tap opens one picker', async () => {
+    app.services.photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
+
+    await pressControl('Choose background photo');
+    await pressControl('Choose background photo');
+
+    expect(app.services.photoPicker.pickPhoto).toHaveBeenCalledTimes(1);
+  });
+
+  test('cancelling changes nothing', async () => {
+    app.services.photoPicker.pickPhoto.mockResolvedValue({ status: 'cancelled' });
+
+    await pressControl('Choose background photo');
+
+    expect(app.getMenu().version).toBe(1);
+  });
+
+  test('a denied permission leads to the phone’s settings', async () => {
+    app.services.photoPicker.pickPhoto.mockResolvedValue({ status: 'permissionDenied' });
+    await pressControl('Choose background photo');
+
+    await pressControl('Open phone settings');
+
+    expect(app.services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('a full disk gets its message', async () => {
+    app.services.fileSystem.getFreeByteCount = async () => 0;
+
+    await pressControl('Choose background photo');
+
+    expect(screen.getByRole('heading', { name: 'Your phone is out of space' })).toBeOnTheScreen();
+  });
+
+  test('after a refused file the owner can choose another', async () => {
+    const jpegBytes = await createJpeg();
+    offerPhoto(app, createHeicBytes());
+    await pressControl('Choose background photo');
+    offerPhoto(app, jpegBytes);
+
+    await pressControl('Choose another photo');
+
+    expect(getBackgroundId()).toEqual(expect.any(String));
+  });
+});
+
+describe('a dish photo', () => {
+  async function renderWithFullScreenSteak() {
+    const app = await renderEditor();
+    offerPhoto(app, await createJpeg());
+    await pressControl(/^Steak/);
+    await pressControl('Add photo');
+    await pressControl('Full screen', 'switch');
+    return app;
+  }
+
+  test('is needed for Full screen', async () => {
+    await renderEditor();
+    await pressControl(/^Steak/);
+
+    expect(screen.getByRole('switch', { name: 'Full screen, needs a photo' })).toBeDisabled();
+  });
+
+  test('with Full screen on, the preview shows the item’s own slide', async () => {
+    await renderWithFullScreenSteak();
+
+    expect(getPreviewLabel()).toBe('Preview of Mains in Woodgrain, Steak £24.50');
+  });
+
+  test('Full screen on a new item takes the flag from the page’s other item', async () => {
+    const { getMenu } = await renderWithFullScreenSteak();
+    await pressControl('Add next item');
+    await pressControl('Add photo');
+    await pressControl('Full screen', 'switch');
+
+    typeText('Item name', 'Fish');
+
+    expect(getMenu().pages[0].items.filter(item => item.fullScreen)).toMatchObject([{ name: 'Fish' }]);
+  });
+
+  test('removing it turns Full screen off', async () => {
+    const { getItem } = await renderWithFullScreenSteak();
+
+    await pressControl('Change photo');
+    await pressControl('Remove photo');
+
+    expect(getItem()).toMatchObject({ imageId: null, fullScreen: false });
+  });
+
+  test('survives a save while its item has no name', async () => {
+    const app = await renderEditor();
+    offerPhoto(app, await createJpeg());
+    await pressControl('Add item');
+    await pressControl('Add photo');
+    await app.advanceTime(500);
+
+    typeText('Item name', 'Fish');
+
+    expect(app.services.fileSystem.files.has(app.library.getImagePath(app.getItem(3).imageId))).toBe(true);
+  });
+});
