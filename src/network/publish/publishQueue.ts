@@ -51,12 +51,25 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
   const runs = createObservable<ReadonlyMap<string, PublishRun>>(new Map());
   const unfinishedJobs = new Map<Job, Promise<PublishOutcome>>();
 
-  function setJobState({ id, screenId, payload }: Job, state: PublishState): void {
-    const { id: menuId, version: menuVersion } = payload.menu;
-    const error = state.status === 'failed' ? state.reason : null;
-    repository.setPublishJob({ id, screenId, menuId, menuVersion, state: state.status, error });
+  function setRunState({ id, screenId, payload }: Job, state: PublishState): void {
     const isMostRecent = state.status === 'queued' || runs.getValue().get(screenId)?.jobId === id;
-    if (isMostRecent) runs.setValue(new Map(runs.getValue()).set(screenId, { jobId: id, menuId, state }));
+    if (!isMostRecent) return;
+    runs.setValue(new Map(runs.getValue()).set(screenId, { jobId: id, menuId: payload.menu.id, state }));
+  }
+
+  /** Stores a change of status. Progress within `sending` is not stored. */
+  function setJobState(job: Job, state: PublishState): void {
+    const { id: menuId, version: menuVersion } = job.payload.menu;
+    const error = state.status === 'failed' ? state.reason : null;
+    repository.setPublishJob({
+      id: job.id,
+      screenId: job.screenId,
+      menuId,
+      menuVersion,
+      state: state.status,
+      error,
+    });
+    setRunState(job, state);
   }
 
   function abortJob(job: Job, reason: AbortReason): void {
@@ -78,7 +91,7 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
       onProgress(progress) {
         const isScreenForgotten = repository.getScreen(screenId) === undefined;
         if (isScreenForgotten) abortJob(job, 'stopped');
-        else if (unfinishedJobs.has(job)) setJobState(job, { status: 'sending', progress });
+        else if (unfinishedJobs.has(job)) setRunState(job, { status: 'sending', progress });
       },
     });
     if (result.status === 'failed') return { ...result, reason: job.abortReason ?? result.reason };
