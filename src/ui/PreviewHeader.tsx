@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: SPACING.tiny,
     paddingLeft: SPACING.tiny,
     paddingRight: SPACING.control,
   },

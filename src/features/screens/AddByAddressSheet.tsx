@@ -9,6 +9,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/tokens';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
+import { useLayout } from '../../ui/useLayout';
 import { useSheet } from '../../ui/useSheet';
 import { EXAMPLE_HOST, WaitingTv } from './WaitingTv';
 
@@ -37,6 +38,7 @@ export function AddByAddressSheet({
 }: AddByAddressSheetProps): ReactElement {
   const network = usePlayerNetwork();
   const { sheetRef, closeSheet } = useSheet();
+  const { isLargeText } = useLayout();
   const [fields, setFields] = useState({ host: '', port: '' });
   const [error, setError] = useState<keyof typeof ERROR_MESSAGES | null>(null);
   const [isConnecting, setIsConnecting] = useState(false);
@@ -81,13 +83,13 @@ export function AddByAddressSheet({
       onCloseRequest={onCloseRequest}
     >
       <View style={styles.hint}>
-        <WaitingTv width={PICTURE_WIDTH} />
+        {!isLargeText && <WaitingTv width={PICTURE_WIDTH} />}
         <Text variant="callout" color="textSecondary" style={styles.hintText}>
           Type the numbers your TV shows under “Ready for a menu”.
         </Text>
       </View>
       <View>
-        <View style={styles.fields}>
+        <View style={[styles.fields, !isLargeText && styles.row]}>
           <TextField
             label="Address"
             placeholder={EXAMPLE_HOST}
@@ -97,7 +99,7 @@ export function AddByAddressSheet({
             autoFocus
             onChangeText={host => changeFields({ host })}
             onSubmitEditing={connectToTv}
-            style={styles.host}
+            style={!isLargeText && styles.host}
           />
           <TextField
             label="Port"
@@ -107,7 +109,7 @@ export function AddByAddressSheet({
             inputMode="numeric"
             onChangeText={port => changeFields({ port })}
             onSubmitEditing={connectToTv}
-            style={styles.port}
+            style={!isLargeText && styles.port}
           />
         </View>
         <FieldError message={error && ERROR_MESSAGES[error]} />
@@ -120,7 +122,8 @@ export function AddByAddressSheet({
 const styles = StyleSheet.create({
   hint: { flexDirection: 'row', alignItems: 'center', gap: SPACING.padding, marginBottom: SPACING.tiny },
   hintText: { flex: 1 },
-  fields: { flexDirection: 'row', gap: SPACING.control },
+  row: { flexDirection: 'row' },
+  fields: { gap: SPACING.control },
   host: { flex: 2 },
   port: { flex: 1 },
 });

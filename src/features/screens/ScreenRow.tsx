@@ -68,7 +68,13 @@ export function ScreenRow({ screen, onPress }: ScreenRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.padding },
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.padding,
+    paddingVertical: SPACING.small,
+  },
   stack: { gap: SPACING.group, paddingVertical: SPACING.control },
   text: { gap: SPACING.hairline },
   sideText: { flex: 1 },
