@@ -1,28 +1,14 @@
-import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import type { DisposalScope } from './DisposalScope';
 import type { DrawingResources } from './DrawingResources';
-import type { Painter, PaintSpec } from './Painter';
-import { createLayerPaint, createPhotoPaint, createShapePaint } from './paints';
+import type { Painter } from './Painter';
+import { createLayerPaint, createPhotoPaint } from './paints';
 import { INTERSECT_CLIP, LINEAR_FILTER, LINEAR_MIPMAP } from './skiaEnums';
 
 /** Creates a painter on `canvas`. The Skia objects that it makes go into `scope`. */
 export function createPainter(canvas: SkCanvas, resources: DrawingResources, scope: DisposalScope): Painter {
   const { skia, typesetter } = resources;
-
-  // A spec that is reused for many shapes, such as the leaders of a list, becomes one Skia paint.
-  const paints = new Map<PaintSpec, SkPaint>();
-
-  function getPaint(spec: PaintSpec): SkPaint {
-    const paint = paints.get(spec) ?? createShapePaint(spec, resources, scope);
-    paints.set(spec, paint);
-    return paint;
-  }
-
-  function parsePath(pathData: string): SkPath {
-    const path = skia.Path.MakeFromSVGString(pathData);
-    if (!path) throw new SyntaxError(`pathData must be SVG path data, received "${pathData}"`);
-    return scope.add(path);
-  }
+  const { getPaint, getPath } = resources.shapes;
 
   return {
     measurer: typesetter,
@@ -32,7 +18,7 @@ export function createPainter(canvas: SkCanvas, resources: DrawingResources, sco
     },
     drawCircle: (center, radius, paint) => canvas.drawCircle(center.x, center.y, radius, getPaint(paint)),
     drawLine: (start, end, paint) => canvas.drawLine(start.x, start.y, end.x, end.y, getPaint(paint)),
-    drawPath: (path, paint) => canvas.drawPath(parsePath(path), getPaint(paint)),
+    drawPath: (path, paint) => canvas.drawPath(getPath(path), getPaint(paint)),
     drawText: (text, paint) => typesetter.drawText(canvas, text, paint),
     drawAsset(asset, destination, paint = {}) {
       const image = resources.getAssetImage(asset);
@@ -54,7 +40,7 @@ export function createPainter(canvas: SkCanvas, resources: DrawingResources, sco
     },
     drawClipped(clip, draw) {
       canvas.save();
-      if (typeof clip === 'string') canvas.clipPath(parsePath(clip), INTERSECT_CLIP, true);
+      if (typeof clip === 'string') canvas.clipPath(getPath(clip), INTERSECT_CLIP, true);
       else canvas.clipRect(clip, INTERSECT_CLIP, true);
       draw();
       canvas.restore();

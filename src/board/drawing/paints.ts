@@ -25,7 +25,7 @@ function createGradientShader(gradient: Gradient, skia: SkiaApi): SkShader {
 
 export function createShapePaint(
   spec: PaintSpec,
-  resources: DrawingResources,
+  resources: Pick<DrawingResources, 'skia' | 'getAssetImage'>,
   scope: DisposalScope,
 ): SkPaint {
   const { skia } = resources;

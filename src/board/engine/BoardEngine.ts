@@ -2,8 +2,9 @@ import type { SkData, SkImage, SkPicture, SkRuntimeEffect } from '@shopify/react
 import type { FallbackFonts } from '../../services/FallbackFonts';
 import type { AssetName, ImageAssetName } from '../assets/bundledAssets';
 import { createPainter } from '../drawing/createPainter';
+import { createShapeCache } from '../drawing/createShapeCache';
 import { runInScope } from '../drawing/DisposalScope';
-import type { DrawingResources } from '../drawing/DrawingResources';
+import type { DrawingResources, ShapeCache } from '../drawing/DrawingResources';
 import { PHOTO_SCRIM_SHADER } from '../drawing/photoScrimShader';
 import { IMAGE_FORMATS, type ImageFormat, type SkiaApi } from '../drawing/skiaEnums';
 import { BOARD_BOUNDS } from '../layout/boardGeometry';
@@ -34,6 +35,7 @@ export class BoardEngine {
   private readonly getTypesetter: (locale: string) => Typesetter;
   private readonly layouts: PageLayouts;
   private readonly photos: PhotoCache;
+  private readonly shapes: ShapeCache;
   private readonly assetImages = createLoadOnceCache<SkImage>();
   private scrimEffect: SkRuntimeEffect | null = null;
 
@@ -42,6 +44,7 @@ export class BoardEngine {
     this.getTypesetter = createTypesetters(platform.skia, this.fonts);
     this.layouts = createPageLayouts(this.getTypesetter);
     this.photos = createPhotoCache(platform.skia, platform.loadPhoto);
+    this.shapes = createShapeCache(platform.skia, asset => this.getAssetImage(asset));
   }
 
   /** Returns a page's slides only if they are cached. */
@@ -126,22 +129,26 @@ export class BoardEngine {
     });
   }
 
+  private getAssetImage(asset: ImageAssetName): SkImage {
+    const image = this.assetImages.get(asset);
+    if (!image) throw new Error(`Asset "${asset}" is drawn but is missing from the scene's images`);
+    return image;
+  }
+
+  private getScrimEffect(): SkRuntimeEffect {
+    this.scrimEffect ??= this.platform.skia.RuntimeEffect.Make(PHOTO_SCRIM_SHADER);
+    if (!this.scrimEffect) throw new Error('PHOTO_SCRIM_SHADER did not compile');
+    return this.scrimEffect;
+  }
+
   private getResources(locale: string): DrawingResources {
-    const { skia } = this.platform;
     return {
-      skia,
+      skia: this.platform.skia,
       typesetter: this.getTypesetter(locale),
+      shapes: this.shapes,
       getPhoto: photo => this.photos.getPhoto(photo) ?? null,
-      getAssetImage: asset => {
-        const image = this.assetImages.get(asset);
-        if (!image) throw new Error(`Asset "${asset}" is drawn but is missing from the scene's images`);
-        return image;
-      },
-      getScrimEffect: () => {
-        this.scrimEffect ??= skia.RuntimeEffect.Make(PHOTO_SCRIM_SHADER);
-        if (!this.scrimEffect) throw new Error('PHOTO_SCRIM_SHADER did not compile');
-        return this.scrimEffect;
-      },
+      getAssetImage: asset => this.getAssetImage(asset),
+      getScrimEffect: () => this.getScrimEffect(),
     };
   }
 }

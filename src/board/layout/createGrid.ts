@@ -1,4 +1,4 @@
-import { clampNumber, type Rect } from './geometry';
+import { clampNumber, type Rect, type Size } from './geometry';
 import { getTextSizes, type TextSizes } from './getTextSizes';
 import {
   CELL_PADDING,
@@ -75,11 +75,11 @@ function measureLabelHeight(list: ShapedList, sizes: TextSizes): number {
 }
 
 /** Sizes the photos to fill the rows of the fullest column. */
-function getPhotoSize(list: ShapedList, grid: Omit<Grid, 'row'>, columnWidth: number): number {
+function getPhotoSize(list: ShapedList, choice: GridChoice, column: Size, gap: number): number {
   if (list.photoCount === 0) return 0;
-  const rowCount = Math.ceil(list.items.length / (grid.slideCount * grid.columnCount));
-  const rowHeight = Math.floor((grid.columnHeight - grid.minGap * (rowCount - 1)) / rowCount);
-  return clampNumber(rowHeight, MIN_PHOTO_SIZE, Math.min(MAX_PHOTO_SIZE, MAX_PHOTO_SHARE * columnWidth));
+  const rowCount = Math.ceil(list.items.length / (choice.slideCount * choice.columnCount));
+  const rowHeight = Math.floor((column.height - gap * (rowCount - 1)) / rowCount);
+  return clampNumber(rowHeight, MIN_PHOTO_SIZE, Math.min(MAX_PHOTO_SIZE, MAX_PHOTO_SHARE * column.width));
 }
 
 function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoSize: number): RowSpec {
@@ -105,14 +105,33 @@ function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoS
 }
 
 export function createGrid(list: ShapedList, choice: GridChoice): Grid {
-  const sizes = getTextSizes(choice.nameSize, list.context);
-  const area = getListArea(list, choice.titleScale);
-  const gutter = clampNumber(GUTTER.ratio * choice.nameSize, GUTTER.min, GUTTER.max);
-  const labelHeight = measureLabelHeight(list, sizes);
+  const { titleScale, gapRatio, nameSize, columnCount, slideCount } = choice;
+  const sizes = getTextSizes(nameSize, list.context);
+  const area = getListArea(list, titleScale);
+  const gutter = clampNumber(GUTTER.ratio * nameSize, GUTTER.min, GUTTER.max);
   const minGap = getMinGap(list, choice);
-  const grid = { ...choice, area, gutter, minGap, labelHeight, columnHeight: area.height - labelHeight };
+  const labelHeight = measureLabelHeight(list, sizes);
+  const columnHeight = area.height - labelHeight;
   const width = getColumnWidth(list, choice, area, gutter);
-  return { ...grid, row: createRowSpec(list, sizes, width, getPhotoSize(list, grid, width)) };
+  const row = createRowSpec(
+    list,
+    sizes,
+    width,
+    getPhotoSize(list, choice, { width, height: columnHeight }, minGap),
+  );
+  return {
+    titleScale,
+    gapRatio,
+    nameSize,
+    columnCount,
+    slideCount,
+    area,
+    gutter,
+    minGap,
+    labelHeight,
+    columnHeight,
+    row,
+  };
 }
 
 /** True if the photos and price columns leave the names a usable width. */

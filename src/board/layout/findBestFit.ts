@@ -86,11 +86,12 @@ function findLargestSize(min: number, max: number, isFitting: (size: number) => 
 function searchSizes(
   list: ShapedList,
   tier: Tier,
-  counts: Pick<Grid, 'columnCount' | 'slideCount'>,
+  { columnCount, slideCount }: Pick<Grid, 'columnCount' | 'slideCount'>,
   scoreToBeat: number,
 ): ScoredFit | null {
   const { titleScale, gapRatio, weight } = tier;
-  const getGrid = (nameSize: number): Grid => createGrid(list, { titleScale, gapRatio, nameSize, ...counts });
+  const getGrid = (nameSize: number): Grid =>
+    createGrid(list, { titleScale, gapRatio, nameSize, columnCount, slideCount });
   const scorePerPixel = (weight * scoreGrid(list, getGrid(tier.maxNameSize))) / tier.maxNameSize;
   const minSize = Math.max(tier.minNameSize, Math.ceil(scoreToBeat / scorePerPixel));
   if (minSize > tier.maxNameSize) return null;

@@ -38,11 +38,11 @@ function findFit(list: ShapedList, tiers: Tier[], limits: FitLimits): ListFit | 
   return fit || list.priceLabels.length === 0 ? fit : findBestFit(removePriceColumns(list), tiers, limits);
 }
 
-function shrinkText(list: ShapedList, { grid }: ListFit): ListFit | null {
-  const { titleScale, gapRatio, columnCount, slideCount } = grid;
+function shrinkText(list: ShapedList, { grid }: ListFit, maxSlideCount: number): ListFit | null {
+  const { titleScale, gapRatio, columnCount } = grid;
   const size = Math.round(grid.nameSize * list.context.textScale);
   const tier = { titleScale, gapRatio, minNameSize: size, maxNameSize: size, weight: 1 };
-  return findFit(list, [tier], { maxSlideCount: slideCount, maxColumnCount: columnCount });
+  return findFit(list, [tier], { maxSlideCount, maxColumnCount: columnCount });
 }
 
 function enlargeText(list: ShapedList, { grid }: ListFit, maxSlideCount: number): ListFit | null {
@@ -50,6 +50,7 @@ function enlargeText(list: ShapedList, { grid }: ListFit, maxSlideCount: number)
   const target = Math.round(grid.nameSize * textScale);
   const tier = { titleScale: grid.titleScale, gapRatio: DENSE_TIER.gapRatio, maxNameSize: target, weight: 1 };
   let minNameSize = Math.round(Math.max(MIN_NAME_SIZE * textScale, grid.nameSize, MIN_TARGET_SHARE * target));
+  // A caller that limits the slides, such as the panel, would rather fail than get text that has not grown.
   const canFallBack = maxSlideCount === list.items.length;
   do {
     const fit = findFit(list, [{ ...tier, minNameSize }], { maxSlideCount });
@@ -67,10 +68,8 @@ export function fitList(list: ShapedList, maxSlideCount: number): ListFit | null
   const { textScale } = list.context;
   const unscaledFit = findFit(setTextScale(list, 1), TIERS, { maxSlideCount });
   if (!unscaledFit || textScale === 1) return unscaledFit;
-  const scaledList = setTextScale(unscaledFit.list, textScale);
-  return textScale < 1
-    ? shrinkText(scaledList, unscaledFit)
-    : enlargeText(scaledList, unscaledFit, maxSlideCount);
+  const scaleText = textScale < 1 ? shrinkText : enlargeText;
+  return scaleText(setTextScale(unscaledFit.list, textScale), unscaledFit, maxSlideCount);
 }
 
 /** Fits a list with an item that overflows a slide at the minimum size: one item a slide, as large as fits. */

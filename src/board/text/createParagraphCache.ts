@@ -9,8 +9,8 @@ import { getFontKey } from './getFontKey';
 import type { FontLibrary } from './createFontLibrary';
 import { createTextStyle, getDisplayText, REFERENCE_SIZE } from './createTextStyle';
 
-/** About three of the densest slides, each string with its measuring, fill, stroke and glow variants. */
-const MAX_PARAGRAPH_COUNT = 1200;
+/** About two of the densest slides, each string with its measuring, fill, stroke and glow variants. */
+const MAX_PARAGRAPH_COUNT = 800;
 
 /** Skia fixes all of these when it builds a paragraph. */
 export interface ParagraphSpec {
