@@ -36,15 +36,15 @@ scene('library and its sheets', async ({ page, phone, venue, capture }) => {
   await capture('delete-refused');
   await closeSheet(page, 'Keep Dinner');
 
+  await openActions(page, 'Coffee');
+  await pressInSheet(page, 'Delete menu');
+  await capture('delete');
+  await closeSheet(page, 'Keep Coffee');
+
   await openActions(page, 'Dinner');
   await pressInSheet(page, 'Rename');
   await page.getByLabel('Name', { exact: true }).fill('Brunch');
   await capture('rename-taken');
-  await closeSheet(page, 'Close');
-
-  await openActions(page, 'Coffee');
-  await pressInSheet(page, 'Delete menu');
-  await capture('delete');
 });
 
 scene('export', async ({ page, phone, capture }) => {

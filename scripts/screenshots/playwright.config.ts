@@ -20,6 +20,8 @@ export default defineConfig<PreviewFixtures>(baseConfig, {
   testDir: '.',
   testMatch: '*.scenes.ts',
   outputDir: '../../test-results/screenshots',
+  // One scene can take many pictures.
+  timeout: 300_000,
   projects: [
     createProject('light', DEVICE_MODELS.phone),
     createProject('dark', DEVICE_MODELS.phone),

@@ -14,7 +14,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useHaptics } from '../../ui/useHaptics';
 import { useLayout } from '../../ui/useLayout';
 import { CarouselItem, NEIGHBOR_SCALE } from './CarouselItem';
-import { DraftPicture } from './DraftPicture';
+import { DraftPicture } from '../menus/DraftPicture';
 import { useCarouselPosition } from './useCarouselPosition';
 
 const MAX_BOARD_WIDTH = 420;

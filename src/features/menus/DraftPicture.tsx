@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { createMenuDocument, type MenuDraft } from '../../domain/createMenuDocument';
 import { formatTimestamp } from '../../domain/primitives';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
-import { MenuPicture, type MenuPictureProps } from '../menus/MenuPicture';
+import { MenuPicture, type MenuPictureProps } from './MenuPicture';
 
 /** The draft is drawn and never stored, so its ids and dates have no meaning. */
 const SAMPLE_CONTEXT = {
