@@ -25,6 +25,8 @@ interface BottomSheetProps extends Omit<SheetModalProps, 'accessibilityLabel'> {
   isFullHeight?: boolean;
   /** False when the content is a virtualized list, which must not be nested in a scroll view. */
   isScrollable?: boolean;
+  /** A new value remounts the content, scrolled to the top: for a sheet with several steps. */
+  contentKey?: string;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +39,7 @@ export function BottomSheet({
   footer,
   isFullHeight = false,
   isScrollable = true,
+  contentKey,
   contentStyle,
   onClose,
   onCloseRequest,
@@ -76,6 +79,7 @@ export function BottomSheet({
         )}
         {isScrollable ? (
           <ScrollView
+            key={contentKey}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentStyle]}

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getBoardRadius } from './BoardFrame';
+import { RadioOption } from './RadioOption';
 import { SelectionRing } from './SelectionRing';
 import { Text } from './Text';
 import { SPACING } from './tokens';
-import { Touchable } from './Touchable';
-import { useHaptics } from './useHaptics';
 
 interface StyleOptionProps {
   label: string;
@@ -27,16 +26,11 @@ export function StyleOption({
   onPress,
   children,
 }: StyleOptionProps): ReactElement {
-  const triggerHaptic = useHaptics();
   return (
-    <Touchable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={() => {
-        triggerHaptic('selection');
-        onPress();
-      }}
+    <RadioOption
+      accessibilityLabel={label}
+      isSelected={isSelected}
+      onPress={onPress}
       style={[styles.option, { width }]}
     >
       <View aria-hidden>
@@ -54,7 +48,7 @@ export function StyleOption({
           {label}
         </Text>
       )}
-    </Touchable>
+    </RadioOption>
   );
 }
 

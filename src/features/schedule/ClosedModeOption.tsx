@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { RadioOption } from '../../ui/RadioOption';
 import { SelectionRing } from '../../ui/SelectionRing';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SHADOW, SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
-import { useHaptics } from '../../ui/useHaptics';
 
 interface ClosedModeOptionProps {
   label: string;
@@ -22,24 +21,14 @@ export function ClosedModeOption({
   children,
 }: ClosedModeOptionProps): ReactElement {
   const styles = useStyles();
-  const triggerHaptic = useHaptics();
   return (
-    <Touchable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={() => {
-        triggerHaptic('selection');
-        onPress();
-      }}
-      style={styles.option}
-    >
+    <RadioOption accessibilityLabel={label} isSelected={isSelected} onPress={onPress} style={styles.option}>
       <View aria-hidden>{children}</View>
       <Text variant="label" style={styles.label}>
         {label}
       </Text>
       {isSelected && <SelectionRing radius={RADIUS.group} offset={0} />}
-    </Touchable>
+    </RadioOption>
   );
 }
 

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getBoardRadius } from '../../ui/BoardFrame';
 import { Icon, ICON_SIZE } from '../../ui/Icon';
+import { RadioOption } from '../../ui/RadioOption';
 import { SelectionRing } from '../../ui/SelectionRing';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { BOARD_ASPECT_RATIO, OUTLINE_WIDTH, SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
-import { useHaptics } from '../../ui/useHaptics';
 import { MenuThumbnail } from '../menus/MenuThumbnail';
 import type { MenuReference } from '../status/ScreenStatus';
 
@@ -23,18 +22,13 @@ interface MenuOptionProps {
 
 export function MenuOption({ menu, width, isSelected, isPlaying, onPress }: MenuOptionProps): ReactElement {
   const styles = useStyles();
-  const triggerHaptic = useHaptics();
   const name = menu?.name ?? 'No menu';
   const radius = getBoardRadius(width);
   return (
-    <Touchable
-      role="radio"
-      aria-label={isPlaying ? `${name}, on now` : name}
-      aria-checked={isSelected}
-      onPress={() => {
-        triggerHaptic('selection');
-        onPress();
-      }}
+    <RadioOption
+      accessibilityLabel={isPlaying ? `${name}, on now` : name}
+      isSelected={isSelected}
+      onPress={onPress}
       style={[styles.option, { width }]}
     >
       <View aria-hidden>
@@ -57,7 +51,7 @@ export function MenuOption({ menu, width, isSelected, isPlaying, onPress }: Menu
           </Text>
         )}
       </View>
-    </Touchable>
+    </RadioOption>
   );
 }
 
