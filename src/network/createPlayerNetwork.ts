@@ -26,7 +26,7 @@ export function createPlayerNetwork(
 ): PlayerNetwork {
   const { appLifecycle, clock, fileSystem } = services;
   const connectivity = createConnectivity(services.networkStatus);
-  const client = createPlayerClient(services, () => connectivity.getWifiAddress() !== null);
+  const client = createPlayerClient(services, connectivity);
   const registry = createPlayerRegistry(repository, clock);
   const advertisements = createAdvertisementList(registry, connectivity.getWifiAddress);
   const scanner = createScanner(services, {
@@ -36,15 +36,7 @@ export function createPlayerNetwork(
     },
     onRemoved: advertisements.removeService,
   });
-  const prober = createProber({
-    client,
-    registry,
-    repository,
-    onAnswer() {
-      connectivity.recordAnswer();
-      scanner.recordAccess();
-    },
-  });
+  const prober = createProber({ client, registry, repository, onAnswer: scanner.recordAccess });
   const parts = { advertisements, client, connectivity, prober, registry, repository, scanner };
   const monitor = createPresenceMonitor({ ...parts, appLifecycle, clock });
   const queue = createPublishQueue({ ...parts, fileSystem, createId, onJobEnd: handleJobEnd });

@@ -8,6 +8,7 @@ import {
   type PlayerInfo,
 } from '../../protocol/playerInfo';
 import type { Services } from '../../services/Services';
+import type { Connectivity } from '../presence/connectivity';
 import type { PlayerAddress } from './playerAddress';
 import {
   sendPlayerRequest,
@@ -75,7 +76,7 @@ function parseWriteResult(result: RequestResult, successStatuses: number[]): Wri
 
 export function createPlayerClient(
   services: Pick<Services, 'playerTransport' | 'clock'>,
-  hasWifiAddress: () => boolean,
+  connectivity: Pick<Connectivity, 'getWifiAddress' | 'createAnswerRecorder'>,
 ): PlayerClient {
   const sendRequest = (
     route: PlayerRoute,
@@ -88,13 +89,19 @@ export function createPlayerClient(
     });
 
   async function requestInfo(route: PlayerRoute, options: CallOptions): Promise<InfoResult> {
-    return parseInfoResult(await sendRequest(route, { ...options, method: 'GET', path: '/info' }), route);
+    const recordAnswer = connectivity.createAnswerRecorder();
+    const result = parseInfoResult(
+      await sendRequest(route, { ...options, method: 'GET', path: '/info' }),
+      route,
+    );
+    if (result.kind !== 'failed') recordAnswer();
+    return result;
   }
 
   return {
     async getInfo(address, { timeoutMs = REQUEST_TIMEOUT_MS, signal } = {}) {
       const deadline = services.clock.getTime() + timeoutMs;
-      const shouldBindToWifi = hasWifiAddress();
+      const shouldBindToWifi = connectivity.getWifiAddress() !== null;
       const result = await requestInfo({ address, shouldBindToWifi }, { timeoutMs, signal });
       if (!shouldBindToWifi || result.kind !== 'failed' || result.reason !== 'connectionFailed')
         return result;

@@ -10,7 +10,8 @@ export interface Connectivity {
   /** Returns whether the phone is on Wi-Fi or ethernet. False until the first state arrives. */
   hasLocalLink(): boolean;
   getWifiAddress(): string | null;
-  recordAnswer(): void;
+  /** Call before a request. The returned function records a TV's answer, unless the network has changed since. */
+  createAnswerRecorder(): () => void;
   /** Reads the state again. Android sends no event when Wi-Fi without internet connects behind cellular. */
   updateState(): Promise<void>;
   /** Calls `onChange` with each distinct state, the first included. Returns the stop function. */
@@ -44,7 +45,12 @@ export function createConnectivity(networkStatus: NetworkStatus): Connectivity {
     isAvailable,
     hasLocalLink: () => isLocalLink(currentState),
     getWifiAddress: () => currentState?.wifiAddress ?? null,
-    recordAnswer: () => isAvailable.setValue(true),
+    createAnswerRecorder() {
+      const stateAtRequest = currentState;
+      return () => {
+        if (currentState === stateAtRequest) isAvailable.setValue(true);
+      };
+    },
     updateState,
     startMonitoring(onChange) {
       changeListener = onChange;

@@ -141,6 +141,18 @@ describe('the phone’s network', () => {
     expect(network.isAvailable.getValue()).toBe(true);
   });
 
+  test('a late reply from the previous network does not make publishing available', async () => {
+    const { services, network, clock, tv } = await startWithSavedScreen();
+    const releaseRequests = tv.holdRequests('/info');
+    await clock.advanceTime(POLL_INTERVAL_MS);
+    services.networkStatus.setState(CELLULAR_STATE);
+
+    releaseRequests();
+    await flushPromises();
+
+    expect(network.isAvailable.getValue()).toBe(false);
+  });
+
   test('a network change discards that answer', async () => {
     const { services, network } = await startWithSavedScreen();
     services.networkStatus.setState(CELLULAR_STATE);
