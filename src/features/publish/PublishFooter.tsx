@@ -12,6 +12,9 @@ import type { PublishSession } from './usePublishSession';
 
 const DISMISS_BUTTON_WIDTH = 104;
 
+/** Below this width, "Publish to 3 screens" does not fit on one line beside Cancel. */
+const MIN_WIDTH_WITH_COUNT = 320;
+
 interface PublishFooterProps {
   session: PublishSession;
   closeSheet: SheetHandle['close'];
@@ -24,7 +27,7 @@ function getRetryLabel(failedCount: number): string {
 
 export function PublishFooter({ session, closeSheet }: PublishFooterProps): ReactElement {
   const navigation = useNavigation();
-  const { isLargeText } = useLayout();
+  const { contentWidth, isLargeText } = useLayout();
   const { phase, entries, selectedIds, failedIds, canSend, sendToScreens } = session;
 
   function getMainAction(): ButtonProps {
@@ -36,14 +39,12 @@ export function PublishFooter({ session, closeSheet }: PublishFooterProps): Reac
       const showScreens = (): void => navigation.navigate('Tabs', { screen: 'ScreenList' }, { pop: true });
       return { label: 'Find my TV', variant: 'primary', onPress: () => closeSheet(showScreens) };
     }
-    const label =
-      selectedIds.length > 0 ? `Publish to ${formatCount(selectedIds.length, 'screen')}` : 'Publish';
-    return {
-      label,
-      icon: Cast,
-      isDisabled: selectedIds.length === 0,
-      onPress: () => sendToScreens(selectedIds),
-    };
+    const isDisabled = selectedIds.length === 0;
+    const accessibilityLabel = isDisabled
+      ? 'Publish'
+      : `Publish to ${formatCount(selectedIds.length, 'screen')}`;
+    const label = contentWidth >= MIN_WIDTH_WITH_COUNT ? accessibilityLabel : 'Publish';
+    return { label, accessibilityLabel, icon: Cast, isDisabled, onPress: () => sendToScreens(selectedIds) };
   }
 
   if (phase === 'sending')

@@ -20,7 +20,7 @@ export function PublishHeader({ payload, boardWidth, title, message }: PublishHe
           <PayloadPicture payload={payload} width={boardWidth} />
         </BoardFrame>
       </View>
-      <Text role="heading" variant="title1" align="center" numberOfLines={2}>
+      <Text role="heading" variant="title1" align="center">
         {title}
       </Text>
       {message !== null && (

@@ -18,7 +18,7 @@ import { usePublishFeedback } from './usePublishFeedback';
 import { usePublishSession, type PublishContent } from './usePublishSession';
 
 /** The board's greatest share of the window's height, which leaves the screens in view on a short phone. */
-const BOARD_HEIGHT_FRACTION = { regular: 0.235, withBanner: 0.16 };
+const BOARD_HEIGHT_FRACTION = { regular: 0.235, compact: 0.16 };
 
 export interface PublishSheetProps {
   menuId: string;
@@ -54,9 +54,11 @@ export function PublishSessionSheet({
   }, [shouldStart]);
 
   const { isAvailable, isAccessDenied } = useNetworkStatus();
-  const heightFraction = BOARD_HEIGHT_FRACTION[isAvailable && !isAccessDenied ? 'regular' : 'withBanner'];
+  const { contentWidth, isLargeText } = useLayout();
+  const isCompact = !isAvailable || isAccessDenied || isLargeText;
+  const heightFraction = BOARD_HEIGHT_FRACTION[isCompact ? 'compact' : 'regular'];
   const maxBoardWidth = Math.round(useWindowDimensions().height * heightFraction * BOARD_ASPECT_RATIO);
-  const boardWidth = Math.min(useLayout().contentWidth, maxBoardWidth);
+  const boardWidth = Math.min(contentWidth, maxBoardWidth);
 
   return (
     <BottomSheet
