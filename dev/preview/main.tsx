@@ -7,6 +7,7 @@ import { renderInto } from './renderInto';
 import { createAppDirectories } from './services/browserFileSystem';
 import { createPreviewServices } from './services/createPreviewServices';
 import { emulateFontScale } from './shell/emulateFontScale';
+import { keepCanvasesInSrgb } from './shell/keepCanvasesInSrgb';
 import { loadInterfaceFonts } from './shell/loadInterfaceFonts';
 import { SystemOverlay } from './shell/SystemOverlay';
 
@@ -14,6 +15,8 @@ const INTERACTION_DEADLINE_MS = 50;
 
 // Without a deadline, lists render further rows in an idle callback, which a busy Chromium can withhold.
 InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
+
+keepCanvasesInSrgb();
 
 const services = createPreviewServices();
 

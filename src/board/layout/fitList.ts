@@ -18,8 +18,8 @@ const TIERS: Tier[] = [
   DENSE_TIER,
 ];
 
-/** Enlarged text may fall this far short of its target if that saves a slide. */
-const MIN_TARGET_SHARE = 0.85;
+/** Enlarged text gets at least this share of the requested growth. It gives up the rest to save a slide or a line. */
+const MIN_GROWTH_SHARE = 0.6;
 
 /** The step by which enlarged text falls back when one item alone is too tall for a slide. */
 const FALLBACK_SIZE_STEP = 4;
@@ -49,7 +49,8 @@ function enlargeText(list: ShapedList, { grid }: ListFit, maxSlideCount: number)
   const { textScale } = list.context;
   const target = Math.round(grid.nameSize * textScale);
   const tier = { titleScale: grid.titleScale, gapRatio: DENSE_TIER.gapRatio, maxNameSize: target, weight: 1 };
-  let minNameSize = Math.round(Math.max(MIN_NAME_SIZE * textScale, grid.nameSize, MIN_TARGET_SHARE * target));
+  const minGrowth = MIN_GROWTH_SHARE * (target - grid.nameSize);
+  let minNameSize = Math.round(Math.max(MIN_NAME_SIZE * textScale, grid.nameSize + minGrowth));
   // A caller that limits the slides, such as the panel, would rather fail than get text that has not grown.
   const canFallBack = maxSlideCount === list.items.length;
   do {

@@ -96,6 +96,13 @@ describe.each(STYLE_IDS)('text scale in the %s style', styleId => {
     expect(ratio).toBeCloseTo(0.8, 1);
   });
 
+  test.each(PAGES)('1.1 already enlarges the names of a %s page', async (_density, page) => {
+    const ratio =
+      (await getNameSize(page, { styleId, textScale: 1.1 })) / (await getNameSize(page, { styleId }));
+
+    expect(ratio).toBeGreaterThan(1.04);
+  });
+
   test.each(PAGES)('1.6 enlarges the names of a %s page by over a third', async (_density, page) => {
     const ratio =
       (await getNameSize(page, { styleId, textScale: 1.6 })) / (await getNameSize(page, { styleId }));
