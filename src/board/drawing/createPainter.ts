@@ -22,8 +22,12 @@ export function createPainter(canvas: SkCanvas, resources: DrawingResources, sco
     drawText: (text, paint) => typesetter.drawText(canvas, text, paint),
     drawAsset(asset, destination, paint = {}) {
       const image = resources.getAssetImage(asset);
-      const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-      canvas.drawImageRectOptions(image, source, destination, LINEAR_FILTER, LINEAR_MIPMAP, getPaint(paint));
+      // drawImageRect would be shorter, but on a GPU it turns mipmaps off, and a small preview then aliases.
+      canvas.save();
+      canvas.translate(destination.x, destination.y);
+      canvas.scale(destination.width / image.width(), destination.height / image.height());
+      canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, LINEAR_MIPMAP, getPaint(paint));
+      canvas.restore();
     },
     drawPhoto(photo, destination, options = {}) {
       const image = resources.getPhoto(photo);
