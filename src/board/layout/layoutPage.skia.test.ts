@@ -1,8 +1,14 @@
 import { createNodeBoardEngine } from '../../../dev/node/createNodeBoardEngine';
 import { PHOTO_ID } from '../../../test/factories/boardArbitraries';
-import { createItems, layoutDraft, listTextsByRole } from '../../../test/support/boardTestKit';
+import {
+  createBoardMenu,
+  createItems,
+  layoutDraft,
+  listTextsByRole,
+} from '../../../test/support/boardTestKit';
 import { findOverlaps, findShapesOutsideSafeArea } from '../../../test/support/findLayoutFaults';
 import { STYLE_IDS } from '../../domain/menu';
+import { createPageInput } from '../engine/PageInput';
 import { getCenter, getRight } from './geometry';
 import { listSlideItems } from './slideContents';
 
@@ -145,6 +151,14 @@ describe('prices', () => {
     const slides = await layout({ items: COFFEES }, { orientation: 'portrait', textScale: 1.6 });
 
     expect(listStrings(slides, 'priceLabel')).toEqual([]);
+  });
+
+  test("a price keeps the phone's characters under another locale", async () => {
+    const menu = createBoardMenu({ items: [{ name: 'Steak', priceCents: 123_450 }] }, { locale: 'en-AU' });
+
+    const slides = await engine.layoutPage(createPageInput(menu.pages[0], menu, 'de-DE'));
+
+    expect(listStrings(slides, 'price')).toEqual(['£1,234.50']);
   });
 
   test('a sold-out item has a badge in place of its price', async () => {
