@@ -6,10 +6,10 @@ import {
   type ItemSize,
 } from '../menuItem';
 import { isWithinLength } from '../text';
-import type { ImportedItem, SkippedLine, SkipReason } from './importResult';
+import type { ImportedItem, SkipReason, SourceLine } from './importResult';
 import type { ParsedItem, ParsedPrice } from './parsedMenu';
 
-export type ReportSkip = (source: Omit<SkippedLine, 'reason'>, reason: SkipReason) => void;
+export type ReportSkip = (source: SourceLine, reason: SkipReason) => void;
 
 /** A label that is too long for a size, such as a flavor, makes each price an item of its own. */
 function splitByLongLabels(item: ParsedItem): ParsedItem[] {

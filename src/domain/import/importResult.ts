@@ -5,6 +5,8 @@ export interface SourceLine {
   /** Counts from 1. For an item or a table row that spans lines, the number of its first line. */
   lineNumber: number;
   text: string;
+  /** Set for a table row with a name, which is easier to recognize than the row's text. */
+  itemName?: string;
 }
 
 export type SkipReason =
@@ -31,8 +33,6 @@ export type SkipReason =
 
 export interface SkippedLine extends SourceLine {
   reason: SkipReason;
-  /** Set for a row that its export marks as not for sale. */
-  itemName?: string;
 }
 
 export type ImportedItem = Omit<ItemFields, 'imageId' | 'fullScreen'>;

@@ -74,7 +74,7 @@ export function ImportReview({ flow, pages, extraPages, children }: ImportReview
         <Message
           picture={<IconCircle icon={FileSearch} />}
           title="Nothing to add yet"
-          message="Write one item on each line, such as “Flat white 3.50”."
+          message="Write one item on each line, with its name and its price."
         />
       )}
     </>

@@ -86,5 +86,5 @@ export function ImportSourceEditor({ flow, onFocusChange }: ImportSourceEditorPr
 const styles = StyleSheet.create({
   field: { flexGrow: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.control },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

@@ -1,7 +1,9 @@
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { TextRange } from '../../domain/import/splitSourceLines';
 import { FieldOutline } from '../../ui/FieldOutline';
+import { IconButton } from '../../ui/IconButton';
 import { TextInput } from '../../ui/TextInput';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
@@ -56,12 +58,23 @@ export function ImportTextBox({
         style={[StyleSheet.absoluteFill, styles.input]}
       />
       <FieldOutline isFocused={isFocused} isInvalid={false} />
+      {isFocused && (
+        <View style={styles.doneButton}>
+          <IconButton
+            icon={KeyboardOff}
+            accessibilityLabel="Hide the keyboard"
+            background="fill"
+            onPress={Keyboard.dismiss}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   box: { flexGrow: 1, minHeight: MIN_HEIGHT, borderRadius: RADIUS.field, backgroundColor: colors.surface },
+  doneButton: { position: 'absolute', right: SPACING.small, bottom: SPACING.small },
   input: {
     paddingHorizontal: SPACING.group + SPACING.hairline,
     paddingTop: SPACING.group,

@@ -43,7 +43,7 @@ export function NewMenuFields({ form, flow }: NewMenuFieldsProps): ReactElement 
             error={form.nameError}
             autoCapitalize="sentences"
             returnKeyType="done"
-            selectTextOnFocus={!form.hasTypedName}
+            selectTextOnFocus={!form.hasTypedName && form.name !== ''}
             onChangeText={form.setName}
             onFocus={() => setIsNameFocused(true)}
             onBlur={() => {

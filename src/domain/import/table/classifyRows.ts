@@ -85,7 +85,9 @@ export function classifyRows(fullTable: Table, priceFormat: PriceFormat): Classi
       const hasTitle = fields.name !== '' && fields.name !== nameHeader;
       return hasTitle ? { ...row, kind: 'heading', title: fields.name, pageNumber: '' } : [];
     }
-    const itemRow: ItemRow = { ...row, kind: 'item', fields, prices: readRowPrices(row, slots, priceFormat) };
+    const source = fields.name === '' ? row.source : { ...row.source, itemName: fields.name };
+    const prices = readRowPrices({ ...row, source }, slots, priceFormat);
+    const itemRow: ItemRow = { ...row, kind: 'item', source, fields, prices };
     return table.isAppExport ? reclassifyExportedRow(itemRow) : reclassifyRow(itemRow, table, handleIndex);
   });
 }

@@ -1,0 +1,126 @@
+import type { Page } from '@playwright/test';
+import { createStarterDraft } from '../../src/domain/starters/createStarterDraft';
+import { expect, scene } from './scene';
+
+const TYPED_MENU = `ROASTS
+Roast beef - horseradish, gravy 21
+Half chicken - bread sauce 18
+kids half size ask staff
+Pork belly - apple, crackling 19.50
+Nut roast (VG) - red wine gravy 16
+
+12 / 18
+
+PUDDINGS
+Sticky toffee pudding 7.50
+Apple crumble small 5 large 7
+Lemon tart 7`;
+
+const TILL_EXPORT = `Token,Item Name,Variation Name,SKU,Description,Categories,Price,Default Unit Cost,Archived
+T1,Flat white,Small,101,Double shot,Coffee,3.40,0.62,N
+T2,Flat white,Large,102,Double shot,Coffee,3.90,0.80,N
+T3,Cheese scone,Regular,201,,Bakes,3.20,0.55,N
+T4,Hot cross bun,Regular,202,,Bakes,2.40,0.40,Y
+T5,Celebration cake,Regular,203,,Bakes,ask us,,N`;
+
+async function pressControl(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'radio' = 'button',
+): Promise<void> {
+  await page.getByRole(role, { name, exact: true }).click();
+}
+
+async function chooseFile(page: Page, name: string, text: string): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await pressControl(page, 'Choose a file');
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
+}
+
+async function enterText(page: Page, label: string, text: string): Promise<void> {
+  await page.getByLabel(label, { exact: true }).fill(text);
+  await page.getByLabel(label, { exact: true }).blur();
+}
+
+/** Waits until the carousel has drawn the boards in view. */
+async function waitForBoards(page: Page): Promise<void> {
+  for (const board of await page.getByRole('radio', { name: / style$/ }).all()) {
+    await expect(board.getByTestId('board-thumbnail-image')).toHaveCount(1, { timeout: 30_000 });
+  }
+}
+
+scene('blank and starter', async ({ page, phone, capture }) => {
+  await phone.launchApp();
+  await pressControl(page, 'Create a menu');
+  await pressControl(page, 'Starter menu', 'radio');
+  await waitForBoards(page);
+  await capture('starter');
+
+  await pressControl(page, 'Blank', 'radio');
+  await pressControl(page, 'Create menu');
+  await waitForBoards(page);
+  await capture('name-missing');
+  await page.getByLabel('Name', { exact: true }).fill('Specials');
+  await capture('name-typing');
+  await page.getByLabel('Name', { exact: true }).blur();
+  await page.getByRole('radio', { name: 'Linen style' }).click({ position: { x: 8, y: 60 } });
+  await waitForBoards(page);
+  await capture('blank');
+  await pressControl(page, 'Close');
+  await capture('discard');
+});
+
+scene('pasted text', async ({ page, phone, capture }) => {
+  await phone.launchApp();
+  await pressControl(page, 'Paste or import one');
+  await waitForBoards(page);
+  await capture('import-empty');
+  await enterText(page, 'Name', 'Sunday lunch');
+  await enterText(page, 'Menu text', TYPED_MENU);
+  await waitForBoards(page);
+  await capture('import-text');
+  await pressControl(page, /^Review/);
+  await capture('review');
+  await pressControl(page, /^Fix line 4/);
+  await capture('fix');
+});
+
+scene('files', async ({ page, phone, capture }) => {
+  await phone.launchApp();
+  await pressControl(page, 'Paste or import one');
+  await chooseFile(page, 'menu.pdf', '%PDF-1.7');
+  await waitForBoards(page);
+  await capture('refused');
+  await chooseFile(page, 'Till export.csv', TILL_EXPORT);
+  await pressControl(page, /^Review \d/);
+  await capture('review-table');
+  await page.getByRole('heading', { name: 'Bakes' }).scrollIntoViewIfNeeded();
+  await capture('review-columns');
+  await pressControl(page, /^Price, /);
+  await capture('column-role');
+});
+
+scene('limits', async ({ page, phone, capture }) => {
+  await phone.launchApp();
+  await pressControl(page, 'Paste or import one');
+  await enterText(page, 'Menu text', 'Open every day, 9 to 5.');
+  await pressControl(page, 'Review');
+  await capture('review-empty');
+  await pressControl(page, 'Edit text');
+  const row = 'Wine,Old-vine Garnacha from the high slopes above the river,Plum and pepper,1250.00\n';
+  await enterText(page, 'Menu text', `Category,Name,Description,Price\n${row.repeat(420)}`);
+  await pressControl(page, /^Review \d/);
+  await capture('second-menu');
+});
+
+scene('import into a page', async ({ page, phone, capture }) => {
+  const draft = { ...createStarterDraft('pub', 'GBP'), pages: [{ title: 'Sunday', items: [] }] };
+  await phone.launchApp({ seed: ({ library }) => library.createMenu(draft) });
+  await pressControl(page, 'Edit Pub');
+  await pressControl(page, 'Paste a list');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('into-page');
+  await enterText(page, 'Menu text', TYPED_MENU);
+  await pressControl(page, /^Review \d/);
+  await capture('into-page-review');
+});
