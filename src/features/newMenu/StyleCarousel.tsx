@@ -75,6 +75,7 @@ export function StyleCarousel({ draft, onChange }: StyleCarouselProps): ReactEle
                   aria-hidden={!isInView}
                   isDisabled={!isInView}
                   onPress={() => selectIndex(index)}
+                  style={index === selectedIndex && styles.selectedBoard}
                 >
                   {isInView ? (
                     <DraftPicture styleId={styleId} pages={pages} width={width} hasShadow />
@@ -106,6 +107,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: SPACING.tiny,
     overflow: 'hidden',
   },
+  // A swipe starts on the selected board, and must not end as a tap on it.
+  selectedBoard: { pointerEvents: 'none' },
   track: { alignItems: 'center' },
   caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.tiny },
   styleName: { marginRight: SPACING.control },
