@@ -71,9 +71,10 @@ export function getLostPhotosNotice(lostImageCount: number): Notice {
   };
 }
 
-/** Returns "6 menus, 4 screens". */
+/** Returns "6 menus, 4 screens", which wraps only at the comma. */
 export function formatContents(menuCount: number, screenCount: number): string {
-  return `${formatCount(menuCount, 'menu')}, ${formatCount(screenCount, 'screen')}`;
+  const counts = [formatCount(menuCount, 'menu'), formatCount(screenCount, 'screen')];
+  return counts.map(count => count.replace(' ', '\u00a0')).join(', ');
 }
 
 /** Returns "12 (5.4 MB)", or "None". */

@@ -5,12 +5,9 @@ import { DwellStepper, getDwellErrorMessage } from '../../ui/DwellStepper';
 import { FieldError } from '../../ui/FieldError';
 import { ListRow } from '../../ui/ListRow';
 import { SPACING } from '../../ui/tokens';
-import { useLayout } from '../../ui/useLayout';
+import { useHasNarrowRows } from './useHasNarrowRows';
 
 const TITLE = 'Time per page';
-
-/** Below this width the title does not fit beside the stepper. */
-const MIN_INLINE_WIDTH = 320;
 
 interface DefaultDwellRowProps {
   dwellSeconds: number;
@@ -18,9 +15,8 @@ interface DefaultDwellRowProps {
 }
 
 export function DefaultDwellRow({ dwellSeconds, onChange }: DefaultDwellRowProps): ReactElement {
-  const { contentWidth, isLargeText } = useLayout();
   const [isValid, setIsValid] = useState(true);
-  const isStacked = isLargeText || contentWidth < MIN_INLINE_WIDTH;
+  const isStacked = useHasNarrowRows();
   const stepper = (
     <DwellStepper
       accessibilityLabel={TITLE}

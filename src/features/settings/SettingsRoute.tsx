@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import Coins from 'lucide-react-native/icons/coins';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
@@ -21,8 +20,7 @@ import { formatDate } from '../../ui/timeText';
 import { SPACING } from '../../ui/tokens';
 import { useCurrentTime } from '../../ui/useCurrentTime';
 import { StarterPicture } from '../menus/StarterPicture';
-import { usePriceFormat } from '../usePriceFormat';
-import { describeCurrency } from './currencies';
+import { CurrencyRow } from './CurrencyRow';
 import { CurrencySheet } from './CurrencySheet';
 import { DefaultDwellRow } from './DefaultDwellRow';
 
@@ -42,7 +40,6 @@ export function SettingsRoute(): ReactElement {
   const navigation = useNavigation();
   const library = useLibrary();
   const settings = useLibraryQuery(queries => queries.getSettings());
-  const priceFormat = usePriceFormat();
   const currentTimeMs = useCurrentTime();
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
   const { lastBackupAt } = settings;
@@ -65,12 +62,7 @@ export function SettingsRoute(): ReactElement {
           dwellSeconds={settings.defaultDwellSeconds}
           onChange={defaultDwellSeconds => library.updateSettings({ defaultDwellSeconds })}
         />
-        <ListRow
-          icon={Coins}
-          title="Currency"
-          value={describeCurrency(priceFormat)}
-          onPress={() => setIsChoosingCurrency(true)}
-        />
+        <CurrencyRow onPress={() => setIsChoosingCurrency(true)} />
       </ListGroup>
       <ListGroup>
         <ListRow
