@@ -42,8 +42,9 @@ const styles = StyleSheet.create({
     gap: SPACING.padding,
     paddingHorizontal: SPACING.margin,
     paddingTop: SPACING.group,
+    paddingBottom: SPACING.tiny,
   },
   heading: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   doneButton: { minWidth: DONE_BUTTON_WIDTH, marginVertical: SPACING.hairline },
-  content: { gap: SPACING.group, paddingHorizontal: SPACING.margin, paddingTop: SPACING.padding },
+  content: { gap: SPACING.group, paddingHorizontal: SPACING.margin, paddingTop: SPACING.group },
 });

@@ -6,6 +6,7 @@ import { TextInput, type TextInputProps } from '../../../ui/TextInput';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
 import { useLayout } from '../../../ui/useLayout';
+import type { FieldMessage } from '../fields/createFieldEditor';
 import { SIZE_LABEL_RULE, type FieldRule } from '../fields/fieldRules';
 import type { FieldProps, FormFields } from '../fields/useFieldEditor';
 import type { ItemModel } from './createItemModel';
@@ -13,6 +14,10 @@ import { PRICE_INPUT_PROPS, TEXT_INPUT_PROPS } from './inputProps';
 import type { SizeSlot } from './sizeSlots';
 
 const SIZE_KEY_PREFIX = 'size';
+
+export function isSizeMessage(message: FieldMessage | null): message is FieldMessage {
+  return message?.fieldKey.startsWith(SIZE_KEY_PREFIX) ?? false;
+}
 
 type InputRef = RefObject<NativeTextInput | null>;
 
@@ -50,7 +55,7 @@ export function SizeFields({
   ): Partial<TextInputProps> {
     return {
       ...props,
-      style: styles.input,
+      style: [styles.input, isLargeText && styles.inputInRow],
       onFocus: () => setFocusedIndex(index),
       onBlur() {
         setFocusedIndex(current => (current === index ? null : current));
@@ -74,7 +79,7 @@ export function SizeFields({
       writeValue: (priceCents, undoGroup) => model.updateSize(index, { priceCents }, { undoGroup }),
     });
     return (
-      <View key={index} style={[styles.slot, !isLargeText && styles.slotInRow]}>
+      <View key={index} style={[styles.slot, isLargeText ? styles.wideSlot : styles.narrowSlot]}>
         <TextInput
           accessibilityLabel={`Size ${index + 1} name`}
           placeholder="Size"
@@ -104,7 +109,7 @@ export function SizeFields({
   return (
     <>
       <View style={[styles.slots, !isLargeText && styles.slotRow]}>{slots.map(renderSlot)}</View>
-      <FieldError message={form.message?.fieldKey.startsWith(SIZE_KEY_PREFIX) ? form.message.text : null} />
+      <FieldError message={isSizeMessage(form.message) ? form.message.text : null} />
     </>
   );
 }
@@ -113,7 +118,9 @@ const useStyles = createThemedStyles(colors => ({
   slots: { gap: SPACING.control, marginTop: SPACING.group },
   slotRow: { flexDirection: 'row' },
   slot: { paddingHorizontal: SPACING.group, borderRadius: RADIUS.field, backgroundColor: colors.surface },
-  slotInRow: { flex: 1 },
-  divider: { height: 1, backgroundColor: colors.border },
+  narrowSlot: { flex: 1 },
+  wideSlot: { flexDirection: 'row', gap: SPACING.group },
+  divider: { minWidth: 1, minHeight: 1, backgroundColor: colors.border },
   input: { minHeight: TOUCH_TARGET_SIZE },
+  inputInRow: { flex: 1 },
 }));

@@ -2,8 +2,7 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { SPACING } from '../../../ui/tokens';
 import type { FieldMessage } from '../fields/createFieldEditor';
-
-const FIRST_ROW_FIELD_KEYS = ['name', 'price'];
+import { isSizeMessage } from './SizeFields';
 
 interface MessageScroll {
   scrollViewRef: RefObject<ScrollView | null>;
@@ -17,13 +16,14 @@ export function useMessageScroll(message: FieldMessage | null): MessageScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [fieldsBottom, setFieldsBottom] = useState(0);
-  const fieldKey = message?.fieldKey;
+  const hasMessage = message !== null;
+  const isBelowSizes = isSizeMessage(message);
 
   useEffect(() => {
-    if (fieldKey === undefined) return;
+    if (!hasMessage) return;
     const overflow = Math.max(0, fieldsBottom + SPACING.control - viewportHeight);
-    scrollViewRef.current?.scrollTo({ y: FIRST_ROW_FIELD_KEYS.includes(fieldKey) ? 0 : overflow });
-  }, [fieldKey, fieldsBottom, viewportHeight]);
+    scrollViewRef.current?.scrollTo({ y: isBelowSizes ? overflow : 0 });
+  }, [hasMessage, isBelowSizes, fieldsBottom, viewportHeight]);
 
   return {
     scrollViewRef,

@@ -27,6 +27,7 @@ export const PlaybackBar = memo(function PlaybackBar(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const session = useEditorSession();
   const { slideKey, durationMs } = usePlayingSlide();
+  const isCovered = useEditorState(state => state.isFullScreen);
   const slides = useEditorState(state => state.slides);
   const slide = useEditorState(findCurrentSlide);
   const pageSlideCount = useEditorState(state => listPageSlides(state).length);
@@ -34,7 +35,7 @@ export const PlaybackBar = memo(function PlaybackBar(): ReactElement {
 
   const indexInPage = slide?.indexInPage ?? 0;
   const getFillWidth = (slideCount: number): `${number}%` => `${(100 * slideCount) / pageSlideCount}%`;
-  const isFilling = slideKey !== null && !isMotionReduced;
+  const isFilling = slideKey !== null && !isMotionReduced && !isCovered;
 
   return (
     <View style={styles.bar}>
