@@ -67,6 +67,7 @@ export function ImportIntoPageSheet({ pageId, onClose }: ImportIntoPageSheetProp
         ? getReviewTitles(flow.result.pages)
         : { title: 'Paste or import', subtitle: `Adds items to ${page.title || 'this page'}` })}
       isFullHeight
+      contentKey={flow.isReviewing ? 'review' : 'edit'}
       footer={
         <ImportFooter
           flow={flow}

@@ -55,6 +55,7 @@ export function NewMenuSheet({ initialMode, onClose, onCreated }: NewMenuSheetPr
       ref={sheetRef}
       {...(flow.isReviewing ? getReviewTitles(flow.result.pages) : { title: 'New menu' })}
       isFullHeight
+      contentKey={flow.isReviewing ? 'review' : 'edit'}
       footer={
         form.mode === 'import' ? (
           <ImportFooter

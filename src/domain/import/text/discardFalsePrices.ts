@@ -4,6 +4,7 @@ import { getAmountCents } from './findAmounts';
 import { listLinePrices, type TextLine } from './textLine';
 
 const OUTLIER_RATIO = 10;
+const SIZE_HEADER_REACH = 6;
 const MIN_OWN_LINE_SHARE = 0.5;
 const LONG_FINAL_NUMBER = /(?:^|[^\t$£€¥] )\d{4,}$/;
 const FINAL_INTEGER = /[^\t$£€¥:–-] \d+$/;
@@ -36,6 +37,15 @@ function isAddOn(line: TextLine, previousLine: TextLine | undefined): boolean {
   return ADD_ON.test(line.text) && previousLine !== undefined && !startsInLowerCase(previousLine.text);
 }
 
+/** "Maki (6 pieces / 6 biter)" is a name or a heading, unless items with several prices follow. */
+function isFalseSizeHeader(line: TextLine, linesBelow: TextLine[]): boolean {
+  return (
+    line.kind === 'sizeHeader' &&
+    line.text.endsWith(')') &&
+    !linesBelow.some(lineBelow => lineBelow.kind === 'item' && listLinePrices(lineBelow).length > 1)
+  );
+}
+
 /** Turns back into text the lines whose number is not an item's price, judging by the lines around them. */
 export function discardFalsePrices(lines: TextLine[]): TextLine[] {
   const pricedLines = lines.filter(line => line.entries.length > 0);
@@ -43,6 +53,8 @@ export function discardFalsePrices(lines: TextLine[]): TextLine[] {
   const hasPricesOnOwnLines = getShare(pricedLines, isLonePrice) >= MIN_OWN_LINE_SHARE;
 
   return lines.map((line, index) => {
+    if (isFalseSizeHeader(line, lines.slice(index + 1, index + 1 + SIZE_HEADER_REACH)))
+      return { ...line, kind: 'text', sizeHeader: null };
     if (line.entries.length === 0) return line;
     const isName = endsInInteger(line) && (hasPricesOnOwnLines || isLonePrice(lines[index + 1]));
     if (isName || isAddOn(line, lines[index - 1])) return { ...line, kind: 'text', entries: [] };

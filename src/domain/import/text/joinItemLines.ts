@@ -1,47 +1,10 @@
 import { joinSourceLines } from '../splitSourceLines';
-import { isMajority } from '../statistics';
+
 import { startsInLowerCase } from '../vocabulary/letterCase';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
+import { detectBlockLayout, selectItemLines } from './selectItemLines';
 import { listLinePrices, type TextLine } from './textLine';
-import { isDescriptionLike, isEvidentHeading } from './textShape';
-
-/** A name and up to three lines of description. */
-const MAX_LINES_ABOVE_PRICE = 4;
-
-/** Returns the text lines directly above `lines[index]`, nearest last. */
-function listTextLinesAbove(lines: TextLine[], index: number): TextLine[] {
-  const linesAbove = lines.slice(Math.max(0, index - MAX_LINES_ABOVE_PRICE), index);
-  return linesAbove.slice(linesAbove.findLastIndex(line => line.kind !== 'text') + 1);
-}
-
-/** Returns whether most items are written as a name, then a description, then a price. */
-function hasDescriptionsAbovePrices(lines: TextLine[]): boolean {
-  const blocks = lines
-    .map((line, index) => (line.kind === 'prices' ? listTextLinesAbove(lines, index) : []))
-    .filter(block => block.length > 0);
-  return isMajority(blocks, block => {
-    const [upperLine, lowerLine] = block.slice(-2);
-    if (!upperLine || !lowerLine || isSectionTitle(upperLine.text)) return false;
-    return !isDescriptionLike(upperLine.text) && lowerLine.text.length > upperLine.text.length;
-  });
-}
-
-/** Returns the lines at the end of `block` that hold the item's name and description. */
-function selectItemLines(block: TextLine[], isDescriptionExpected: boolean): TextLine[] {
-  const nameIndex = block.findLastIndex(line => !isDescriptionLike(line.text));
-  const nameLine = block[nameIndex];
-  if (!nameLine || isSectionTitle(nameLine.text)) return block.slice(-1);
-
-  const upperLine = block[nameIndex - 1];
-  const isShortDescription =
-    isDescriptionExpected &&
-    nameIndex === block.length - 1 &&
-    upperLine !== undefined &&
-    !isSectionTitle(upperLine.text) &&
-    (upperLine.isAfterBlankLine || !nameLine.isAfterBlankLine) &&
-    !isEvidentHeading(nameLine);
-  return block.slice(isShortDescription ? nameIndex - 1 : nameIndex);
-}
+import { isDescriptionLike } from './textShape';
 
 /** Returns one item line with the text and prices of all of `lines`. */
 function mergeLines(firstLine: TextLine, otherLines: TextLine[]): TextLine {
@@ -96,14 +59,14 @@ function isPricedDescription(line: TextLine, lineAbove?: TextLine, lineBelow?: T
 
 /** Joins a name, a description and prices that are written on separate lines into one item line. */
 export function joinItemLines(lines: TextLine[]): TextLine[] {
-  const isDescriptionExpected = hasDescriptionsAbovePrices(lines);
+  const layout = detectBlockLayout(lines);
   const joinedLines: TextLine[] = [];
   let nextIndex = 0;
   lines.forEach((line, index) => {
     if (index < nextIndex) return;
     let linesAbove: TextLine[] = [];
     if (line.kind === 'prices') {
-      linesAbove = selectItemLines(listTextLinesAbove(lines, index), isDescriptionExpected);
+      linesAbove = selectItemLines(lines, index, layout);
     } else if (line.kind === 'item' && isPricedDescription(line, lines[index - 1], lines[index + 1])) {
       linesAbove = lines.slice(index - 1, index);
     }

@@ -91,6 +91,12 @@ describe('several lines', () => {
       ['Chicken 65 | Fried, with lime | 900'],
     ],
     ['a price after the description', ['DIAVOLA', 'tomato, salami 9'], ['DIAVOLA | tomato, salami | 900']],
+    ['a name that ends in quantities', ['Maki (6 pcs / 6 biter)', '£9'], ['Maki (6 pcs / 6 biter) | 900']],
+    [
+      'a short description above a price',
+      ['Pie', 'Leek, ham', '£9', 'Tart', 'Plum', '£7'],
+      ['Pie | Leek, ham | 900', 'Tart | Plum | 700'],
+    ],
     ['an extra below its item', ['Burger 12', 'add bacon 2'], ['Burger | add bacon 2 | 1200']],
     ['a size on each line', ['Fries', 'Small 3', 'Large 4'], ['Fries | Small 300, Large 400']],
     [

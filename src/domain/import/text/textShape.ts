@@ -8,8 +8,9 @@ const MAX_TITLE_WORD_COUNT = 5;
 const MAX_NAME_WORD_COUNT = 7;
 const DESCRIPTION_START = /^(?:\(|(?:with|served|mit|avec|con|com|met|med) )/i;
 
+/** Words in parentheses, such as a translation or a quantity, do not count. */
 function countWords(text: string): number {
-  return text.split(' ').length;
+  return text.replace(/ \([^()]*\)/g, '').split(' ').length;
 }
 
 /** Returns whether `text` reads as a list of ingredients or a sentence, and not as a name. */
