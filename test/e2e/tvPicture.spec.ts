@@ -1,5 +1,8 @@
 import sharp from 'sharp';
+import { createNodeBoardEngine } from '../../dev/node/createNodeBoardEngine';
+import { createSlideScene } from '../../src/board/scenes/createSlideScene';
 import { createTestPayload } from '../factories/menus';
+import { createItems, renderPixels } from '../support/boardTestKit';
 import { getSha256, putImage, putMenu, putName, sendRequest } from '../support/playerRequests';
 import { expect, test } from './support/fixtures';
 
@@ -41,6 +44,37 @@ test('the pages rotate with no phone present', async ({ venue, openTvPicture }) 
   await putMenu(tv.player, createTestPayload({ pages: [MAINS, DESSERTS] }));
 
   for (const text of ['Steak£24.50', 'Trifle£7.00', 'Steak£24.50']) await expect(slide).toContainText(text);
+});
+
+test("the TV's pixels equal those of the app's board engine for the same payload", async ({
+  venue,
+  openTvPicture,
+}) => {
+  const items = createItems(14, { description: 'Crème fraîche, 味噌 and ต้มยำ herbs', tags: ['nuts'] });
+  const payload = createTestPayload({ styleId: 'paper', pages: [{ title: 'Mains', items }] });
+  const tv = await venue.startTv();
+  await putMenu(tv.player, payload);
+
+  const canvas = (await openTvPicture(tv)).locator('canvas');
+
+  const dataUrl = await canvas.evaluate(element => element.toDataURL());
+  const { data, info } = await sharp(Buffer.from(dataUrl.split(',')[1], 'base64'))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const scene = createSlideScene(payload.menu, payload.locale);
+  const expectedImage = await renderPixels(await createNodeBoardEngine(), scene, info.width / 1920);
+  expect(getSha256(data)).toBe(getSha256(expectedImage.bytes));
+});
+
+test('a slide that has been covered is removed from the page', async ({ venue, openTvPicture }) => {
+  const tv = await venue.startTv();
+  const tvPage = await openTvPicture(tv);
+  await expect(tvPage.getByRole('main')).toContainText('Ready for a menu');
+
+  await putMenu(tv.player, createTestPayload());
+
+  await expect(tvPage.getByRole('main')).toContainText('Steak');
+  await expect(tvPage.locator('canvas')).toHaveCount(1);
 });
 
 test('the closed slide names the next opening', async ({ venue, openTvPicture }) => {

@@ -27,6 +27,7 @@ const RAIL = { fontSize: 216, scaledWidth: 190, margin: 48, titleOutset: 16, con
 const BAND = { fontSize: 176, scaledHeight: 200, margin: 50, stripGap: 8 };
 
 const RAIL_SHADE = { color: SHADOW_COLOR, opacity: 0.42 };
+const STANDALONE_SHADE = { ...RAIL_SHADE, opacity: 0.55, blur: 60 };
 const STRIP_WIDTH = 5;
 const BEVEL = { color: '#FFE9D2', width: 1.6 };
 
@@ -76,9 +77,10 @@ export function getTitleSlot({
   return { font, fontSize, bounds: { ...box, height: fontSize }, align: 'left' };
 }
 
-/** Draws the dark rail or band behind the title, and the copper strip that ends it. */
+/** Darkens the slate behind the title. A rail or band ends in a copper strip. */
 export function drawTitleGround(painter: Painter, { surface, box, title }: Stage): void {
-  if (!title || title.isStandalone) return;
+  if (!title) return;
+  if (title.isStandalone) return painter.drawRect(title.bounds, STANDALONE_SHADE);
   if (hasRail(box, title.text.text)) {
     const rail = { ...surface, width: box.x + getRailWidth(title.titleScale) - surface.x };
     painter.drawRect(rail, RAIL_SHADE);

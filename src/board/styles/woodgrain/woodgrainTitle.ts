@@ -108,7 +108,7 @@ export function drawTitle(painter: Painter, { text, titleScale }: TitleLayout, {
   drawPlaque(painter, plaque, titleScale);
   drawScrolls(painter, plaque, box, titleScale);
   painter.drawLayer(
-    { bounds: getInkBounds(text), blur: TITLE_GLOW_BLUR * titleScale, opacity: 0.55 * glow },
+    { bounds: getInkBounds(text), blur: TITLE_GLOW_BLUR * titleScale, opacity: 0.38 * glow },
     () => painter.drawText(text, { color: '#FFB347' }),
   );
   drawLetters(painter, text);
