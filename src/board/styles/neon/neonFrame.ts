@@ -24,7 +24,7 @@ const CLIPS = { color: '#1B2530', opacity: 0.85, strokeWidth: 15, dash: [4, 516]
 const INTERIOR = { inset: 44, shade: { color: '#07040E', opacity: 0.55, blur: 36 } };
 
 const WALL_LIGHT = { blur: 64, strokeWidth: 79, titleOutline: 0.3, frameColor: '#0A7CFF', starOpacity: 0.6 };
-const WALL_LIGHT_OPACITY = { base: 0.28, perGlow: 0.5, photoFactor: 0.4 };
+const WALL_LIGHT_OPACITY = { base: 0.27, perGlow: 0.42, photoFactor: 0.4 };
 
 /** Maps the wall to five times its gray value, which is the share of the light that it reflects. */
 const REFLECTANCE_ROW = [5 / 3, 5 / 3, 5 / 3, 0, 0];
