@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { waitForBoards } from '../../dev/preview/driver/waitForBoards';
 import { PROJECT_DIRECTORY } from '../../dev/preview/vite/directories';
 import { expect, test } from '../../test/e2e/support/fixtures';
 
@@ -8,8 +9,6 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/screenshots');
 /** Every scene starts on this Friday at 9:41 in the phone's zone, Europe/London. */
 export const SCENE_TIME_MS = Date.parse('2027-01-15T09:41:00Z');
 
-const UNDRAWN_BOARD_SELECTOR = '[aria-busy=true]:not([role=button]):visible';
-const DRAWING_TIMEOUT_MS = 90_000;
 const SETTLE_DELAY_MS = 300;
 
 /** A looping animation never gives two equal frames, so the number of attempts is limited. */
@@ -47,7 +46,7 @@ export const scene = test.extend<SceneFixtures>({
     await provideFixture(async name => {
       // The first wait lets a sheet open and mount its boards.
       await page.waitForTimeout(SETTLE_DELAY_MS);
-      await expect(page.locator(UNDRAWN_BOARD_SELECTOR)).toHaveCount(0, { timeout: DRAWING_TIMEOUT_MS });
+      await waitForBoards(page);
       await waitForStableFrame(page);
       const fileName = `${path.basename(file, '.scenes.ts')}-${name}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, fileName), caret: 'initial' });

@@ -5,8 +5,9 @@ import { transformAsync } from '@babel/core';
 import type { Plugin } from 'vite';
 import { dependencies } from '../../../package.json';
 
-/** Babel changes only a module that has a worklet directive or imports one of the two worklet libraries. */
-const WORKLET_PATTERN = /['"](worklet|react-native-(reanimated|gesture-handler))['"]/;
+/** Babel changes only a module that has a worklet directive, or that uses a worklet library or its hooks. */
+const WORKLET_PATTERN =
+  /['"](worklet|react-native-(reanimated|gesture-handler))['"]|use(Animated|DerivedValue)/;
 
 async function transformWorklets(code: string, filename: string): Promise<string> {
   const result = await transformAsync(code, {

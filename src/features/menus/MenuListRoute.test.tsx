@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createNewScreen } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { createFakePlayers } from '../../../test/fakes/fakePlayers';
@@ -7,6 +8,7 @@ import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/ren
 let app;
 
 beforeEach(async () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   app = await createTestApp();
 });
 
@@ -121,6 +123,24 @@ describe('the cards', () => {
 });
 
 describe('the actions', () => {
+  test('the thumbnail opens the editor', async () => {
+    addMenu('Dinner');
+    await app.renderRoute('MenuList');
+
+    await pressButton('Edit Dinner');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  test('Publish offers the assigned screen', async () => {
+    await publishToScreens(addMenu('Dinner'), ['Front Bar']);
+    await app.renderRoute('MenuList');
+
+    await pressButton('Publish Dinner');
+
+    expect(screen.getByRole('checkbox', { name: /^Front Bar/ })).toBeChecked();
+  });
+
   test('Duplicate puts a copy first', async () => {
     addMenu('Dinner');
 
@@ -167,6 +187,15 @@ describe('the actions', () => {
 });
 
 describe('deleting', () => {
+  test('when refused leads to the assigned screen', async () => {
+    assignToScreen(addMenu('Dinner'), 'Front Bar');
+    await chooseAction('Dinner', 'Delete menu');
+
+    await pressButton('Change Front Bar’s menu');
+
+    expect(screen.getByRole('heading', { name: /^Front Bar/ })).toBeOnTheScreen();
+  });
+
   test('says what will be removed', async () => {
     addMenu('Dinner');
 
