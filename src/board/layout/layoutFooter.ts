@@ -10,6 +10,7 @@ import { isMostlyRightToLeft } from './textDirection';
 
 export const FOOTER_FONT_SIZE = 22;
 const CENTER_LINE_OFFSET = 16;
+const MAX_LINE_HEIGHT = 2 * CENTER_LINE_OFFSET;
 const LINE_PITCH = 36;
 const MAX_LINE_COUNT = 2;
 const BADGE_HEIGHT = 27;
@@ -37,7 +38,7 @@ function breakIntoLines(entries: MeasuredEntry[], maxWidth: number): MeasuredEnt
   return lines;
 }
 
-/** Breaks the legend into at most two lines, shrinking its text if a language needs more. */
+/** Breaks the legend into at most two lines, shrinking its text if a language needs more or taller lines. */
 function fitLegend(tags: DietaryTag[], maxWidth: number, context: LayoutContext): MeasuredEntry[][] {
   const { measurer, style, words } = context;
   for (let fontSize = Math.round(FOOTER_FONT_SIZE * (style.fonts.legend.sizeRatio ?? 1)); ; fontSize--) {
@@ -46,7 +47,8 @@ function fitLegend(tags: DietaryTag[], maxWidth: number, context: LayoutContext)
       return { tag, label, width: getBadgeWidth(tag, BADGE_HEIGHT) + BADGE_TO_LABEL_GAP + label.width };
     });
     const lines = breakIntoLines(entries, maxWidth);
-    if (lines.length <= MAX_LINE_COUNT || fontSize === 1) return lines;
+    const isWithinLineHeight = entries.every(entry => entry.label.height <= MAX_LINE_HEIGHT);
+    if ((lines.length <= MAX_LINE_COUNT && isWithinLineHeight) || fontSize === 1) return lines;
   }
 }
 
