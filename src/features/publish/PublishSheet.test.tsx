@@ -15,12 +15,9 @@ async function createScenario(draftOverrides = {}) {
   const { library } = app;
   const menuId = library.createMenu(createMenuDraft(draftOverrides));
   const itemId = library.getMenu(menuId).pages[0].items[0]?.id;
-  const onClose = jest.fn();
   return {
     ...app,
     menuId,
-    itemId,
-    onClose,
     addPlayer,
     addScreen: (name, overrides = {}) => addPlayer({ name, ...overrides }).saveTo(library),
     addPhoto: () =>
@@ -28,7 +25,7 @@ async function createScenario(draftOverrides = {}) {
         library.updateItem(menuId, itemId, { imageId }),
       ),
     openSheet: (props = {}) =>
-      app.renderElement(<PublishSheet menuId={menuId} onClose={onClose} {...props} />),
+      app.renderElement(<PublishSheet menuId={menuId} onClose={jest.fn()} {...props} />),
   };
 }
 
