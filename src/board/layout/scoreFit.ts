@@ -13,7 +13,7 @@ const FACTORS = {
   brokenWords: 0.6,
   tagsOnOwnLine: 0.78,
   tagsAfterDescription: 0.93,
-  unevenDescriptions: 0.95,
+  unevenDescriptions: 0.92,
   longDescriptionShare: 0.12,
   photoSizeExponent: 0.7,
 };
