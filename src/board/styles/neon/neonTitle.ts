@@ -22,9 +22,9 @@ export const ROUND_FONT: FontSpec = {
 
 const HEADER = { scaledHeight: 236, margin: 30 };
 
-/** `fontSize` applies at title scale 1, and `tubeWidth` is in em. */
-const SCRIPT_TITLE = { fontSize: 236, tubeWidth: 0.054 };
-const ROUND_TITLE = { fontSize: 126, tubeWidth: 0.1 };
+/** `fontSize` applies at title scale 1, and the rest are in em. `drop` centers the letters in their line. */
+const SCRIPT_TITLE = { fontSize: 236, tubeWidth: 0.054, drop: 0.055 };
+const ROUND_TITLE = { fontSize: 126, tubeWidth: 0.1, drop: 0 };
 
 /** Lengths at title scale 1. `side` is -1 for the left of the title. */
 const STARS = [
@@ -45,7 +45,7 @@ const MAX_SCRIPT_LENGTH = { narrow: 18, wide: 32 };
 
 /** These letters loop far below the title's line. `DESCENDER_ROOM` is a height at title scale 1. */
 const SCRIPT_DESCENDERS = /[fgjpqyzGJYZ]/;
-const DESCENDER_ROOM = 44;
+const DESCENDER_ROOM = 56;
 
 function isScriptTitle(title: string, box: Rect): boolean {
   if (title.length > MAX_SCRIPT_LENGTH[isNarrowBox(box) ? 'narrow' : 'wide']) return false;
@@ -96,6 +96,7 @@ export function listStarPaths(title: TitleLayout, box: Rect): string[] {
 export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: Stage): void {
   for (const path of listStarPaths(title, box))
     drawPathTube(painter, path, STAR_TUBE_WIDTH, GASES.amber, glow);
-  const { tubeWidth } = title.text.font === ROUND_FONT ? ROUND_TITLE : SCRIPT_TITLE;
-  drawRotatedTitle(painter, title, () => drawTextTube(painter, title.text, tubeWidth, GASES.magenta, glow));
+  const { tubeWidth, drop } = title.text.font === ROUND_FONT ? ROUND_TITLE : SCRIPT_TITLE;
+  const text = { ...title.text, y: title.text.y + drop * title.text.fontSize };
+  drawRotatedTitle(painter, title, () => drawTextTube(painter, text, tubeWidth, GASES.magenta, glow));
 }
