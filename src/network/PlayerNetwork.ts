@@ -1,4 +1,4 @@
-import type { Observable } from './createObservable';
+import type { Observable } from '../services/createObservable';
 import type { Player } from './presence/player';
 import type { PresenceMonitor } from './presence/presenceMonitor';
 import type { ScreenCommands } from './presence/screenCommands';

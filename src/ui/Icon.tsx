@@ -11,6 +11,7 @@ interface IconProps {
   size?: number;
   color?: ColorToken;
   strokeWidth?: number;
+  isFilled?: boolean;
 }
 
 /** A decorative icon. The control around it carries the accessibility label. */
@@ -18,12 +19,18 @@ export function Icon({
   icon: Glyph,
   size = ICON_SIZE.regular,
   color = 'textPrimary',
+  isFilled = false,
   strokeWidth = size > ICON_SIZE.regular ? 1.7 : 2,
 }: IconProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
+      <Glyph
+        size={size}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+        strokeWidth={strokeWidth}
+      />
     </View>
   );
 }

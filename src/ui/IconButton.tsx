@@ -13,6 +13,7 @@ interface IconButtonProps {
   onPress: () => void;
   background?: 'transparent' | 'fill' | 'previewFill';
   color?: ColorToken;
+  isIconFilled?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +24,7 @@ export function IconButton({
   onPress,
   background = 'transparent',
   color,
+  isIconFilled,
   isDisabled,
   style,
 }: IconButtonProps): ReactElement {
@@ -36,7 +38,7 @@ export function IconButton({
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
     >
-      <Icon icon={icon} color={color} />
+      <Icon icon={icon} color={color} isFilled={isIconFilled} />
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { findPage, type MenuDocument } from '../../domain/menuDocument';
-import { createObservable, type Observable } from '../../network/createObservable';
+import { createObservable, type Observable } from '../../services/createObservable';
 import type { Library } from '../../store/Library';
 import type { PhotoImporter } from '../photos/createPhotoImporter';
 import type { EditorPanel, EditorState } from './EditorState';

@@ -14,6 +14,18 @@ function offerPhoto({ services }, bytes) {
   });
 }
 
+/** Returns the function that lets the pending compression finish. */
+function holdCompression({ services }) {
+  let resolveCompression;
+  services.imageCompressor.compressImage.mockReturnValue(
+    new Promise(resolve => (resolveCompression = resolve)),
+  );
+  return () => {
+    resolveCompression(PICKED_PATH);
+    return flushUpdates();
+  };
+}
+
 describe('a background photo', () => {
   let app;
   const getBackgroundId = (pageIndex = 0) => app.getMenu().pages[pageIndex].backgroundImageId;
@@ -42,17 +54,13 @@ describe('a background photo', () => {
   });
 
   test('shows progress, and reaches its own page after the owner has moved on', async () => {
-    let finishCompression;
-    app.services.imageCompressor.compressImage.mockReturnValue(
-      new Promise(resolve => (finishCompression = resolve)),
-    );
+    const finishCompression = holdCompression(app);
     await pressControl('Choose background photo');
     await pressControl('Done');
     await pressControl('Desserts', 'tab');
     expect(screen.getByRole('progressbar', { name: 'Adding photo…' })).toBeOnTheScreen();
 
-    finishCompression(PICKED_PATH);
-    await flushUpdates();
+    await finishCompression();
 
     expect([getBackgroundId(0), getBackgroundId(1)]).toEqual([expect.any(String), null]);
   });
@@ -144,6 +152,20 @@ describe('a dish photo', () => {
     await pressControl('Remove photo');
 
     expect(getItem()).toMatchObject({ imageId: null, fullScreen: false });
+  });
+
+  test('that finishes after its form was reopened shows in that form', async () => {
+    const app = await renderEditor();
+    offerPhoto(app, await createJpeg());
+    const finishCompression = holdCompression(app);
+    await pressControl(/^Steak/);
+    await pressControl('Add photo');
+    await pressControl('Done');
+    await pressControl(/^Steak/);
+
+    await finishCompression();
+
+    expect(screen.getByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
   });
 
   test('survives a save while its item has no name', async () => {

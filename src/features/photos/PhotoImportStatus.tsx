@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SHADOW, SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useObservable } from '../status/useObservable';
+import { useObservable } from '../../services/useObservable';
 import type { PhotoImporter } from './createPhotoImporter';
 import { LockedPhotosPicture } from './LockedPhotosPicture';
 import type { PhotoFailureReason } from './PhotoError';

@@ -1,4 +1,4 @@
-import { createObservable, type Observable } from '../../network/createObservable';
+import { createObservable, type Observable } from '../../services/createObservable';
 import type { Library } from '../../store/Library';
 import { importPhoto, type PhotoServices } from './importPhoto';
 import type { PhotoFailureReason } from './PhotoError';

@@ -3,7 +3,7 @@ import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
 import { isRunActive, type PublishState } from '../../network/publish/publishRun';
 import { useServices } from '../../services/ServicesContext';
 import type { ScreenStatus } from '../status/ScreenStatus';
-import { useObservable } from '../status/useObservable';
+import { useObservable } from '../../services/useObservable';
 import { useScreenStatuses } from '../status/useScreenStatuses';
 import { getDefaultSelection } from './getDefaultSelection';
 import { useStableOrder } from './useStableOrder';

@@ -1,5 +1,5 @@
 import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
-import { useObservable } from './useObservable';
+import { useObservable } from '../../services/useObservable';
 
 export interface LocalNetworkStatus {
   /** False disables publishing and shows the Wi-Fi banner. */

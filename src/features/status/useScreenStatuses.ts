@@ -5,7 +5,7 @@ import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
 import { useCurrentTime } from '../../ui/useCurrentTime';
 import type { ScreenStatus } from './ScreenStatus';
 import { listScreenSummaries, type ScreenSummary, type StatusSources } from './statusQueries';
-import { useObservable } from './useObservable';
+import { useObservable } from '../../services/useObservable';
 import { useStatusQuery } from './useStatusQuery';
 
 /** Evaluating a schedule needs `Intl`, so it happens outside the selector, which runs on every edit. */

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { NetworkState, NetworkStatus } from '../../services/NetworkStatus';
-import { createObservable, type Observable } from '../createObservable';
+import { createObservable, type Observable } from '../../services/createObservable';
 
 type ChangeListener = (change: { isLinkLost: boolean }) => void;
 

@@ -4,7 +4,7 @@ import { getPayloadForm } from '../../protocol/playerInfo';
 import type { Clock } from '../../services/Clock';
 import { isSameAddress, type PlayerAddress } from '../client/playerAddress';
 import type { InfoReply } from '../client/playerClient';
-import { createObservable, type Observable } from '../createObservable';
+import { createObservable, type Observable } from '../../services/createObservable';
 import type { ScreenRepository } from '../Repository';
 import { createPlayer, createPlayerReport, sanitizePlayerName, type Player } from './player';
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { txtRecordSchema, type TxtRecord } from '../../protocol/playerInfo';
 import type { DiscoveredService, ScanEngine } from '../../services/Discovery';
 import type { Services } from '../../services/Services';
-import { createObservable, type Observable } from '../createObservable';
+import { createObservable, type Observable } from '../../services/createObservable';
 
 /** How long one mDNS engine browses before the scan counts as finished or empty. */
 export const SCAN_STEP_MS = 4000;

@@ -4,7 +4,7 @@ import type { PriceFormat } from '../../domain/priceFormat';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import type { FileSystem } from '../../services/FileSystem';
 import type { PlayerClient } from '../client/playerClient';
-import { createObservable, type Observable } from '../createObservable';
+import { createObservable, type Observable } from '../../services/createObservable';
 import type { Prober } from '../presence/prober';
 import type { Repository } from '../Repository';
 import { createImageVerifier, type ImageVerifier } from './imageVerifier';

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { createObservable, type Observable } from '../../../network/createObservable';
+import { createObservable, type Observable } from '../../../services/createObservable';
 import type { FieldRule } from './fieldRules';
 
 export interface Field<Value> {

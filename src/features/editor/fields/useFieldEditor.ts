@@ -1,6 +1,6 @@
 import { useEffect, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import { useObservable } from '../../status/useObservable';
+import { useObservable } from '../../../services/useObservable';
 import { useEditorSession } from '../EditorSessionContext';
 import { createFieldEditor, type Field, type FieldEditor, type FieldMessage } from './createFieldEditor';
 

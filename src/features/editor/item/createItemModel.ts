@@ -1,6 +1,6 @@
 import { findItem, findPage } from '../../../domain/menuDocument';
 import { ITEM_DEFAULTS, type ItemFields, type MenuItem } from '../../../domain/menuItem';
-import { createObservable, type Observable } from '../../../network/createObservable';
+import { createObservable, type Observable } from '../../../services/createObservable';
 import type { EditOptions } from '../../../store/createEditActions';
 import type { Library } from '../../../store/Library';
 import { createSizeSlots, listFilledSizes, suggestSizeSlots, type SizeSlot } from './sizeSlots';
@@ -19,6 +19,8 @@ export interface ItemModel extends Observable<ItemModelState> {
   updateSize(index: number, changes: Partial<SizeSlot>, options?: EditOptions): void;
   toggleSizes(): void;
   listPageItems(): MenuItem[];
+  /** Picks up a photo whose import began in an earlier form. Returns the unsubscribe function. */
+  observePhoto(): () => void;
 }
 
 export interface ItemTarget {
@@ -85,6 +87,13 @@ export function createItemModel(library: Library, { menuId, pageId, itemId, inde
     subscribe,
     updateFields,
     listPageItems,
+    observePhoto: () =>
+      library.subscribe(() => {
+        const state = getValue();
+        const imageId = listPageItems().find(({ id }) => id === state.itemId)?.imageId;
+        if (imageId && imageId !== state.fields.imageId)
+          setValue({ ...state, fields: { ...state.fields, imageId } });
+      }),
     updateSize(sizeIndex, changes, options) {
       const slots = getValue().sizeSlots ?? [];
       updateSizeSlots(

@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 import { MAX_ITEMS_PER_PAGE } from '../../../domain/page';
 import { useLibrary } from '../../../store/LibraryContext';
 import { useHaptics } from '../../../ui/useHaptics';
-import { useObservable } from '../../status/useObservable';
+import { useObservable } from '../../../services/useObservable';
 import { useEditorSession } from '../EditorSessionContext';
 import { ITEM_LIMIT_MESSAGE } from '../editorWording';
 import { EMPTY_NAME_MESSAGE } from '../fields/fieldRules';
@@ -38,6 +38,8 @@ export function useItemForm(pageId: string, initialItemId: string | null): ItemF
     createItemModel(library, { menuId, pageId, itemId: initialItemId }),
   );
   const state = useObservable(model);
+
+  useEffect(() => model.observePhoto(), [model]);
 
   useEffect(() => {
     if (state.itemId !== null) session.updateState({ activeItemId: state.itemId });

@@ -1,41 +1,24 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ICON_SIZE } from '../../../ui/Icon';
-import { useColors } from '../../../ui/theme';
-import { RADIUS, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/Touchable';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { IconButton } from '../../../ui/IconButton';
 import { useEditorSession, useEditorState } from '../EditorSessionContext';
 import { canRotate } from './previewSlides';
 
 export function PlayButton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
-  const { onPreview } = useColors();
   const { updateState } = useEditorSession();
   const isPlaying = useEditorState(state => state.isPlaying);
-  const isDisabled = !useEditorState(canRotate);
-  const Glyph = isPlaying ? Pause : Play;
+  const canPlay = useEditorState(canRotate);
   return (
-    <Touchable
-      role="button"
-      aria-label={isPlaying ? 'Pause' : 'Play'}
-      feedback="dim"
-      isDisabled={isDisabled}
+    <IconButton
+      icon={isPlaying ? Pause : Play}
+      accessibilityLabel={isPlaying ? 'Pause' : 'Play'}
+      color="onPreview"
+      isIconFilled
+      isDisabled={!canPlay}
       onPress={() => updateState({ isPlaying: !isPlaying })}
-      style={[styles.button, isDisabled && styles.disabled, style]}
-    >
-      <Glyph size={ICON_SIZE.small} color={onPreview} fill={onPreview} />
-    </Touchable>
+      style={style}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-  },
-  disabled: { opacity: 0.35 },
-});

@@ -1,4 +1,4 @@
-import { createEmitter } from '../services/createEmitter';
+import { createEmitter } from './createEmitter';
 
 /** An immutable value in the shape that `useSyncExternalStore` reads. */
 export interface Observable<Value> {
