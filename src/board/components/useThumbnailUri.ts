@@ -16,7 +16,7 @@ export function useThumbnailUri(request: ThumbnailRequest): string | null {
   const loadThumbnail = useEffectEvent((signal: AbortSignal) => {
     thumbnails.loadUri(request, signal).then(
       loadedUri => loadedUri !== null && !signal.aborted && setUri(loadedUri),
-      // A full disk must not break a list. The thumbnail keeps its previous picture.
+      // A failed render must not break a list. The thumbnail keeps its previous picture.
       (error: unknown) => console.warn('Could not render a thumbnail', error),
     );
   });

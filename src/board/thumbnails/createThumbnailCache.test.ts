@@ -109,6 +109,13 @@ test('a failed render does not block the next', async () => {
   expect(await loadThumbnail('lunch')).toMatch(/^data:image/);
 });
 
+test('a thumbnail that cannot be written resolves to a data URI', async () => {
+  const { fileSystem, loadThumbnail } = createTestCache();
+  jest.spyOn(fileSystem, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
+
+  expect(await loadThumbnail('dinner')).toBe(`data:image/jpeg;base64,${btoa('dinner')}`);
+});
+
 test('the oldest thumbnail is deleted when the cache is full', async () => {
   const { fileSystem, loadThumbnail } = createTestCache();
   const contentKeys = Array.from({ length: MAX_THUMBNAIL_COUNT + 1 }, (_key, index) => `menu ${index}`);

@@ -1,3 +1,4 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { LRUCache } from 'lru-cache';
@@ -55,14 +56,22 @@ export function createThumbnailCache(
     return (await fileSystem.getFileSize(path)) !== null;
   }
 
-  async function renderFile({ scene, scale }: ThumbnailRequest, path: string): Promise<void> {
-    // An earlier task in the queue may have had the same content.
-    if (await hasFile(path)) return;
-    const bytes = await engine.encodeScene(scene, 'jpeg', scale);
+  async function storeFile(path: string, bytes: Uint8Array): Promise<void> {
     await fileSystem.createDirectory(directory);
     await fileSystem.writeBytes(temporaryPath, bytes);
     await fileSystem.moveFile(temporaryPath, path);
     await pruneFiles();
+  }
+
+  /** Resolves to the URI of the file at `path`, or to a data URI if it cannot be written, as on a full disk. */
+  async function renderThumbnail({ scene, scale }: ThumbnailRequest, path: string): Promise<string> {
+    // An earlier task in the queue may have had the same content.
+    if (await hasFile(path)) return fileSystem.getFileUri(path);
+    const bytes = await engine.encodeScene(scene, 'jpeg', scale);
+    return storeFile(path, bytes).then(
+      () => fileSystem.getFileUri(path),
+      () => `data:image/jpeg;base64,${toBase64(bytes)}`,
+    );
   }
 
   return {
@@ -78,9 +87,10 @@ export function createThumbnailCache(
       // The system may clear the cache directory at any time, so the file of a loaded thumbnail is checked too.
       const isStored = await hasFile(path);
       if (isStored && loaded?.scale === request.scale) return loaded.uri;
-      if (!isStored) await idleQueue.runTask(() => renderFile(request, path), signal);
-      if (signal.aborted) return null;
-      const uri = await fileSystem.getFileUri(path);
+      const uri = isStored
+        ? await fileSystem.getFileUri(path)
+        : await idleQueue.runTask(() => renderThumbnail(request, path), signal);
+      if (uri === null || signal.aborted) return null;
       loadedByContent.set(scene.contentKey, { scale: request.scale, uri });
       return uri;
     },
