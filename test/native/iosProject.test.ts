@@ -20,6 +20,7 @@ test('the app explains the local network and photos, and asks for nothing else',
 
   expect(Object.fromEntries(descriptions)).toEqual({
     NSLocalNetworkUsageDescription: expect.stringContaining('TVs'),
+    NSPhotoLibraryAddUsageDescription: expect.stringContaining('export'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('photos'),
   });
 });
