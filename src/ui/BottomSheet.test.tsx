@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import GorhomBottomSheet from '@gorhom/bottom-sheet';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 import { pressBackInSheet } from '../../test/renderApp';
 import { renderPrimitive } from '../../test/renderPrimitive';
 import { BottomSheet } from './BottomSheet';
@@ -31,4 +33,19 @@ test.each(CLOSE_GESTURES)('%s only requests the close of a guarded sheet', async
 
   expect(onCloseRequest).toHaveBeenCalledTimes(1);
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a nested sheet is hidden while the sheet under it is still closing', () => {
+  jest.spyOn(GorhomBottomSheet.prototype, 'forceClose').mockImplementationOnce(() => {});
+  const sheetRef = createRef();
+  renderPrimitive(
+    <BottomSheet ref={sheetRef} title="Add by address" onClose={() => {}}>
+      <BottomSheet title="Discard this address?" onClose={() => {}} />
+    </BottomSheet>,
+  );
+
+  act(() => sheetRef.current.close());
+
+  expect(screen.getByText('Add by address')).toBeOnTheScreen();
+  expect(screen.queryByText('Discard this address?')).toBeNull();
 });

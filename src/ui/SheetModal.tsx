@@ -1,5 +1,7 @@
 import GorhomBottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import {
+  createContext,
+  useContext,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -25,6 +27,12 @@ const FADE_OUT = { ...SCRIM_FADE, animationName: { from: { opacity: 1 }, to: { o
 
 /** Larger than the platforms' scroll thresholds, so that a list or a wheel in the sheet wins a drag. */
 const DRAG_THRESHOLD = 24;
+
+/**
+ * Hides a nested sheet as soon as the sheet under it starts to close. On iOS, dismissing a modal that presents
+ * another dismisses only the upper one, and the empty lower one then blocks every touch.
+ */
+const IsParentSheetOpenContext = createContext(true);
 
 export interface SheetHandle {
   /** Slides the sheet away, then calls `onClose` and `followUp`, in that order. */
@@ -54,6 +62,7 @@ export function SheetModal({
 }: SheetModalProps): ReactElement {
   const styles = useStyles();
   const { clock } = useServices();
+  const isParentSheetOpen = useContext(IsParentSheetOpenContext);
   // The library misplaces a sheet whose container and content resize together, so this height ignores the keyboard.
   const columnHeight = Math.max(useWindowDimensions().height, useSafeAreaFrame().height);
   const sheetRef = useRef<GorhomBottomSheet>(null);
@@ -91,7 +100,7 @@ export function SheetModal({
   return (
     <Modal
       aria-label={accessibilityLabel}
-      visible={phase !== 'closed'}
+      visible={phase !== 'closed' && isParentSheetOpen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -99,34 +108,45 @@ export function SheetModal({
       onRequestClose={requestClose}
       onDismiss={isDismissalReported ? finishClosing : undefined}
     >
-      <GestureHandlerRootView style={[styles.root, phase !== 'open' && styles.inactive]}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, phase === 'open' ? FADE_IN : FADE_OUT]}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            testID="sheet-scrim"
-            onPress={requestClose}
-            style={styles.root}
-          />
-        </Animated.View>
-        <View onAccessibilityEscape={requestClose} style={[styles.column, { height: columnHeight }]}>
-          <GorhomBottomSheet
-            ref={sheetRef}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={SHEET_SPRING}
-            enablePanDownToClose={!onCloseRequest}
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
-            failOffsetX={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
-            handleComponent={null}
-            backgroundComponent={SheetBackground}
-            onClose={() => setPhase('closed')}
+      <GestureHandlerRootView style={styles.root}>
+        {/* A flattened view receives no escape gesture, and on Android the root view ignores pointerEvents. */}
+        <View
+          collapsable={false}
+          onAccessibilityEscape={requestClose}
+          style={[styles.root, phase !== 'open' && styles.inactive]}
+        >
+          <Animated.View
+            style={[StyleSheet.absoluteFill, styles.scrim, phase === 'open' ? FADE_IN : FADE_OUT]}
           >
-            <BottomSheetView>{children}</BottomSheetView>
-          </GorhomBottomSheet>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              testID="sheet-scrim"
+              onPress={requestClose}
+              style={styles.root}
+            />
+          </Animated.View>
+          <View style={[styles.column, { height: columnHeight }]}>
+            <GorhomBottomSheet
+              ref={sheetRef}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              animationConfigs={SHEET_SPRING}
+              enablePanDownToClose={!onCloseRequest}
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
+              activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
+              failOffsetX={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
+              handleComponent={null}
+              backgroundComponent={SheetBackground}
+              onClose={() => setPhase('closed')}
+            >
+              <BottomSheetView>
+                <IsParentSheetOpenContext value={phase === 'open'}>{children}</IsParentSheetOpenContext>
+              </BottomSheetView>
+            </GorhomBottomSheet>
+          </View>
         </View>
       </GestureHandlerRootView>
     </Modal>
