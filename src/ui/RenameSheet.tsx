@@ -8,6 +8,7 @@ import { TextField } from './TextField';
 import { SPACING } from './tokens';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useSheet } from './useSheet';
+import { useSheetAutoFocus } from './useSheetAutoFocus';
 
 interface RenameSheetProps {
   title: string;
@@ -36,6 +37,7 @@ export function RenameSheet({
   onClose,
 }: RenameSheetProps): ReactElement {
   const { sheetRef, closeSheet } = useSheet();
+  const autoFocusProps = useSheetAutoFocus();
   const [text, setText] = useState(initialName);
   const [error, setError] = useState<string | null>(null);
   const { onCloseRequest, discardDialog } = useDiscardGuard({
@@ -74,7 +76,7 @@ export function RenameSheet({
         label="Name"
         value={text}
         error={error}
-        autoFocus
+        {...autoFocusProps}
         selectTextOnFocus
         autoCapitalize="words"
         enterKeyHint="done"

@@ -11,6 +11,7 @@ import { SPACING } from '../../ui/tokens';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
 import { useLayout } from '../../ui/useLayout';
 import { useSheet } from '../../ui/useSheet';
+import { useSheetAutoFocus } from '../../ui/useSheetAutoFocus';
 import { EXAMPLE_HOST, WaitingTv } from './WaitingTv';
 
 const PICTURE_WIDTH = 150;
@@ -39,6 +40,7 @@ export function AddByAddressSheet({
   const network = usePlayerNetwork();
   const { sheetRef, closeSheet } = useSheet();
   const { isLargeText } = useLayout();
+  const autoFocusProps = useSheetAutoFocus();
   const [fields, setFields] = useState({ host: '', port: '' });
   const [error, setError] = useState<keyof typeof ERROR_MESSAGES | null>(null);
   const [isConnecting, setIsConnecting] = useState(false);
@@ -96,7 +98,7 @@ export function AddByAddressSheet({
             value={fields.host}
             isInvalid={error !== null && error !== 'invalidPort'}
             inputMode="decimal"
-            autoFocus
+            {...autoFocusProps}
             onChangeText={host => changeFields({ host })}
             onSubmitEditing={connectToTv}
             style={!isLargeText && styles.host}
