@@ -67,3 +67,20 @@ test('a typed value out of range restores the value on focus, not a valid prefix
   expect(getInput()).toHaveDisplayValue('15 sec');
   expect(onValidityChange).toHaveBeenLastCalledWith(false);
 });
+
+test('the digits are selected on focus, so that typing replaces them', () => {
+  renderStepper(15);
+
+  fireEvent(getInput(), 'focus');
+
+  expect(getInput()).toHaveProp('selection', { start: 0, end: 2 });
+});
+
+test('the first keystroke releases the selection', () => {
+  renderStepper(15);
+  fireEvent(getInput(), 'focus');
+
+  fireEvent.changeText(getInput(), '8');
+
+  expect(getInput()).not.toHaveProp('selection');
+});

@@ -28,6 +28,13 @@ interface StepperProps {
   onValidityChange: (isValid: boolean) => void;
 }
 
+interface Typing {
+  text: string;
+  valueOnFocus: number;
+  /** Set until the first keystroke. `selectTextOnFocus` would lose its selection when the unit is removed. */
+  selection?: { start: number; end: number };
+}
+
 export function Stepper({
   accessibilityLabel,
   value,
@@ -42,7 +49,7 @@ export function Stepper({
   const styles = useStyles();
   const triggerHaptic = useHaptics();
   const { isLargeText } = useLayout();
-  const [typing, setTyping] = useState<{ text: string; valueOnFocus: number } | null>(null);
+  const [typing, setTyping] = useState<Typing | null>(null);
 
   function stepTo(newValue: number): void {
     const clampedValue = Math.min(max, Math.max(min, newValue));
@@ -55,6 +62,11 @@ export function Stepper({
 
   function parseValue(text: string): number | null {
     return /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max ? Number(text) : null;
+  }
+
+  function startTyping(): void {
+    const text = String(value);
+    setTyping({ text, valueOnFocus: value, selection: { start: 0, end: text.length } });
   }
 
   /** Applies each valid keystroke, so that leaving the route while typing loses nothing. */
@@ -87,9 +99,9 @@ export function Stepper({
         value={typing?.text ?? `${value} ${unit}`}
         inputMode="numeric"
         returnKeyType="done"
-        selectTextOnFocus
+        selection={typing?.selection}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        onFocus={() => setTyping({ text: String(value), valueOnFocus: value })}
+        onFocus={startTyping}
         onChangeText={changeText}
         onBlur={finishTyping}
         style={[styles.value, isLargeText && styles.largeValue]}
