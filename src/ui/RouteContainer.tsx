@@ -61,6 +61,8 @@ export function RouteContainer({
         </View>
         {isScrollable ? (
           <ScrollView
+            // iOS does not scroll to the focused input when the keyboard shrinks the view.
+            automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[
