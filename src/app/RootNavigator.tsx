@@ -32,9 +32,11 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen
           name="MenuEditor"
           component={MenuEditorRoute}
-          options={({ route }) =>
-            route.params.thumbnailFrame ? { animation: 'fade', animationDuration: GROW_DURATION_MS } : {}
-          }
+          options={({ route }) => ({
+            // From iOS 26, a swipe anywhere goes back by default, and would take the swipe to the previous slide.
+            fullScreenGestureEnabled: false,
+            ...(route.params.thumbnailFrame && { animation: 'fade', animationDuration: GROW_DURATION_MS }),
+          })}
         />
         <Stack.Screen name="Backup" component={BackupRoute} />
         <Stack.Screen name="About" component={AboutRoute} />
