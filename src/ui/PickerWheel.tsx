@@ -1,6 +1,7 @@
 import WheelPicker, { type RenderItemContainer } from '@quidone/react-native-wheel-picker';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Adjustable } from './Adjustable';
 import { PickerWheelRow, WHEEL_ROW_HEIGHT } from './PickerWheelRow';
 import { useHaptics } from './useHaptics';
 
@@ -9,8 +10,6 @@ const VISIBLE_ROW_COUNT = 3;
 
 /** The library sizes itself for rows on a cylinder, which needs two more to hold the visible flat ones. */
 const LIBRARY_ROW_COUNT = VISIBLE_ROW_COUNT + 2;
-
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface WheelOption {
   value: number;
@@ -48,14 +47,11 @@ export function PickerWheel({
   );
 
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={accessibilityLabel}
-      aria-valuetext={options[selectedIndex]?.label}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => {
-        const option = options[selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)];
+    <Adjustable
+      accessibilityLabel={accessibilityLabel}
+      valueText={options[selectedIndex]?.label}
+      onAdjust={direction => {
+        const option = options[selectedIndex + direction];
         if (option) onChange(option.value);
       }}
       style={styles.viewport}
@@ -71,7 +67,7 @@ export function PickerWheel({
         onValueChanging={() => triggerHaptic('selection')}
         onValueChanged={({ item }) => onChange(item.value)}
       />
-    </View>
+    </Adjustable>
   );
 }
 

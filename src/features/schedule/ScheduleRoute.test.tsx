@@ -17,7 +17,7 @@ async function renderSchedule(arrange = _app => {}) {
 function adjustWheel(name, stepCount) {
   const nativeEvent = { actionName: stepCount > 0 ? 'increment' : 'decrement' };
   for (let step = 0; step < Math.abs(stepCount); step++) {
-    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', { nativeEvent });
+    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent });
   }
 }
 
