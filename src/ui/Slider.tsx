@@ -1,12 +1,12 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Adjustable } from './Adjustable';
+import { SliderTrack, THUMB_SIZE } from './SliderTrack';
 import { Text } from './Text';
-import { useColors } from './theme';
 import { SPACING, TOUCH_TARGET_SIZE } from './tokens';
 
 const ROW_HEIGHT = 52;
-const THUMB_SIZE = 28;
 const LABEL_WIDTH = 76;
 const VALUE_WIDTH = 42;
 
@@ -23,28 +23,41 @@ interface SliderProps {
 
 /** A row with a label, a slider and its value in percent. */
 export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: SliderProps): ReactElement {
-  const colors = useColors();
+  function adjustValue(direction: 1 | -1): void {
+    onChange(Math.min(max, Math.max(min, value + direction * step)));
+    onChangeEnd?.();
+  }
+
   return (
     <View style={styles.row}>
       <Text aria-hidden weight="medium" style={styles.label}>
         {label}
       </Text>
-      <NativeSlider
-        aria-label={label}
-        aria-valuetext={`${value}%`}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        tapToSeek
-        thumbSize={THUMB_SIZE}
-        thumbTintColor={colors.primary}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.track}
-        onValueChange={newValue => onChange(Math.round(newValue / step) * step)}
-        onSlidingComplete={() => onChangeEnd?.()}
-        style={styles.slider}
-      />
+      <Adjustable
+        accessibilityLabel={label}
+        valueText={`${value}%`}
+        onAdjust={adjustValue}
+        style={styles.control}
+      >
+        {/* The native slider only handles touches: it has no setting for the track's height or the thumb's shadow. */}
+        <View aria-hidden>
+          <NativeSlider
+            value={value}
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            tapToSeek
+            thumbSize={THUMB_SIZE}
+            thumbTintColor="transparent"
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
+            onValueChange={newValue => onChange(Math.round(newValue / step) * step)}
+            onSlidingComplete={() => onChangeEnd?.()}
+            style={styles.slider}
+          />
+        </View>
+        <SliderTrack fraction={(value - min) / (max - min)} />
+      </Adjustable>
       <Text aria-hidden variant="callout" color="textSecondary" align="right" isTabular style={styles.value}>
         {value}%
       </Text>
@@ -55,6 +68,7 @@ export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: 
 const styles = StyleSheet.create({
   row: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.group },
   label: { minWidth: LABEL_WIDTH },
-  slider: { flex: 1, height: TOUCH_TARGET_SIZE },
+  control: { flex: 1 },
+  slider: { height: TOUCH_TARGET_SIZE },
   value: { minWidth: VALUE_WIDTH },
 });

@@ -27,6 +27,7 @@ export const LIGHT_COLORS = {
   onPreviewSuccess: '#72D39B',
   scrim: '#1F1208B8',
   switchThumb: '#FFFFFF',
+  sliderThumb: '#FFFFFF',
   boardOutline: '#211A151A',
   tvBezel: '#0C0A09',
   tvOverlay: '#14110FB8',
