@@ -28,6 +28,7 @@ function createComponentProject(platform) {
     // Metro bundles this package's source, which its `react-native` field names and Jest ignores.
     moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
     setupFiles: ['<rootDir>/test/setup/setUpComponentTests.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/resetFontScale.ts'],
     // Library animations would otherwise update state between assertions.
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     transform: { '(\\.ttf|/assets/board/.+)$': '<rootDir>/test/setup/boardAssetTransformer.js' },

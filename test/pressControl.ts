@@ -6,3 +6,7 @@ export async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
 }
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}

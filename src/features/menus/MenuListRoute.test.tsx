@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { createNewScreen } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { createFakePlayers } from '../../../test/fakes/fakePlayers';
@@ -8,7 +7,6 @@ import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/ren
 let app;
 
 beforeEach(async () => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   app = await createTestApp();
 });
 
