@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { openLibraryWithMenu, openTestLibrary } from '../../test/factories/library';
 import { createMenuDraft } from '../../test/factories/menus';
 import { createFakeServices } from '../../test/fakes/fakeServices';
-import { pressControl } from '../../test/pressControl';
+import { pressButton, pressControl } from '../../test/pressControl';
 import { createTestApp, flushUpdates } from '../../test/renderApp';
 import { Text } from '../ui/Text';
 import { App } from './App';
@@ -52,7 +52,7 @@ describe('startup', () => {
     await launchApp(services);
     readText.mockRestore();
 
-    await pressControl('button', 'Try again');
+    await pressButton('Try again');
 
     expect(screen.getByRole('tab', { name: 'Menus' })).toBeOnTheScreen();
   });
@@ -60,9 +60,9 @@ describe('startup', () => {
   test('an unreadable library is replaced by an empty one only after confirmation', async () => {
     await launchApp(await createServicesWithSaveFile('{"trunc'));
 
-    await pressControl('button', 'Start with an empty library');
+    await pressButton('Start with an empty library');
     expect(screen.queryByRole('tab', { name: 'Menus' })).toBeNull();
-    await pressControl('button', 'Start empty');
+    await pressButton('Start empty');
 
     expect(screen.getByRole('tab', { name: 'Menus' })).toBeOnTheScreen();
     expect(screen.queryByText('Opened the last good copy')).toBeNull();
@@ -91,7 +91,7 @@ describe('a failed save', () => {
     const writeText = await renderWithFailedSave();
     writeText.mockRestore();
 
-    await pressControl('button', 'Retry saving');
+    await pressButton('Retry saving');
 
     expect(screen.queryByText('Changes aren’t saved yet')).toBeNull();
   });
@@ -128,7 +128,7 @@ describe('a render error', () => {
     const { fault } = await renderFailingComponent();
     fault.isActive = false;
 
-    await pressControl('button', 'Back to my menus');
+    await pressButton('Back to my menus');
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });

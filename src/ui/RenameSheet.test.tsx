@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl } from '../../test/pressControl';
+import { pressButton } from '../../test/pressControl';
 import { renderPrimitive } from '../../test/renderPrimitive';
 import { RenameSheet } from './RenameSheet';
 
@@ -28,7 +28,7 @@ test('closing with a typed name asks first', async () => {
   const { onClose } = renderSheet();
   typeName('Supper');
 
-  await pressControl('button', 'Close');
+  await pressButton('Close');
 
   expect(screen.getByRole('heading', { name: 'Discard this name?' })).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
@@ -38,8 +38,8 @@ test('discarding closes the sheet without saving', async () => {
   const { onSave, onClose } = renderSheet();
   typeName('Supper');
 
-  await pressControl('button', 'Close');
-  await pressControl('button', 'Discard');
+  await pressButton('Close');
+  await pressButton('Discard');
 
   expect(onClose).toHaveBeenCalledTimes(1);
   expect(onSave).not.toHaveBeenCalled();

@@ -1,10 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates } from '../renderApp';
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
+import { pressButton } from '../pressControl';
 
 export function enterMenuText(text) {
   fireEvent.changeText(screen.getByLabelText('Menu text'), text);
@@ -12,7 +7,7 @@ export function enterMenuText(text) {
 
 export async function reviewMenuText(text) {
   enterMenuText(text);
-  await pressControl(/^Review/);
+  await pressButton(/^Review/);
 }
 
 /** Makes the document picker return a file with `contents`, and returns the path of its temporary copy. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   changeManifest,
   createBackupBytes,
@@ -7,6 +7,7 @@ import {
 } from '../../../test/factories/backups';
 import { addTestImage } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
+import { pressButton } from '../../../test/pressControl';
 import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/renderApp';
 
 let backup;
@@ -29,11 +30,6 @@ async function renderBackupPage(photoCount = 0) {
   }
   await app.renderRoute('Backup');
   return { ...app, listMenuNames: () => library.listMenus().map(menu => menu.name) };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 /** Makes the method's call number `callNumber` wait until the returned function is called. */

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createMenuDraft } from '../../../test/factories/menus';
-import { createTestApp, flushUpdates } from '../../../test/renderApp';
+import { pressButton } from '../../../test/pressControl';
+import { createTestApp } from '../../../test/renderApp';
 import { hasJpegSignature } from '../../domain/image';
 import { ExportSheet } from './ExportSheet';
 
@@ -16,11 +17,6 @@ async function renderExportSheet(draftOverrides = {}) {
   const onClose = jest.fn();
   await app.renderElement(<ExportSheet menu={menu} onClose={onClose} />);
   return { ...app.services, advanceTime: app.advanceTime, onClose };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 test('the spreadsheet is shared as a CSV file named after the menu', async () => {

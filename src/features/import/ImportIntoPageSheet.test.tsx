@@ -1,12 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createMenuDraft } from '../../../test/factories/menus';
+import { pressButton, pressControl } from '../../../test/pressControl';
 import { createTestApp } from '../../../test/renderApp';
-import {
-  enterMenuText,
-  pressControl,
-  provideDocument,
-  reviewMenuText,
-} from '../../../test/support/importControls';
+import { enterMenuText, provideDocument, reviewMenuText } from '../../../test/support/importControls';
 import { MAX_IMPORT_BYTE_COUNT } from '../../domain/import/decodeImportFile';
 import { ImportIntoPageSheet } from './ImportIntoPageSheet';
 import { REFUSAL_MESSAGES } from './refusalMessages';
@@ -31,7 +27,7 @@ describe('adding', () => {
     const { listPageSizes } = await openSheet([createPage('Mains', 1), createPage('Drinks', 1)]);
 
     await reviewMenuText('Pie 9\nSIDES\nChips 3');
-    await pressControl('Add 2 items');
+    await pressButton('Add 2 items');
 
     expect(listPageSizes()).toEqual([
       ['Mains', 2],
@@ -43,7 +39,7 @@ describe('adding', () => {
   test('one undo takes back the whole import', async () => {
     const { library, menuId, listPageSizes } = await openSheet([createPage('')]);
     await reviewMenuText('MAINS\nPie 9\nSIDES\nChips 3');
-    await pressControl('Add 2 items');
+    await pressButton('Add 2 items');
 
     act(() => library.undoEdit(menuId));
 
@@ -55,7 +51,7 @@ describe('adding', () => {
 
     await reviewMenuText('Pie 9\nTart 7\nFlan 6');
     expect(screen.getByText('This page has no room for the last 2 items.')).toBeOnTheScreen();
-    await pressControl('Add 3 items');
+    await pressButton('Add 3 items');
 
     expect(listPageSizes()).toEqual([
       ['Mains', 30],
@@ -67,7 +63,7 @@ describe('adding', () => {
     const { library } = await openSheet(Array(12).fill(createPage('Mains')));
 
     await reviewMenuText('Pie 9\nSIDES\nChips 3');
-    await pressControl('Add 2 items');
+    await pressButton('Add 2 items');
 
     expect(library.listMenus()[1]).toMatchObject({ name: 'Dinner 2', pages: [{ title: 'SIDES' }] });
   });
@@ -78,7 +74,7 @@ describe('the review', () => {
     await openSheet();
     await reviewMenuText('Pie 9\n12 / 18\nTart 7');
 
-    await pressControl('Fix line 2, 12 / 18');
+    await pressButton('Fix line 2, 12 / 18');
 
     expect(screen.getByLabelText('Menu text')).toHaveProp('selection', { start: 6, end: 13 });
   });
@@ -87,7 +83,7 @@ describe('the review', () => {
     await openSheet();
     await reviewMenuText(`Pie 9${'\nwww.example.com'.repeat(5)}`);
 
-    await pressControl('Show 2 more');
+    await pressButton('Show 2 more');
 
     expect(screen.getAllByRole('button', { name: /^Fix line/ })).toHaveLength(5);
   });
@@ -96,8 +92,8 @@ describe('the review', () => {
     await openSheet();
     await reviewMenuText('Dish,Cost\nPie,9.50');
 
-    await pressControl('Cost, 9.50, Not used');
-    await pressControl('Price', 'radio');
+    await pressButton('Cost, 9.50, Not used');
+    await pressControl('radio', 'Price');
 
     expect(screen.getByText('£9.50')).toBeOnTheScreen();
   });
@@ -106,8 +102,8 @@ describe('the review', () => {
     await openSheet();
     await reviewMenuText('Name,Kitchen,Price\nPie,Steak pie,9');
 
-    await pressControl('Kitchen, Steak pie, Not used');
-    await pressControl('Name', 'radio');
+    await pressButton('Kitchen, Steak pie, Not used');
+    await pressControl('radio', 'Name');
 
     expect(screen.getByRole('button', { name: 'Name, Pie, Not used' })).toBeOnTheScreen();
   });
@@ -119,7 +115,7 @@ describe('the source', () => {
     services.clipboard.readText.mockResolvedValue('Tart 7\r\nFlan 6');
     enterMenuText('Pie 9');
 
-    await pressControl('Paste');
+    await pressButton('Paste');
 
     expect(screen.getByLabelText('Menu text').props.value).toBe('Pie 9\nTart 7\nFlan 6');
   });
@@ -127,7 +123,7 @@ describe('the source', () => {
   test('an empty clipboard gets a message', async () => {
     await openSheet();
 
-    await pressControl('Paste');
+    await pressButton('Paste');
 
     expect(screen.getByText(REFUSAL_MESSAGES.emptyClipboard)).toBeOnTheScreen();
   });
@@ -136,7 +132,7 @@ describe('the source', () => {
     const { services } = await openSheet();
     enterMenuText('Pie 9');
 
-    await pressControl('Choose a file');
+    await pressButton('Choose a file');
 
     expect(screen.getByRole('heading', { name: 'Replace your text?' })).toBeOnTheScreen();
     expect(services.documentPicker.pickDocument).not.toHaveBeenCalled();
@@ -150,7 +146,7 @@ describe('the source', () => {
     const { services } = await openSheet();
     await provideDocument(services, 'menu.txt', contents);
 
-    await pressControl('Choose a file');
+    await pressButton('Choose a file');
 
     expect(screen.getByText(REFUSAL_MESSAGES[refusal])).toBeOnTheScreen();
   });
@@ -159,7 +155,7 @@ describe('the source', () => {
     const { services } = await openSheet();
     services.documentPicker.pickDocument.mockRejectedValue(new Error('EIO'));
 
-    await pressControl('Choose a file');
+    await pressButton('Choose a file');
 
     expect(screen.getByText(REFUSAL_MESSAGES.unreadable)).toBeOnTheScreen();
   });
@@ -168,7 +164,7 @@ describe('the source', () => {
     const { services } = await openSheet();
     const path = await provideDocument(services, 'menu.txt', 'Pie 9');
 
-    await pressControl('Choose a file');
+    await pressButton('Choose a file');
 
     expect(await services.fileSystem.getFileSize(path)).toBeNull();
   });
@@ -177,7 +173,7 @@ describe('the source', () => {
     const { services } = await openSheet();
     await provideDocument(services, 'catalog.csv', `Name,Body,Price\nPie,${'a'.repeat(70_000)},9`);
 
-    await pressControl('Choose a file');
+    await pressButton('Choose a file');
 
     expect(screen.getByText('catalog.csv')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Menu text')).toBeNull();

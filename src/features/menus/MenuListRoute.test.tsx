@@ -2,7 +2,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createNewScreen } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { createFakePlayers } from '../../../test/fakes/fakePlayers';
-import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/renderApp';
+import { pressButton } from '../../../test/pressControl';
+import { createTestApp, pressBackInSheet } from '../../../test/renderApp';
 
 let app;
 
@@ -25,11 +26,6 @@ async function publishToScreens(menuId, names) {
     menuId,
     tvs.map(tv => tv.id),
   );
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 async function chooseAction(menuName, actionName) {

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createMenuDraft } from '../../../test/factories/menus';
+import { pressButton, pressControl } from '../../../test/pressControl';
 import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/renderApp';
 import {
   createSectionsText,
   enterMenuText,
-  pressControl,
   provideDocument,
   reviewMenuText,
 } from '../../../test/support/importControls';
@@ -30,7 +30,7 @@ describe('a blank menu', () => {
     );
 
     enterName(' Dinner ');
-    await pressControl('Create menu');
+    await pressButton('Create menu');
 
     expect(library.getMenu(onCreated.mock.calls[0][0])).toMatchObject({
       name: 'Dinner',
@@ -46,7 +46,7 @@ describe('a blank menu', () => {
     const { onCreated } = await openSheet('blank', library => library.createMenu(createMenuDraft()));
 
     enterName(name);
-    await pressControl('Create menu');
+    await pressButton('Create menu');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(onCreated).not.toHaveBeenCalled();
@@ -57,8 +57,8 @@ describe('the style carousel', () => {
   test('a tap on a neighbor chooses its style', async () => {
     const { library } = await openSheet('starter');
 
-    await pressControl('Slate style', 'radio');
-    await pressControl('Create menu');
+    await pressControl('radio', 'Slate style');
+    await pressButton('Create menu');
 
     expect(library.listMenus()).toMatchObject([{ styleId: 'slate' }]);
   });
@@ -79,8 +79,8 @@ describe('a starter', () => {
   test('brings its name, style and prices in the owner’s currency', async () => {
     const { library } = await openSheet('starter', library => library.updateSettings({ currency: 'JPY' }));
 
-    await pressControl('Bakery', 'radio');
-    await pressControl('Create menu');
+    await pressControl('radio', 'Bakery');
+    await pressButton('Create menu');
 
     const [menu] = library.listMenus();
     expect([menu.name, menu.styleId, menu.pages[0].items[0].priceCents]).toEqual(['Bakery', 'paper', 72000]);
@@ -90,7 +90,7 @@ describe('a starter', () => {
     await openSheet('starter');
 
     enterName('The Swan');
-    await pressControl('Pub', 'radio');
+    await pressControl('radio', 'Pub');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('The Swan');
   });
@@ -116,9 +116,9 @@ describe('an import', () => {
     const { library, services } = await openSheet('import');
     await provideDocument(services, 'Summer_drinks.csv', 'Name,Price\r\nCola,3');
 
-    await pressControl('Choose a file');
-    await pressControl('Review 1 item');
-    await pressControl('Create menu');
+    await pressButton('Choose a file');
+    await pressButton('Review 1 item');
+    await pressButton('Create menu');
 
     expect(library.listMenus()).toMatchObject([
       { name: 'Summer drinks', pages: [{ items: [{ name: 'Cola', priceCents: 300 }] }] },
@@ -137,7 +137,7 @@ describe('an import', () => {
     const { library } = await openSheet('import');
 
     await reviewMenuText(createSectionsText(14));
-    await pressControl('Create menu');
+    await pressButton('Create menu');
 
     expect(library.listMenus().map(menu => [menu.name, menu.pages.length])).toEqual([
       ['My menu', 12],
@@ -149,9 +149,9 @@ describe('an import', () => {
     const { library } = await openSheet('import');
     await reviewMenuText(createSectionsText(14));
 
-    await pressControl('Create a second menu', 'switch');
+    await pressControl('switch', 'Create a second menu');
     expect(screen.getByText('2 items on 2 pages will be left out.')).toBeOnTheScreen();
-    await pressControl('Create menu');
+    await pressButton('Create menu');
 
     expect(library.listMenus()).toHaveLength(1);
   });
@@ -163,7 +163,7 @@ describe('entered text', () => {
     enterMenuText('Pie 9');
 
     await pressBackInSheet();
-    await pressControl('Keep editing');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Menu text')).toHaveDisplayValue('Pie 9');
     expect(onClose).not.toHaveBeenCalled();
@@ -173,8 +173,8 @@ describe('entered text', () => {
     const { onClose } = await openSheet('blank');
     enterName('Dinner');
 
-    await pressControl('Close');
-    await pressControl('Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
@@ -183,8 +183,8 @@ describe('entered text', () => {
     const { onCreated } = await openSheet('import');
     enterMenuText('Pie 9');
 
-    await pressControl('Starter menu', 'radio');
-    await pressControl('Create menu');
+    await pressControl('radio', 'Starter menu');
+    await pressButton('Create menu');
 
     expect(screen.getByRole('heading', { name: 'Discard what you entered?' })).toBeOnTheScreen();
     expect(onCreated).not.toHaveBeenCalled();
@@ -193,7 +193,7 @@ describe('entered text', () => {
   test('an untouched sheet closes without a question', async () => {
     const { onClose } = await openSheet('starter');
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { addTestImage } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { createFakePlayers } from '../../../test/fakes/fakePlayers';
 import { CELLULAR_STATE, createFakeServices } from '../../../test/fakes/fakeServices';
+import { pressButton, pressControl } from '../../../test/pressControl';
 import { createTestApp, flushUpdates } from '../../../test/renderApp';
 import { PublishSheet } from './PublishSheet';
 import { STOP_DELAY_MS } from './usePublishSession';
@@ -30,13 +31,6 @@ async function createScenario(draftOverrides = {}) {
 }
 
 const getRow = name => screen.getByRole('checkbox', { name: new RegExp(`^${name},`) });
-
-async function press(element) {
-  fireEvent.press(element);
-  await flushUpdates();
-}
-
-const pressButton = name => press(screen.getByRole('button', { name }));
 
 describe('the checklist', () => {
   test('preselects the screen that the owner came from', async () => {
@@ -113,7 +107,7 @@ describe('the checklist', () => {
     addPlayer({ name: 'First TV' });
     addPlayer({ name: 'Second TV' }).holdRequests('/menu');
     await openSheet();
-    await press(getRow('Second TV'));
+    await pressControl('checkbox', /^Second TV,/);
 
     await pressButton('Publish to 1 screen');
 
@@ -254,7 +248,7 @@ describe('results', () => {
     const frontBar = scenario.addScreen('Front Bar');
     const garden = scenario.addScreen('Beer Garden', { isOn: false });
     await scenario.openSheet({ screenId: frontBar.id });
-    await press(getRow('Beer Garden'));
+    await pressControl('checkbox', /^Beer Garden,/);
     await pressButton('Publish to 2 screens');
     return { ...scenario, frontBar, garden };
   }

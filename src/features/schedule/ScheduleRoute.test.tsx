@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createScreenTestApp } from '../../../test/createScreenTestApp';
 import { CELLULAR_STATE } from '../../../test/fakes/fakeServices';
-import { pressControl } from '../../../test/pressControl';
+import { pressButton, pressControl } from '../../../test/pressControl';
 import { pressBackInSheet } from '../../../test/renderApp';
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7].map(weekday => ({ weekday, open: '09:00', close: '17:00' }));
@@ -22,9 +22,9 @@ function adjustWheel(name, stepCount) {
 }
 
 async function closeMonday() {
-  await pressControl('button', /^Monday/);
+  await pressButton(/^Monday/);
   await pressControl('radio', 'Closed all day');
-  await pressControl('button', 'Set Monday');
+  await pressButton('Set Monday');
 }
 
 const queryRouteTitle = () => screen.queryByRole('heading', { name: 'Opening hours' });
@@ -34,18 +34,18 @@ describe('a day', () => {
     const { tv } = await renderSchedule();
 
     await closeMonday();
-    await pressControl('button', 'Save and publish');
+    await pressButton('Save and publish');
 
     expect(tv.payload.schedule).toEqual([{ weekday: 1, open: null, close: null }, ...WEEK.slice(1)]);
   });
 
   test('copies its hours to the chosen days', async () => {
     await renderSchedule();
-    await pressControl('button', /^Friday/);
+    await pressButton(/^Friday/);
 
     adjustWheel('Opens hour', 1);
     await pressControl('checkbox', 'Saturday');
-    await pressControl('button', 'Set Friday and Saturday');
+    await pressButton('Set Friday and Saturday');
 
     const changedRows = screen.getAllByRole('button', { name: /10 am – 5 pm/ });
     expect(changedRows.map(row => row.props.accessibilityLabel)).toEqual([
@@ -56,8 +56,8 @@ describe('a day', () => {
 
   test('that closes before it opens is explained as overnight', async () => {
     await renderSchedule();
-    await pressControl('button', /^Friday/);
-    await pressControl('button', /^Closes/);
+    await pressButton(/^Friday/);
+    await pressButton(/^Closes/);
 
     adjustWheel('Closes am or pm', -1);
 
@@ -66,7 +66,7 @@ describe('a day', () => {
 
   test('with equal times is refused', async () => {
     await renderSchedule();
-    await pressControl('button', /^Tuesday/);
+    await pressButton(/^Tuesday/);
 
     adjustWheel('Opens am or pm', 1);
     adjustWheel('Opens hour', -4);
@@ -77,11 +77,11 @@ describe('a day', () => {
 
   test('with changes asks before Back closes its sheet', async () => {
     await renderSchedule();
-    await pressControl('button', /^Tuesday/);
+    await pressButton(/^Tuesday/);
     adjustWheel('Opens minute', 1);
 
     await pressBackInSheet();
-    await pressControl('button', 'Keep editing');
+    await pressButton('Keep editing');
 
     expect(screen.getByRole('button', { name: 'Opens, 9:01 am' })).toBeOnTheScreen();
   });
@@ -92,7 +92,7 @@ describe('saving', () => {
     const { getSchedule } = await renderSchedule();
 
     await pressControl('switch', 'Open and close automatically');
-    await pressControl('button', 'Save and publish');
+    await pressButton('Save and publish');
 
     expect(getSchedule().days).toEqual([]);
   });
@@ -101,7 +101,7 @@ describe('saving', () => {
     const { tv } = await renderSchedule();
 
     await pressControl('radio', 'Blank screen');
-    await pressControl('button', 'Save and publish');
+    await pressButton('Save and publish');
 
     expect(tv.payload.closedMode).toBe('blank');
   });
@@ -109,10 +109,10 @@ describe('saving', () => {
   test('sends a time zone found by search', async () => {
     const { tv } = await renderSchedule();
 
-    await pressControl('button', /^Time zone/);
+    await pressButton(/^Time zone/);
     fireEvent.changeText(screen.getByLabelText('Search cities and countries'), 'sydney');
     await pressControl('radio', /^Sydney/);
-    await pressControl('button', 'Save and publish');
+    await pressButton('Save and publish');
 
     expect(tv.payload.timezone).toBe('Australia/Sydney');
   });
@@ -121,7 +121,7 @@ describe('saving', () => {
     const { getSchedule } = await renderSchedule(app => app.services.networkStatus.setState(CELLULAR_STATE));
     await closeMonday();
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(getSchedule().days[0].open).toBeNull();
     expect(queryRouteTitle()).toBeNull();
@@ -133,8 +133,8 @@ describe('saving', () => {
   ])('with unpublished edits, "%s" sends the hours with the item %s', async (choice, expectedItemName) => {
     const { tv } = await renderSchedule(app => app.editMenu());
 
-    await pressControl('button', 'Save and publish');
-    await pressControl('button', choice);
+    await pressButton('Save and publish');
+    await pressButton(choice);
 
     expect(tv.payload).toMatchObject({
       schedule: WEEK,
@@ -147,7 +147,7 @@ describe('leaving', () => {
   test('without changes asks nothing', async () => {
     await renderSchedule();
 
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(queryRouteTitle()).toBeNull();
   });
@@ -159,8 +159,8 @@ describe('leaving', () => {
     const { getSchedule } = await renderSchedule();
     await closeMonday();
 
-    await pressControl('button', 'Back');
-    await pressControl('button', choice);
+    await pressButton('Back');
+    await pressButton(choice);
 
     expect(getSchedule().days[0].open).toBe(expectedOpen);
     expect(queryRouteTitle()).toBeNull();
@@ -170,8 +170,8 @@ describe('leaving', () => {
     await renderSchedule();
     await closeMonday();
 
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(screen.getByRole('button', { name: 'Monday, Closed all day' })).toBeOnTheScreen();
   });

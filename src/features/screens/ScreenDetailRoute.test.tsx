@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createScreenTestApp } from '../../../test/createScreenTestApp';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { CELLULAR_STATE } from '../../../test/fakes/fakeServices';
-import { pressControl } from '../../../test/pressControl';
+import { pressButton, pressControl } from '../../../test/pressControl';
 
 const DAY_MS = 86_400_000;
 
@@ -14,9 +14,9 @@ async function renderDetail(arrange = _app => {}, playerOptions = {}) {
 }
 
 async function renameScreen(name) {
-  await pressControl('button', 'Rename');
+  await pressButton('Rename');
   fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 }
 
 const addBrunch = ({ library }) => library.createMenu(createMenuDraft({ name: 'Brunch' }));
@@ -47,7 +47,7 @@ describe('Identify', () => {
   test('flashes the name on the TV', async () => {
     const { tv } = await renderDetail();
 
-    await pressControl('button', 'Identify');
+    await pressButton('Identify');
 
     expect(tv.identifiedNames).toEqual(['Front Bar']);
   });
@@ -55,7 +55,7 @@ describe('Identify', () => {
   test('says when the TV does not answer', async () => {
     await renderDetail(({ tv }) => (tv.isOn = false));
 
-    await pressControl('button', 'Identify');
+    await pressButton('Identify');
 
     expect(screen.getByText(/^Front Bar didn’t answer/)).toBeOnTheScreen();
   });
@@ -65,9 +65,9 @@ describe('the menu', () => {
   test('can be assigned without publishing', async () => {
     const { tv } = await renderDetail(addBrunch);
 
-    await pressControl('button', /^Change menu/);
+    await pressButton(/^Change menu/);
     await pressControl('radio', 'Brunch');
-    await pressControl('button', 'Assign, publish later');
+    await pressButton('Assign, publish later');
 
     expect(screen.getByLabelText('Change menu, Brunch, Not published yet, Out of date')).toBeOnTheScreen();
     expect(tv.payload.menu.name).toBe('Dinner');
@@ -76,9 +76,9 @@ describe('the menu', () => {
   test('can be replaced and published at once', async () => {
     const { tv } = await renderDetail(addBrunch);
 
-    await pressControl('button', /^Change menu/);
+    await pressButton(/^Change menu/);
     await pressControl('radio', 'Brunch');
-    await pressControl('button', 'Publish Brunch');
+    await pressButton('Publish Brunch');
 
     expect(tv.payload.menu.name).toBe('Brunch');
   });
@@ -86,9 +86,9 @@ describe('the menu', () => {
   test('can be unassigned', async () => {
     const { getScreen } = await renderDetail();
 
-    await pressControl('button', /^Change menu/);
+    await pressButton(/^Change menu/);
     await pressControl('radio', 'No menu');
-    await pressControl('button', 'Assign no menu');
+    await pressButton('Assign no menu');
 
     expect(getScreen().assignedMenuId).toBeNull();
   });
@@ -98,7 +98,7 @@ describe('Publish now', () => {
   test('sends the edits in one tap', async () => {
     const { tv } = await renderDetail(app => app.editMenu());
 
-    await pressControl('button', 'Publish now');
+    await pressButton('Publish now');
 
     expect(tv.payload.menu.pages[0].items[0].name).toBe('Ribeye');
   });
@@ -118,7 +118,7 @@ test('a failed publish can be retried', async () => {
     app.tv.isOn = true;
   });
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(tv.payload.menu.pages[0].items[0].name).toBe('Ribeye');
 });
@@ -127,8 +127,8 @@ describe('Forget', () => {
   test('lists a TV that still advertises as newly found', async () => {
     await renderDetail();
 
-    await pressControl('button', 'Forget');
-    await pressControl('button', 'Forget screen');
+    await pressButton('Forget');
+    await pressButton('Forget screen');
     await pressControl('tab', 'Screens');
 
     expect(screen.getByRole('button', { name: 'Set up Front Bar' })).toBeOnTheScreen();
@@ -137,8 +137,8 @@ describe('Forget', () => {
   test('can be cancelled', async () => {
     const { getScreen } = await renderDetail();
 
-    await pressControl('button', 'Forget');
-    await pressControl('button', 'Keep Front Bar');
+    await pressButton('Forget');
+    await pressButton('Keep Front Bar');
 
     expect(getScreen().name).toBe('Front Bar');
   });

@@ -4,7 +4,7 @@ import { createScreenTestApp } from '../../../test/createScreenTestApp';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { createFakePlayers } from '../../../test/fakes/fakePlayers';
 import { CELLULAR_STATE } from '../../../test/fakes/fakeServices';
-import { pressControl } from '../../../test/pressControl';
+import { pressButton } from '../../../test/pressControl';
 import { createTestApp, flushUpdates } from '../../../test/renderApp';
 
 const OFFLINE_DELAY_MS = 130_000;
@@ -41,7 +41,7 @@ describe('without screens', () => {
     app.services.discovery.checkLocalNetworkAccess.mockResolvedValue('denied');
     await app.renderRoute('ScreenList');
 
-    await pressControl('button', 'Open phone settings');
+    await pressButton('Open phone settings');
 
     expect(app.services.systemSettings.openAppSettings).toHaveBeenCalled();
   });
@@ -112,7 +112,7 @@ describe('setting up a TV', () => {
     const tv = app.addPlayer({ name: 'Fire TV Stick' });
     app.library.createMenu(createMenuDraft());
     await app.renderRoute('ScreenList');
-    await pressControl('button', 'Set up Fire TV Stick');
+    await pressButton('Set up Fire TV Stick');
     return tv;
   }
 
@@ -125,9 +125,9 @@ describe('setting up a TV', () => {
   test('names it and publishes a menu in three more taps', async () => {
     const tv = await startSetup();
 
-    await pressControl('button', 'Counter');
-    await pressControl('button', 'Save and choose a menu');
-    await pressControl('button', 'Publish Dinner');
+    await pressButton('Counter');
+    await pressButton('Save and choose a menu');
+    await pressButton('Publish Dinner');
 
     expect(tv).toMatchObject({ name: 'Counter', payload: { menu: { name: 'Dinner' } } });
   });
@@ -135,10 +135,10 @@ describe('setting up a TV', () => {
 
 describe('adding by address', () => {
   async function connectTo(host, port = '') {
-    await pressControl('button', 'Add by address');
+    await pressButton('Add by address');
     fireEvent.changeText(screen.getByLabelText('Address'), host);
     fireEvent.changeText(screen.getByLabelText('Port'), port);
-    await pressControl('button', 'Connect');
+    await pressButton('Connect');
   }
 
   test('saves a TV that does not advertise, and asks for its name', async () => {

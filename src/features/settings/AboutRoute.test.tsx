@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { version } from '../../../package.json';
+import { pressButton } from '../../../test/pressControl';
 import { createTestApp, flushUpdates } from '../../../test/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
 
 beforeEach(async () => {
   await (await createTestApp()).renderRoute('About');

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/pressControl';
+import { createTestApp, pressBackInSheet } from '../../../test/renderApp';
 
 async function renderSettings(settings = {}) {
   const app = await createTestApp();
@@ -8,15 +9,10 @@ async function renderSettings(settings = {}) {
   return app;
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
 test('choosing a style makes it the default', async () => {
   const { library } = await renderSettings();
 
-  await press('radio', 'Neon');
+  await pressControl('radio', 'Neon');
 
   expect(library.getSettings().defaultStyleId).toBe('neon');
   expect(screen.getByRole('radio', { name: 'Neon' })).toBeChecked();
@@ -53,33 +49,33 @@ describe('currency', () => {
   test("the phone's currency is selected at first", async () => {
     await renderSettings();
 
-    await press('button', 'Currency, British pound (£)');
+    await pressButton('Currency, British pound (£)');
 
     expect(screen.getByRole('radio', { name: 'Same as this phone, British pound' })).toBeChecked();
   });
 
   test('a currency found by search is pinned', async () => {
     await renderSettings();
-    await press('button', /^Currency/);
+    await pressButton(/^Currency/);
 
     fireEvent.changeText(screen.getByLabelText('Search currencies'), 'thai');
-    await press('radio', 'Thai baht');
+    await pressControl('radio', 'Thai baht');
 
     expect(screen.getByRole('button', { name: 'Currency, Thai baht (฿)' })).toBeOnTheScreen();
   });
 
   test('a pinned currency can follow the phone again', async () => {
     const { library } = await renderSettings({ currency: 'EUR' });
-    await press('button', /^Currency/);
+    await pressButton(/^Currency/);
 
-    await press('radio', /^Same as this phone/);
+    await pressControl('radio', /^Same as this phone/);
 
     expect(library.getSettings().currency).toBeNull();
   });
 
   test('a search with no match says what to try', async () => {
     await renderSettings();
-    await press('button', /^Currency/);
+    await pressButton(/^Currency/);
 
     fireEvent.changeText(screen.getByLabelText('Search currencies'), 'doubloon');
 
@@ -88,7 +84,7 @@ describe('currency', () => {
 
   test('Back closes the sheet', async () => {
     await renderSettings();
-    await press('button', /^Currency/);
+    await pressButton(/^Currency/);
 
     await pressBackInSheet();
 
