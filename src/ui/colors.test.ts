@@ -1,3 +1,4 @@
+import { getContrastRatio, getLuminance } from '../../test/support/contrast';
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 
 const SURFACES = ['background', 'backgroundSheet', 'surface', 'fill'];
@@ -15,17 +16,13 @@ const TEXT_BACKGROUNDS = {
   onPreviewSecondary: ['previewBackground'],
 };
 
-/** WCAG relative luminance of "#RRGGBB". */
-function getLuminance(color) {
-  const [red, green, blue] = [1, 3, 5]
-    .map(index => parseInt(color.slice(index, index + 2), 16) / 255)
-    .map(channel => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+/** `color` is "#RRGGBB". */
+function getHexLuminance(color) {
+  return getLuminance([1, 3, 5].map(index => parseInt(color.slice(index, index + 2), 16)));
 }
 
-function getContrastRatio(firstColor, secondColor) {
-  const luminances = [firstColor, secondColor].map(color => getLuminance(color) + 0.05);
-  return Math.max(...luminances) / Math.min(...luminances);
+function getHexContrast(firstColor, secondColor) {
+  return getContrastRatio(getHexLuminance(firstColor), getHexLuminance(secondColor));
 }
 
 test.each([
@@ -34,7 +31,7 @@ test.each([
 ])('every text colour of the %s theme has a contrast of 4.5:1 on its backgrounds', (_theme, colors) => {
   const lowContrastPairs = Object.entries(TEXT_BACKGROUNDS).flatMap(([text, backgrounds]) =>
     backgrounds
-      .filter(background => getContrastRatio(colors[text], colors[background]) < 4.5)
+      .filter(background => getHexContrast(colors[text], colors[background]) < 4.5)
       .map(background => `${text} on ${background}`),
   );
 

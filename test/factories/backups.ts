@@ -30,14 +30,6 @@ export async function createBackupBytes(services, library, options?) {
   return bytes;
 }
 
-/** Makes the document picker return a file with these bytes. */
-export function offerDocument(services, bytes) {
-  services.documentPicker.pickDocument.mockImplementationOnce(async () => {
-    await services.fileSystem.writeBytes('/cache/picked.zip', bytes);
-    return { status: 'picked', path: '/cache/picked.zip', fileName: 'backup.zip' };
-  });
-}
-
 /** Repacks a zip, with compression. An entry whose new value is undefined is removed. */
 export function replaceEntries(bytes, changes) {
   const entries = Object.entries({ ...unzipSync(bytes), ...changes });

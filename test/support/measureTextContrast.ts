@@ -1,5 +1,6 @@
 import { BOARD_BOUNDS } from '../../src/board/layout/boardGeometry';
 import { renderPixels } from './boardTestKit';
+import { getContrastRatio, getLuminance } from './contrast';
 
 /** A pixel counts as part of a letter from this coverage, out of 255. */
 const MIN_COVERAGE = 160;
@@ -7,18 +8,6 @@ const ALPHA_CHANNEL = 3;
 
 /** A copy of a title that is blurred less than this, in em, is the glass of its neon tube. */
 const MAX_GLASS_BLUR = 0.04;
-
-function getLuminance(color) {
-  const [red, green, blue] = color.map(value => {
-    const channel = Math.min(1, Math.max(0, value / 255));
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrastRatio(luminance, otherLuminance) {
-  return (Math.max(luminance, otherLuminance) + 0.05) / (Math.min(luminance, otherLuminance) + 0.05);
-}
 
 /** Returns `scene`, drawn with the painter that `wrapPainter` returns. */
 function wrapScene(scene, wrapPainter) {

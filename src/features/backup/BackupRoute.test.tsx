@@ -1,14 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import {
-  changeManifest,
-  createBackupBytes,
-  offerDocument,
-  openPublishedLibrary,
-} from '../../../test/factories/backups';
+import { changeManifest, createBackupBytes, openPublishedLibrary } from '../../../test/factories/backups';
 import { addTestImage } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { pressButton } from '../../../test/pressControl';
 import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/renderApp';
+import { provideDocument } from '../../../test/support/provideDocument';
 
 let backup;
 
@@ -118,7 +114,7 @@ describe('saving', () => {
 describe('restoring', () => {
   async function chooseBackup(bytes = backup) {
     const app = await renderBackupPage();
-    offerDocument(app.services, bytes);
+    await provideDocument(app.services, 'backup.zip', bytes);
     await pressButton('Restore from a backup');
     return app;
   }

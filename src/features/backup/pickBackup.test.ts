@@ -4,11 +4,11 @@ import {
   changeLibrary,
   changeManifest,
   createBackupBytes,
-  offerDocument,
   openPublishedLibrary,
   replaceEntries,
 } from '../../../test/factories/backups';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
+import { provideDocument } from '../../../test/support/provideDocument';
 import { BackupError } from './BackupError';
 import { hashBytes, MAX_BACKUP_BYTES, MAX_IMAGE_BYTES } from './backupFormat';
 import { pickBackup } from './pickBackup';
@@ -24,8 +24,8 @@ beforeAll(async () => {
   imageName = `images/${imageId}.jpg`;
 });
 
-function pickBytes(bytes, services = createFakeServices()) {
-  offerDocument(services, bytes);
+async function pickBytes(bytes, services = createFakeServices()) {
+  await provideDocument(services, 'backup.zip', bytes);
   return pickBackup(services);
 }
 

@@ -1,7 +1,8 @@
-import { createBackupBytes, offerDocument, openPublishedLibrary } from '../../../test/factories/backups';
+import { createBackupBytes, openPublishedLibrary } from '../../../test/factories/backups';
 import { addTestImage, openLibraryWithMenu, openTestLibrary } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
+import { provideDocument } from '../../../test/support/provideDocument';
 import { pickBackup } from './pickBackup';
 import { restoreBackup } from './restoreBackup';
 
@@ -10,7 +11,7 @@ const PHOTO_BYTE_COUNT = 20_000;
 const ITEMS_PER_PAGE = 25;
 
 async function restoreBytes(services, library, bytes, options?) {
-  offerDocument(services, bytes);
+  await provideDocument(services, 'backup.zip', bytes);
   await restoreBackup(services.fileSystem, library, await pickBackup(services), options);
 }
 

@@ -3,12 +3,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createMenuDraft } from '../../../test/factories/menus';
 import { pressButton, pressControl } from '../../../test/pressControl';
 import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/renderApp';
-import {
-  createSectionsText,
-  enterMenuText,
-  provideDocument,
-  reviewMenuText,
-} from '../../../test/support/importControls';
+import { createSectionsText, enterMenuText, reviewMenuText } from '../../../test/support/importControls';
+import { provideDocument } from '../../../test/support/provideDocument';
 import { NewMenuSheet } from './NewMenuSheet';
 
 async function openSheet(initialMode, arrange = _library => {}) {
