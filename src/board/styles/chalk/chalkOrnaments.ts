@@ -3,8 +3,8 @@ import { drawOrnament } from '../../drawing/effects';
 import type { Painter } from '../../drawing/Painter';
 import { getCenter, getRight, type Rect } from '../../layout/geometry';
 import type { TitleLayout } from '../../layout/SlideLayout';
-import { createStarPath } from '../shared/paths';
-import { drawWithDust } from '../shared/textEffects';
+import { createStarPath } from '../common/paths';
+import { drawWithDust } from '../common/textEffects';
 import { CHALKS, DRAWING_DUST } from './chalkStrokes';
 
 export const DOODLES: { asset: ImageAssetName; rotation: number }[] = [

@@ -10,9 +10,9 @@ import {
 import type { ListLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { BoardStyle, PhotoFrameInput } from '../BoardStyle';
-import { getHeaderHeight } from '../shared/header';
-import { getVerticalAxis } from '../shared/paths';
-import { drawWithDust, DUST_ASSET, listNamesAndPrices } from '../shared/textEffects';
+import { getHeaderHeight } from '../common/header';
+import { getVerticalAxis } from '../common/paths';
+import { drawWithDust, DUST_ASSET, listNamesAndPrices } from '../common/textEffects';
 import { DOODLES } from './chalkOrnaments';
 import { CHALKS, createSwooshPath, DRAWING_DUST, drawWaveringBorder, drawWaveringRule } from './chalkStrokes';
 import { drawTitle, getTitleSlot, TITLE_FONT } from './chalkTitle';

@@ -6,8 +6,8 @@ import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import { getLineBounds } from '../../layout/textBlock';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { Stage } from '../BoardStyle';
-import { fitLineHeight, getScriptTilt } from '../shared/header';
-import { drawRotatedTitle, drawStripes, drawTextHalo, drawWithDust } from '../shared/textEffects';
+import { fitLineHeight, getScriptTilt } from '../common/header';
+import { drawRotatedTitle, drawStripes, drawTextHalo, drawWithDust } from '../common/textEffects';
 import { drawFrieze, drawSplashes } from './chalkOrnaments';
 import { CHALKS, createSwooshPath } from './chalkStrokes';
 

@@ -5,7 +5,7 @@ import { getBottom, getCenter, getRight, insetEdges, insetRect, type Point } fro
 import type { ListLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { BoardStyle, Stage } from '../BoardStyle';
-import { getHeaderHeight } from '../shared/header';
+import { getHeaderHeight } from '../common/header';
 import { drawTitle, getTitleSlot, SPRIG, SUNLIGHT_COLOR, TITLE_FONT } from './linenTitle';
 import { createArchPath, createRectPath, drawCrossStitches, drawRunningStitch, THREADS } from './stitches';
 

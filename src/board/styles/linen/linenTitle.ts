@@ -6,7 +6,7 @@ import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { Stage } from '../BoardStyle';
-import { drawStripes, drawTextHalo } from '../shared/textEffects';
+import { drawStripes, drawTextHalo } from '../common/textEffects';
 import { THREAD_SHADOW, THREADS } from './stitches';
 
 export const TITLE_FONT: FontSpec = {

@@ -9,7 +9,7 @@ import {
   type Rect,
 } from '../../layout/geometry';
 import type { Stage } from '../BoardStyle';
-import { drawRotatedTitle } from '../shared/textEffects';
+import { drawRotatedTitle } from '../common/textEffects';
 import { getSignWidth, listStarPaths } from './neonTitle';
 import { drawPathTube, GASES } from './tubes';
 

@@ -3,7 +3,7 @@ import { insetEdges, insetRect } from '../../layout/geometry';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import { BASE_FONT_ASSET } from '../../text/createFontLibrary';
 import type { BoardStyle } from '../BoardStyle';
-import { listNamesAndPrices } from '../shared/textEffects';
+import { listNamesAndPrices } from '../common/textEffects';
 import { createFramePath, drawFrame, WALL_TEXTURES } from './neonFrame';
 import { drawTitle, getSignHeight, getTitleSlot, ROUND_FONT, SCRIPT_FONT } from './neonTitle';
 import { drawPathTube, GASES } from './tubes';

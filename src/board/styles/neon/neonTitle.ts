@@ -5,9 +5,9 @@ import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { Stage } from '../BoardStyle';
-import { fitLineHeight, getHeaderHeight, getScriptTilt } from '../shared/header';
-import { createStarPath } from '../shared/paths';
-import { drawRotatedTitle } from '../shared/textEffects';
+import { fitLineHeight, getHeaderHeight, getScriptTilt } from '../common/header';
+import { createStarPath } from '../common/paths';
+import { drawRotatedTitle } from '../common/textEffects';
 import { drawPathTube, drawTextTube, GASES } from './tubes';
 
 export const SCRIPT_FONT: FontSpec = {

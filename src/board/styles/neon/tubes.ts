@@ -1,6 +1,6 @@
 import type { Painter } from '../../drawing/Painter';
 import type { TextBox } from '../../layout/SlideLayout';
-import { drawTextHalo } from '../shared/textEffects';
+import { drawTextHalo } from '../common/textEffects';
 
 export interface Gas {
   color: string;

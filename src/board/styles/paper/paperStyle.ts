@@ -11,9 +11,9 @@ import {
 import type { FooterLayout, ListLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { BoardStyle, PhotoFrameInput } from '../BoardStyle';
-import { getHeaderHeight } from '../shared/header';
-import { getHorizontalAxis, getVerticalAxis } from '../shared/paths';
-import { DUST_ASSET, listNamesAndPrices } from '../shared/textEffects';
+import { getHeaderHeight } from '../common/header';
+import { getHorizontalAxis, getVerticalAxis } from '../common/paths';
+import { DUST_ASSET, listNamesAndPrices } from '../common/textEffects';
 import { drawTitle, getTitleSlot, INKS, MASTHEAD_HEIGHT, TILE_ASSETS, TITLE_FONT } from './paperTitle';
 
 const SERIF_FONT: FontSpec = { asset: TITLE_FONT.asset, lineHeight: 1.14 };

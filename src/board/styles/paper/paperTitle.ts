@@ -6,8 +6,8 @@ import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { Stage } from '../BoardStyle';
-import { fitLineHeight } from '../shared/header';
-import { drawTextHalo, drawWithDust } from '../shared/textEffects';
+import { fitLineHeight } from '../common/header';
+import { drawTextHalo, drawWithDust } from '../common/textEffects';
 
 export const INKS = {
   black: '#231C17',

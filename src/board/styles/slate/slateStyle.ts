@@ -4,7 +4,7 @@ import type { ColumnLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import { BASE_FONT_ASSET } from '../../text/createFontLibrary';
 import type { BoardStyle } from '../BoardStyle';
-import { listNamesAndPrices } from '../shared/textEffects';
+import { listNamesAndPrices } from '../common/textEffects';
 import { drawCopperStrip, drawScrews } from './copper';
 import { CAPITALS_FONT, drawTitle, drawTitleGround, EMBER_COLOR, getBody, getTitleSlot } from './slateTitle';
 

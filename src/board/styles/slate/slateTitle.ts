@@ -6,8 +6,8 @@ import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { Stage } from '../BoardStyle';
-import { fitLineHeight, getHeaderHeight } from '../shared/header';
-import { drawRotatedTitle, drawStripes, drawTextHalo } from '../shared/textEffects';
+import { fitLineHeight, getHeaderHeight } from '../common/header';
+import { drawRotatedTitle, drawStripes, drawTextHalo } from '../common/textEffects';
 import { createCopperPaint, drawCopperStrip, SHADOW_COLOR } from './copper';
 
 export const CAPITALS_FONT: FontSpec = {
