@@ -1,12 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Icon, ICON_SIZE } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { OUTLINE_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
+import { MAX_FONT_SCALE } from './typography';
 import { useHaptics } from './useHaptics';
+import { useTransitionStyle } from './useTransitionStyle';
 
 interface ChipProps {
   label: string;
@@ -16,6 +19,7 @@ interface ChipProps {
   isSelected?: boolean;
   /** Adds a check while selected. */
   hasCheck?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,10 +29,12 @@ export function Chip({
   accessibilityLabel = label,
   isSelected,
   hasCheck = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const triggerHaptic = useHaptics();
+  const transitionStyle = useTransitionStyle(['backgroundColor', 'borderColor']);
   const isSuggestion = isSelected === undefined;
   const unselectedColor = isSuggestion ? 'textPrimary' : 'textSecondary';
   return (
@@ -40,12 +46,26 @@ export function Chip({
         triggerHaptic('selection');
         onPress();
       }}
-      style={[styles.chip, isSuggestion && styles.suggestion, isSelected && styles.selected, style]}
+      style={[styles.chip, style]}
     >
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.background,
+          isSuggestion && styles.suggestion,
+          isSelected && styles.selected,
+          transitionStyle,
+        ]}
+      />
       {isSelected && hasCheck && (
         <Icon icon={Check} size={ICON_SIZE.tiny} strokeWidth={3} color="onPrimary" />
       )}
-      <Text variant="label" color={isSelected ? 'onPrimary' : unselectedColor} numberOfLines={1}>
+      <Text
+        variant="label"
+        color={isSelected ? 'onPrimary' : unselectedColor}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </Text>
     </Touchable>
@@ -60,10 +80,13 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.small,
-    paddingHorizontal: SPACING.group,
+    paddingHorizontal: SPACING.group + OUTLINE_WIDTH,
+  },
+  background: {
     borderRadius: RADIUS.round,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.track,
+    backgroundColor: colors.transparent,
   },
   suggestion: { backgroundColor: colors.fill, borderColor: colors.fill },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },

@@ -13,7 +13,7 @@ import {
 } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useServices } from '../services/ServicesContext';
 import { createThemedStyles } from './theme';
@@ -24,6 +24,9 @@ const CLOSE_TIMING = { duration: DURATION_MS.scrim };
 const SCRIM_FADE = { animationDuration: DURATION_MS.scrim, animationFillMode: 'forwards' } as const;
 const FADE_IN = { ...SCRIM_FADE, animationName: { from: { opacity: 0 }, to: { opacity: 1 } } };
 const FADE_OUT = { ...SCRIM_FADE, animationName: { from: { opacity: 1 }, to: { opacity: 0 } } };
+
+/** With Reduce Motion the library opens the sheet without a slide, so it fades in. */
+const REDUCED_MOTION_FADE_IN = { ...FADE_IN, animationDuration: DURATION_MS.reducedMotion };
 
 /** Larger than the platforms' scroll thresholds, so that a list or a wheel in the sheet wins a drag. */
 const DRAG_THRESHOLD = 24;
@@ -62,6 +65,7 @@ export function SheetModal({
 }: SheetModalProps): ReactElement {
   const styles = useStyles();
   const { clock } = useServices();
+  const isMotionReduced = useReducedMotion();
   const isParentSheetOpen = useContext(IsParentSheetOpenContext);
   // The library misplaces a sheet whose container and content resize together, so this height ignores the keyboard.
   const columnHeight = Math.max(useWindowDimensions().height, useSafeAreaFrame().height);
@@ -126,7 +130,9 @@ export function SheetModal({
               style={styles.root}
             />
           </Animated.View>
-          <View style={[styles.column, { height: columnHeight }]}>
+          <Animated.View
+            style={[styles.column, { height: columnHeight }, isMotionReduced && REDUCED_MOTION_FADE_IN]}
+          >
             <GorhomBottomSheet
               ref={sheetRef}
               accessible={false}
@@ -146,7 +152,7 @@ export function SheetModal({
                 <IsParentSheetOpenContext value={phase === 'open'}>{children}</IsParentSheetOpenContext>
               </BottomSheetView>
             </GorhomBottomSheet>
-          </View>
+          </Animated.View>
         </View>
       </GestureHandlerRootView>
     </Modal>
