@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { SPACING } from './tokens';
-import { MAX_COMPACT_FONT_SCALE } from './typography';
 
 const HEADER_HEIGHT = 68;
 
@@ -15,12 +14,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text
-        role="heading"
-        variant="display"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.title}
-      >
+      <Text role="heading" variant="display" style={styles.title}>
         {title}
       </Text>
       {children}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import type { ColorToken } from './colors';
 import { useColors } from './theme';
-import { FONT_FAMILY, MAX_FONT_SCALE, TYPOGRAPHY, type FontWeight, type TextVariant } from './typography';
+import { FONT_FAMILY, getMaxFontScale, TYPOGRAPHY, type FontWeight, type TextVariant } from './typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,7 +26,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -5,7 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { useColors } from './theme';
-import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from './typography';
+import { getMaxFontScale, TYPOGRAPHY, type TextVariant } from './typography';
 
 export interface TextInputProps extends NativeTextInputProps {
   accessibilityLabel: string;
@@ -26,7 +26,7 @@ export function TextInput({
   return (
     <NativeTextInput
       aria-label={accessibilityLabel}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.textPrimary}
       {...inputProps}

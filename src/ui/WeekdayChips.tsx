@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { getWeekdayName } from './timeText';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from './tokens';
+import { MAX_COMPACT_FONT_SCALE } from './typography';
 import { useLayout } from './useLayout';
 
 interface WeekdayChipsProps {
@@ -18,8 +19,8 @@ interface WeekdayChipsProps {
 
 export function WeekdayChips({ selectedWeekdays, onChange, fixedWeekday }: WeekdayChipsProps): ReactElement {
   const styles = useStyles();
-  const { contentWidth, isLargeText } = useLayout();
-  const isOneRow = !isLargeText && contentWidth >= WEEKDAYS.length * TOUCH_TARGET_SIZE;
+  const { contentWidth } = useLayout();
+  const isOneRow = contentWidth >= WEEKDAYS.length * TOUCH_TARGET_SIZE;
 
   function toggleWeekday(toggledWeekday: number): void {
     onChange(WEEKDAYS.filter(weekday => selectedWeekdays.includes(weekday) !== (weekday === toggledWeekday)));
@@ -32,7 +33,7 @@ export function WeekdayChips({ selectedWeekdays, onChange, fixedWeekday }: Weekd
         const label = name.slice(0, 2);
         return weekday === fixedWeekday ? (
           <View key={weekday} aria-hidden style={styles.fixedDay}>
-            <Text variant="label" color="textSecondary">
+            <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {label}
             </Text>
           </View>
@@ -43,6 +44,7 @@ export function WeekdayChips({ selectedWeekdays, onChange, fixedWeekday }: Weekd
             accessibilityLabel={name}
             isSelected={selectedWeekdays.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
             style={styles.chip}
           />
         );

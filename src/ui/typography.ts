@@ -37,5 +37,17 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 /** Text follows the system font size up to 200%, the size that WCAG asks for. */
 export const MAX_FONT_SCALE = 2;
 
+/** As in the platforms' own type scales, titles grow less, but never end up smaller than body text. */
+const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title1: 1.3,
+  title2: 1.5,
+  title3: 1.8,
+};
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
+}
+
 /** For text in a control whose size is fixed, such as a tab or a wheel row. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;

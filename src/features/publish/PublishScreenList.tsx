@@ -26,7 +26,7 @@ export function PublishScreenList({ session, payload }: PublishScreenListProps):
         <View style={styles.scanRow}>
           <ScanIndicator />
           <Text variant="headline" style={styles.scanText}>
-            Looking for TVs on this Wi-Fi…
+            Looking for TVs…
           </Text>
         </View>
       </ListGroup>

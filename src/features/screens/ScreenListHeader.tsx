@@ -6,6 +6,10 @@ import { ScanIndicator } from '../../ui/ScanIndicator';
 import { TabHeader } from '../../ui/TabHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useLayout } from '../../ui/useLayout';
+
+/** On a narrower phone the word does not fit beside the title, so the indicator stands alone. */
+const MIN_WIDTH_WITH_LABEL = 320;
 
 interface ScreenListHeaderProps {
   isScanning: boolean;
@@ -13,14 +17,18 @@ interface ScreenListHeaderProps {
 }
 
 export function ScreenListHeader({ isScanning, onAddByAddress }: ScreenListHeaderProps): ReactElement {
+  const { contentWidth, isLargeText } = useLayout();
+  const hasLabel = !isLargeText && contentWidth >= MIN_WIDTH_WITH_LABEL;
   return (
     <TabHeader title="Screens">
       {isScanning && (
-        <View style={styles.scanning}>
+        <View accessible role="status" aria-label="Scanning" style={styles.scanning}>
           <ScanIndicator />
-          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.label}>
-            Scanning…
-          </Text>
+          {hasLabel && (
+            <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.label}>
+              Scanning…
+            </Text>
+          )}
         </View>
       )}
       <IconButton

@@ -75,6 +75,7 @@ export function ItemTextFields({
             value: fields.name,
             writeValue: (name, undoGroup) => model.updateFields({ name }, { undoGroup }),
           })}
+          error={isLargeText ? getMessage('name') : null}
           onSubmitEditing={() => form.focusUnlessInvalid(sizeSlots ? descriptionInputRef : priceInputRef)}
           style={!isLargeText && styles.name}
         />
@@ -91,7 +92,7 @@ export function ItemTextFields({
           />
         )}
       </View>
-      <FieldError message={getMessage('name', 'price')} />
+      <FieldError message={isLargeText ? getMessage('price') : getMessage('name', 'price')} />
       <InlineField
         ref={descriptionInputRef}
         accessibilityLabel="Description"
