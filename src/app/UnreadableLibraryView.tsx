@@ -1,7 +1,9 @@
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { IconCircle } from '../ui/IconCircle';
 import { ProblemView } from './ProblemView';
 
 interface UnreadableLibraryViewProps {
@@ -21,6 +23,7 @@ export function UnreadableLibraryView({ onRetry, onStartEmpty }: UnreadableLibra
       <Button variant="plain" label="Start with an empty library" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <Dialog
+          picture={<IconCircle icon={TriangleAlert} />}
           title="Start with an empty library?"
           message="Your menus and screens won’t appear in the app. The files that couldn’t be opened stay on this phone."
           action={{ label: 'Start empty', variant: 'destructive', onPress: onStartEmpty }}

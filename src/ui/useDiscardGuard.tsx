@@ -1,5 +1,7 @@
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
 import { Dialog } from './Dialog';
+import { IconCircle } from './IconCircle';
 
 interface DiscardGuardOptions {
   hasChanges: boolean;
@@ -27,6 +29,7 @@ export function useDiscardGuard({
     onCloseRequest: hasChanges ? () => setIsConfirming(true) : undefined,
     discardDialog: isConfirming && (
       <Dialog
+        picture={<IconCircle icon={Eraser} />}
         title={title}
         message={message}
         action={{ label: 'Discard', variant: 'destructive', onPress: onDiscard }}

@@ -1,5 +1,7 @@
+import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
 import { Dialog } from '../../ui/Dialog';
+import { IconCircle } from '../../ui/IconCircle';
 
 interface DiscardTextDialogProps {
   message: string;
@@ -10,6 +12,7 @@ interface DiscardTextDialogProps {
 export function DiscardTextDialog({ message, onDiscard, onClose }: DiscardTextDialogProps): ReactElement {
   return (
     <Dialog
+      picture={<IconCircle icon={Eraser} />}
       title="Discard what you entered?"
       message={message}
       action={{ label: 'Discard', variant: 'destructive', onPress: onDiscard }}

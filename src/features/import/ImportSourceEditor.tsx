@@ -1,10 +1,12 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Replace from 'lucide-react-native/icons/replace';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { IconCircle } from '../../ui/IconCircle';
 import { FieldError } from '../../ui/FieldError';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -72,6 +74,7 @@ export function ImportSourceEditor({ flow, onFocusChange }: ImportSourceEditorPr
       </View>
       {isConfirmingReplacement && (
         <Dialog
+          picture={<IconCircle icon={Replace} />}
           title="Replace your text?"
           message="The file takes the place of the text that you entered."
           action={{ label: 'Replace with a file', onPress: source.chooseFile }}

@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { Dialog } from '../../ui/Dialog';
+import { IconCircle } from '../../ui/IconCircle';
 
 interface UnsavedHoursGuardProps {
   hasUnsavedChanges: boolean;
@@ -26,6 +28,7 @@ export function UnsavedHoursGuard({
 
   return (
     <Dialog
+      picture={<IconCircle icon={Clock} />}
       title="Save these hours?"
       message="The TV keeps its current hours until you publish."
       action={{ label: 'Save hours', onPress: saveAndLeave }}

@@ -1,7 +1,9 @@
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Dialog } from '../../../ui/Dialog';
+import { IconCircle } from '../../../ui/IconCircle';
 import { SPACING } from '../../../ui/tokens';
 import { useAndroidBack } from '../../../ui/useAndroidBack';
 import { hasItemDetails } from './createItemModel';
@@ -79,6 +81,7 @@ export function ItemForm({ pageId, itemId, bottomPadding }: ItemFormProps): Reac
       />
       {isDiscardDialogOpen && (
         <Dialog
+          picture={<IconCircle icon={Eraser} />}
           title="Discard this item?"
           message="It needs a name before it can go on the board."
           action={{ label: 'Discard item', variant: 'destructive', onPress: actions.deleteItem }}
