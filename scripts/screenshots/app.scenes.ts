@@ -42,3 +42,15 @@ scene('failed save', async ({ page, phone, venue, capture }) => {
   await expect(page.getByRole('button', { name: 'Retry saving' })).toBeVisible();
   await capture('failed-save');
 });
+
+scene('render error', async ({ page, phone, capture }) => {
+  await phone.launchApp();
+  await page.evaluate(() => {
+    window.previewPhone.services.localization.getDeviceLocale = () => {
+      throw new Error('getDeviceLocale failed');
+    };
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeHidden();
+  await capture('render-error');
+});

@@ -14,6 +14,7 @@ import {
 } from '../../test/e2e/support/editor';
 import { expect, scene } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
+import { suspendNoticeTimers } from './suspendNoticeTimers';
 
 async function openSampleMenu(page: Page, phone: PhoneDriver, name = 'Dinner'): Promise<void> {
   await phone.launchApp({ seed: seeder => seedSampleLibrary(seeder) });
@@ -67,6 +68,7 @@ scene('item actions', async ({ page, phone, capture }) => {
   await capture('move-item');
 
   await getButton(page, 'Close').click();
+  await suspendNoticeTimers(page);
   await getButton(page, 'Delete item').click();
   await capture('deleted');
 });
@@ -178,6 +180,7 @@ scene('limits', async ({ page, phone, capture }) => {
   };
   await phone.launchApp({ seed: ({ library }) => library.createMenu(draft) });
   await openEditor(page, title);
+  await suspendNoticeTimers(page);
   await getButton(page, 'Add item').click();
   await capture('limits-list');
 

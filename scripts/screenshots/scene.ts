@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { waitForBoards } from '../../dev/preview/driver/waitForBoards';
 import { PROJECT_DIRECTORY } from '../../dev/preview/vite/directories';
+import { findControlViolations } from '../../test/e2e/support/findControlViolations';
 import { expect, test } from '../../test/e2e/support/fixtures';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/screenshots');
@@ -25,7 +26,10 @@ async function waitForStableFrame(page: Page): Promise<void> {
 }
 
 interface SceneFixtures {
-  /** Writes `output/screenshots/<project>/<scenes file>-<name>.png` once the picture has stopped changing. */
+  /**
+   * Writes `output/screenshots/<project>/<scenes file>-<name>.png` once the picture has stopped changing, and fails
+   * the scene if a control lacks a role, a label or a full touch target.
+   */
   capture(name: string): Promise<void>;
 }
 
@@ -50,6 +54,7 @@ export const scene = test.extend<SceneFixtures>({
       await waitForStableFrame(page);
       const fileName = `${path.basename(file, '.scenes.ts')}-${name}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, fileName), caret: 'initial' });
+      expect.soft(await findControlViolations(page), `controls in ${fileName}`).toEqual([]);
     });
   },
 });

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { createStarterDraft } from '../../src/domain/starters/createStarterDraft';
 import { expect, scene, SCENE_TIME_MS } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
 import { seedWeekHours } from './seedWeekHours';
+import { suspendNoticeTimers } from './suspendNoticeTimers';
 
 const DAY_MS = 86_400_000;
 
@@ -74,6 +76,7 @@ scene('detail', async ({ page, phone, venue, capture }) => {
   await page.getByRole('button', { name: /^Front Bar/ }).click();
   await capture('detail');
 
+  await suspendNoticeTimers(page);
   await page.getByRole('button', { name: 'Identify' }).click();
   await capture('identify');
   await page.getByRole('button', { name: 'Forget' }).click();
@@ -100,4 +103,39 @@ scene('detail with notices', async ({ page, phone, venue, capture }) => {
   await capture('wrong-clock');
   await page.getByRole('button', { name: 'Forget' }).scrollIntoViewIfNeeded();
   await capture('portrait-rotation');
+});
+
+scene('empty without Wi-Fi', async ({ page, phone, capture }) => {
+  await phone.launchApp({ device: { connectionType: 'cellular' } });
+  await openScreensTab(page);
+  await capture('empty-no-wifi');
+});
+
+scene('detail without a menu', async ({ page, phone, venue, capture }) => {
+  const tv = await venue.startTv({ name: 'Counter' });
+  await phone.launchApp({ seed: seeder => seeder.addScreen(tv) });
+  await openScreensTab(page);
+  await page.getByRole('button', { name: /^Counter/ }).click();
+  await capture('detail-no-menu');
+
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await capture('rename-discard');
+});
+
+scene('detail after a failed publish', async ({ page, phone, venue, capture }) => {
+  const tv = await venue.startTv({ name: 'Counter' });
+  await phone.launchApp({
+    async seed(seeder) {
+      await seeder.publishMenu(seeder.library.createMenu(createStarterDraft('cafe', 'GBP')), tv);
+      await tv.powerOff();
+    },
+  });
+  await page.getByRole('button', { name: 'Publish Cafe' }).click();
+  await page.getByRole('button', { name: 'Publish to 1 screen' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await openScreensTab(page);
+  await page.getByRole('button', { name: /^Counter/ }).click();
+  await capture('detail-failed-publish');
 });
