@@ -1,12 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import { BottomSheet } from '../../ui/BottomSheet';
-import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
-import { Text } from '../../ui/Text';
-import { createThemedStyles } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { RowDivider, SearchResultList } from '../../ui/SearchResultList';
 import { useDeviceLocale } from '../../ui/useDeviceLocale';
 import { useSheet } from '../../ui/useSheet';
 import { getTimezoneCity, searchTimezones, selectTimezoneName } from './timezones';
@@ -17,12 +13,7 @@ interface TimezoneSheetProps {
   onClose: () => void;
 }
 
-function RowDivider(): ReactElement {
-  return <Divider inset={SPACING.padding} />;
-}
-
 export function TimezoneSheet({ timezone, onSelect, onClose }: TimezoneSheetProps): ReactElement {
-  const styles = useStyles();
   const { sheetRef, closeSheet } = useSheet();
   const deviceTimezone = useDeviceLocale().timezone;
   const [query, setQuery] = useState('');
@@ -55,17 +46,11 @@ export function TimezoneSheet({ timezone, onSelect, onClose }: TimezoneSheetProp
       onClose={onClose}
     >
       <SearchField label="Search cities and countries" value={query} onChangeText={setQuery} />
-      <FlatList
+      <SearchResultList
         data={zones}
         keyExtractor={zone => zone.name}
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={RowDivider}
         ListHeaderComponent={query === '' ? deviceRow : null}
-        ListEmptyComponent={
-          <Text color="textSecondary" align="center" style={styles.emptyText}>
-            No time zone matches. Try your country or the nearest big city.
-          </Text>
-        }
+        emptyMessage="No time zone matches. Try your country or the nearest big city."
         renderItem={({ item: zone }) => (
           <ListRow
             title={getTimezoneCity(zone.name)}
@@ -74,13 +59,7 @@ export function TimezoneSheet({ timezone, onSelect, onClose }: TimezoneSheetProp
             onPress={() => selectTimezone(selectTimezoneName(zone))}
           />
         )}
-        style={styles.list}
       />
     </BottomSheet>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  list: { flexGrow: 0, borderRadius: RADIUS.group, backgroundColor: colors.surface },
-  emptyText: { padding: SPACING.large },
-}));

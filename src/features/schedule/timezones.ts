@@ -1,23 +1,22 @@
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 import { IANAZone } from 'luxon';
+import { matchesQuery } from '../matchesQuery';
 
-function normalizeSearchText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('_', ' ').toLowerCase();
+function replaceUnderscores(text: string): string {
+  return text.replaceAll('_', ' ');
 }
 
 /** Returns "New York" for "America/New_York". */
 export function getTimezoneCity(timezone: string): string {
-  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return replaceUnderscores(timezone.slice(timezone.lastIndexOf('/') + 1));
 }
 
 /** Returns the zones whose cities, country or names contain every word of `query`, sorted by city. */
 export function searchTimezones(query: string): RawTimeZone[] {
-  const words = normalizeSearchText(query).split(/\s+/);
   return rawTimeZones
     .filter(zone => {
       const names = [zone.name, zone.countryName, zone.alternativeName, ...zone.mainCities, ...zone.group];
-      const text = normalizeSearchText(names.join(' '));
-      return words.every(word => text.includes(word));
+      return matchesQuery(replaceUnderscores(names.join(' ')), replaceUnderscores(query));
     })
     .sort((a, b) => (getTimezoneCity(a.name) < getTimezoneCity(b.name) ? -1 : 1));
 }

@@ -1,13 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import { formatPrice } from '../../domain/formatPrice';
 import { BottomSheet } from '../../ui/BottomSheet';
-import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
+import { SearchResultList } from '../../ui/SearchResultList';
 import { Text } from '../../ui/Text';
-import { createThemedStyles } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
 import { useDeviceLocale } from '../../ui/useDeviceLocale';
 import { useHaptics } from '../../ui/useHaptics';
 import { useSheet } from '../../ui/useSheet';
@@ -25,12 +22,7 @@ interface CurrencySheetProps {
   onClose: () => void;
 }
 
-function RowDivider(): ReactElement {
-  return <Divider inset={SPACING.padding} />;
-}
-
 export function CurrencySheet({ pinnedCurrency, onSelect, onClose }: CurrencySheetProps): ReactElement {
-  const styles = useStyles();
   const { sheetRef, closeSheet } = useSheet();
   const triggerHaptic = useHaptics();
   const { locale, currency: deviceCurrency } = useDeviceLocale();
@@ -69,26 +61,14 @@ export function CurrencySheet({ pinnedCurrency, onSelect, onClose }: CurrencyShe
       onClose={onClose}
     >
       <SearchField label="Search currencies" value={query} onChangeText={setQuery} />
-      <FlatList
+      <SearchResultList
         data={currencies.filter(currency => matchesCurrency(currency ?? deviceCurrency, query))}
         keyExtractor={currency => currency ?? 'device'}
         renderItem={renderRow}
-        ItemSeparatorComponent={RowDivider}
-        ListEmptyComponent={
-          <Text color="textSecondary" align="center" style={styles.emptyText}>
-            No currency matches that. Try its name or its three-letter code.
-          </Text>
-        }
+        emptyMessage="No currency matches that. Try its name or its three-letter code."
         windowSize={LIST_WINDOW_SIZE}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        style={styles.list}
       />
     </BottomSheet>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  list: { flexGrow: 0, borderRadius: RADIUS.group, backgroundColor: colors.surface },
-  emptyText: { padding: SPACING.margin },
-}));

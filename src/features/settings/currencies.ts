@@ -1,5 +1,6 @@
 import { formatPrice } from '../../domain/formatPrice';
 import type { PriceFormat } from '../../domain/priceFormat';
+import { matchesQuery } from '../matchesQuery';
 import currencyNames from './currencyNames.json';
 
 /** In order of name. */
@@ -31,14 +32,7 @@ export function listCurrencies(pinnedCurrency: string | null, deviceCurrency: st
   ];
 }
 
-function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
-
 /** True if each word of `query` is in the currency's name or code, ignoring case and accents. */
 export function matchesCurrency(currency: string, query: string): boolean {
-  const searchedText = foldText(`${getCurrencyName(currency)} ${currency}`);
-  return foldText(query)
-    .split(/\s+/)
-    .every(word => searchedText.includes(word));
+  return matchesQuery(`${getCurrencyName(currency)} ${currency}`, query);
 }

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+import { Divider } from './Divider';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { RADIUS, SPACING } from './tokens';
+
+interface SearchResultListProps<Item> extends FlatListProps<Item> {
+  /** Shown when `data` is empty. */
+  emptyMessage: string;
+}
+
+export function RowDivider(): ReactElement {
+  return <Divider inset={SPACING.padding} />;
+}
+
+/** The virtualized rows under a `SearchField`, in a sheet that does not scroll itself. */
+export function SearchResultList<Item>({
+  emptyMessage,
+  ...listProps
+}: SearchResultListProps<Item>): ReactElement {
+  const styles = useStyles();
+  return (
+    <FlatList
+      {...listProps}
+      ItemSeparatorComponent={RowDivider}
+      ListEmptyComponent={
+        <Text color="textSecondary" align="center" style={styles.emptyText}>
+          {emptyMessage}
+        </Text>
+      }
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  list: { flexGrow: 0, borderRadius: RADIUS.group, backgroundColor: colors.surface },
+  emptyText: { padding: SPACING.margin },
+}));
