@@ -8,7 +8,6 @@ import { createThemedStyles } from './theme';
 import { OUTLINE_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
 import { MAX_FONT_SCALE } from './typography';
-import { useHaptics } from './useHaptics';
 import { useTransitionStyle } from './useTransitionStyle';
 
 interface ChipProps {
@@ -33,7 +32,6 @@ export function Chip({
   style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const triggerHaptic = useHaptics();
   const transitionStyle = useTransitionStyle(['backgroundColor', 'borderColor']);
   const isSuggestion = isSelected === undefined;
   const unselectedColor = isSuggestion ? 'textPrimary' : 'textSecondary';
@@ -42,10 +40,8 @@ export function Chip({
       role={isSuggestion ? 'button' : 'checkbox'}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
-      onPress={() => {
-        triggerHaptic('selection');
-        onPress();
-      }}
+      haptic="selection"
+      onPress={onPress}
       style={[styles.chip, style]}
     >
       <Animated.View

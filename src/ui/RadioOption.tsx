@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Touchable, type TouchableProps } from './Touchable';
-import { useHaptics } from './useHaptics';
 
 interface RadioOptionProps extends Pick<TouchableProps, 'onPress' | 'style' | 'children'> {
   accessibilityLabel: string;
@@ -11,20 +10,15 @@ interface RadioOptionProps extends Pick<TouchableProps, 'onPress' | 'style' | 'c
 export function RadioOption({
   accessibilityLabel,
   isSelected,
-  onPress,
   ...touchableProps
 }: RadioOptionProps): ReactElement {
-  const triggerHaptic = useHaptics();
   return (
     <Touchable
       {...touchableProps}
       role="radio"
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
-      onPress={() => {
-        triggerHaptic('selection');
-        onPress();
-      }}
+      haptic="selection"
     />
   );
 }

@@ -6,7 +6,6 @@ import { Icon, ICON_SIZE } from './Icon';
 import { useColors } from './theme';
 import { RADIUS, TOUCH_TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
-import { useHaptics } from './useHaptics';
 import { useTransitionStyle } from './useTransitionStyle';
 
 const TRACK_WIDTH = 48;
@@ -35,7 +34,6 @@ export function Switch({
   isDisabled,
 }: SwitchProps): ReactElement {
   const colors = useColors();
-  const triggerHaptic = useHaptics();
   const transitionStyle = useTransitionStyle(['backgroundColor', 'transform']);
   const { thumbColor, haptic } = TONES[tone];
   const thumbStyle = {
@@ -48,10 +46,8 @@ export function Switch({
       aria-label={accessibilityLabel}
       aria-checked={isOn}
       isDisabled={isDisabled}
-      onPress={() => {
-        triggerHaptic(haptic);
-        onChange(!isOn);
-      }}
+      haptic={haptic}
+      onPress={() => onChange(!isOn)}
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <Animated.View

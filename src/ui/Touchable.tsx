@@ -1,7 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type Role, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import type { HapticEvent } from '../services/Haptics';
 import { DURATION_MS } from './tokens';
+import { useHaptics } from './useHaptics';
 import { useTransitionStyle } from './useTransitionStyle';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -15,6 +17,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   isDisabled?: boolean;
   /** `dim` suits full-width rows, whose edges should not move. */
   feedback?: keyof typeof PRESSED_STYLES;
+  /** Triggered before `onPress`. */
+  haptic?: HapticEvent;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -26,9 +30,11 @@ export function Touchable({
   onPressOut,
   isDisabled = false,
   feedback = 'scale',
+  haptic,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const triggerHaptic = useHaptics();
   const [isPressed, setIsPressed] = useState(false);
   const transitionStyle = useTransitionStyle(['transform', 'opacity'], DURATION_MS.press);
   const pressedStyle = PRESSED_STYLES[useReducedMotion() ? 'dim' : feedback];
@@ -36,7 +42,10 @@ export function Touchable({
     <AnimatedPressable
       {...pressableProps}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        if (haptic) triggerHaptic(haptic);
+        onPress();
+      }}
       onPressIn={event => {
         setIsPressed(true);
         onPressIn?.(event);

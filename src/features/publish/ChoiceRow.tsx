@@ -5,7 +5,6 @@ import { Checkbox } from '../../ui/Checkbox';
 import { Icon } from '../../ui/Icon';
 import { StatusDot } from '../../ui/StatusDot';
 import { Touchable } from '../../ui/Touchable';
-import { useHaptics } from '../../ui/useHaptics';
 import { PublishRowContent, ROW_THUMBNAIL_WIDTH } from './PublishRowContent';
 import { listChoiceTexts } from './rowText';
 import { ScreenThumbnail } from './ScreenThumbnail';
@@ -25,7 +24,6 @@ export function ChoiceRow({
   canSend,
   onToggle,
 }: ChoiceRowProps): ReactElement {
-  const triggerHaptic = useHaptics();
   const texts = listChoiceTexts(screen, isSelected, payload);
   const isOnline = screen.connection === 'online';
   const labelParts = [screen.name, ...(isOnline ? ['Online'] : []), ...texts.map(({ text }) => text)];
@@ -37,10 +35,8 @@ export function ChoiceRow({
       aria-checked={isSelected}
       feedback="dim"
       isDisabled={!canSend || !screen.isCompatible}
-      onPress={() => {
-        triggerHaptic('selection');
-        onToggle();
-      }}
+      haptic="selection"
+      onPress={onToggle}
     >
       <PublishRowContent
         thumbnail={<ScreenThumbnail screen={screen} width={ROW_THUMBNAIL_WIDTH} overlayIcon={null} />}

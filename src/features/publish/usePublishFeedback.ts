@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { PayloadMenu } from '../../protocol/menuPayload';
-import { useServices } from '../../services/ServicesContext';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useHaptics } from '../../ui/useHaptics';
 import type { SheetText } from './getSheetText';
 import { getStateText } from './rowText';
 import type { PublishSession } from './usePublishSession';
@@ -12,14 +12,14 @@ export function usePublishFeedback(
   sheetText: SheetText,
   menu: PayloadMenu,
 ): void {
-  const { haptics } = useServices();
+  const triggerHaptic = useHaptics();
   const failures = entries
     .filter(entry => phase === 'failed' && entry.state?.status === 'failed')
     .map(({ screen, state }) => `${screen.name}: ${getStateText(state, menu).text}`);
 
   useAnnouncement(phase === 'choosing' ? null : [sheetText.title, ...failures, sheetText.message].join('\n'));
   useEffect(() => {
-    if (phase === 'published') haptics.triggerFeedback('success');
-    if (phase === 'failed') haptics.triggerFeedback('error');
-  }, [phase, haptics]);
+    if (phase === 'published') triggerHaptic('success');
+    if (phase === 'failed') triggerHaptic('error');
+  }, [phase, triggerHaptic]);
 }

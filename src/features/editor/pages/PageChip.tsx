@@ -7,7 +7,6 @@ import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { useHaptics } from '../../../ui/useHaptics';
 import { useEditorSession, useEditorState, usePageQuery } from '../EditorSessionContext';
 import { getPageName } from '../editorWording';
 
@@ -16,7 +15,6 @@ const LONG_PRESS_DELAY_MS = 300;
 
 export function PageChip({ id, isDragging, startDrag, moveActionProps }: SortableRow): ReactElement | null {
   const styles = useStyles();
-  const triggerHaptic = useHaptics();
   const session = useEditorSession();
   const isSelected = useEditorState(state => state.pageId === id);
   const chip = usePageQuery(id, page => ({ name: getPageName(page), isTimed: page.timeWindow !== null }));
@@ -31,8 +29,8 @@ export function PageChip({ id, isDragging, startDrag, moveActionProps }: Sortabl
       {...moveActionProps}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={startDrag}
+      haptic="selection"
       onPress={() => {
-        triggerHaptic('selection');
         session.updateState({ isPlaying: false });
         session.showSlide(id);
       }}
