@@ -5,12 +5,11 @@ import type { ColorToken } from './colors';
 import { Icon } from './Icon';
 import { useColors } from './theme';
 import { RADIUS, TOUCH_TARGET_SIZE } from './tokens';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'onPressOut'> {
   icon: LucideIcon;
   accessibilityLabel: string;
-  onPress: () => void;
   background?: 'transparent' | 'fill' | 'previewFill';
   color?: ColorToken;
   isIconFilled?: boolean;
@@ -21,12 +20,12 @@ interface IconButtonProps {
 export function IconButton({
   icon,
   accessibilityLabel,
-  onPress,
   background = 'transparent',
   color,
   isIconFilled,
   isDisabled,
   style,
+  ...pressHandlers
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
@@ -35,7 +34,7 @@ export function IconButton({
       aria-label={accessibilityLabel}
       isDisabled={isDisabled}
       feedback={background === 'transparent' ? 'dim' : 'scale'}
-      onPress={onPress}
+      {...pressHandlers}
       style={[styles.button, { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
     >
       <Icon icon={icon} color={color} isFilled={isIconFilled} />

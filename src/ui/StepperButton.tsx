@@ -1,10 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../services/ServicesContext';
-import { Icon } from './Icon';
-import { TOUCH_TARGET_SIZE } from './tokens';
-import { Touchable } from './Touchable';
+import { IconButton } from './IconButton';
 
 const REPEAT_INTERVAL_MS = 90;
 
@@ -47,30 +44,16 @@ export function StepperButton({
   }, [clock, isHeld]);
 
   return (
-    <Touchable
-      role="button"
-      aria-label={accessibilityLabel}
+    <IconButton
+      icon={icon}
+      accessibilityLabel={accessibilityLabel}
       isDisabled={isDisabled}
-      feedback="dim"
       onPress={() => {
         onStep();
         onStepEnd();
       }}
       onLongPress={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
-      style={[styles.button, isDisabled && styles.disabled]}
-    >
-      <Icon icon={icon} />
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  disabled: { opacity: 0.35 },
-});
