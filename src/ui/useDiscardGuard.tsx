@@ -1,11 +1,9 @@
-import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
-import { Dialog } from './Dialog';
-import { IconCircle } from './IconCircle';
+import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardGuardOptions {
   hasChanges: boolean;
-  title: string;
+  title?: string;
   message: string;
   onDiscard: () => void;
 }
@@ -28,12 +26,10 @@ export function useDiscardGuard({
   return {
     onCloseRequest: hasChanges ? () => setIsConfirming(true) : undefined,
     discardDialog: isConfirming && (
-      <Dialog
-        picture={<IconCircle icon={Eraser} />}
+      <DiscardDialog
         title={title}
         message={message}
-        action={{ label: 'Discard', variant: 'destructive', onPress: onDiscard }}
-        cancelLabel="Keep editing"
+        onDiscard={onDiscard}
         onClose={() => setIsConfirming(false)}
       />
     ),

@@ -7,9 +7,9 @@ import { useLibrary } from '../../store/LibraryContext';
 import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { announceMessage } from '../../ui/useAnnouncement';
+import { useDiscardGuard } from '../../ui/useDiscardGuard';
 import { useSheet } from '../../ui/useSheet';
 import { formatCount } from '../../ui/wording';
-import { DiscardTextDialog } from './DiscardTextDialog';
 import { createExtraMenus, groupExtraPages } from './extraMenus';
 import { getReviewTitles } from './getReviewTitles';
 import { ImportFooter } from './ImportFooter';
@@ -34,7 +34,11 @@ export function ImportIntoPageSheet({ pageId, onClose }: ImportIntoPageSheetProp
   const flow = useImportFlow();
   const { sheetRef, closeSheet } = useSheet();
   const undoGroup = useId();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { onCloseRequest, discardDialog } = useDiscardGuard({
+    hasChanges: flow.source.isEdited,
+    message: 'The items haven’t been added yet.',
+    onDiscard: closeSheet,
+  });
   // Nothing else can edit the menu while this modal sheet is open.
   const [menu] = useState(() => library.listMenus().find(candidate => findPage(candidate, pageId)));
   const page = menu && findPage(menu, pageId);
@@ -78,7 +82,7 @@ export function ImportIntoPageSheet({ pageId, onClose }: ImportIntoPageSheetProp
         />
       }
       onClose={onClose}
-      onCloseRequest={flow.source.isEdited ? () => setIsConfirmingDiscard(true) : undefined}
+      onCloseRequest={onCloseRequest}
     >
       {flow.isReviewing ? (
         <ImportReview flow={flow} pages={pages} extraPages={plan.extraPages}>
@@ -98,13 +102,7 @@ export function ImportIntoPageSheet({ pageId, onClose }: ImportIntoPageSheetProp
       ) : (
         <ImportSourceEditor flow={flow} />
       )}
-      {isConfirmingDiscard && (
-        <DiscardTextDialog
-          message="The items haven’t been added yet."
-          onDiscard={closeSheet}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
+      {discardDialog}
     </BottomSheet>
   );
 }

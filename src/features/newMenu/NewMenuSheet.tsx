@@ -4,7 +4,7 @@ import { useLibrary } from '../../store/LibraryContext';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { useSheet } from '../../ui/useSheet';
-import { DiscardTextDialog } from '../import/DiscardTextDialog';
+import { DiscardDialog } from '../../ui/DiscardDialog';
 import { createExtraMenus } from '../import/extraMenus';
 import { getReviewTitles } from '../import/getReviewTitles';
 import { ImportFooter } from '../import/ImportFooter';
@@ -78,7 +78,7 @@ export function NewMenuSheet({ initialMode, onClose, onCreated }: NewMenuSheetPr
         <NewMenuFields form={form} flow={flow} />
       )}
       {discardingAction && (
-        <DiscardTextDialog
+        <DiscardDialog
           message={
             discardingAction === 'close'
               ? 'This menu hasn’t been created yet.'

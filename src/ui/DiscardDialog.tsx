@@ -1,19 +1,25 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
-import { Dialog } from '../../ui/Dialog';
-import { IconCircle } from '../../ui/IconCircle';
+import { Dialog } from './Dialog';
+import { IconCircle } from './IconCircle';
 
-interface DiscardTextDialogProps {
+interface DiscardDialogProps {
+  title?: string;
   message: string;
   onDiscard: () => void;
   onClose: () => void;
 }
 
-export function DiscardTextDialog({ message, onDiscard, onClose }: DiscardTextDialogProps): ReactElement {
+export function DiscardDialog({
+  title = 'Discard what you entered?',
+  message,
+  onDiscard,
+  onClose,
+}: DiscardDialogProps): ReactElement {
   return (
     <Dialog
       picture={<IconCircle icon={Eraser} />}
-      title="Discard what you entered?"
+      title={title}
       message={message}
       action={{ label: 'Discard', variant: 'destructive', onPress: onDiscard }}
       cancelLabel="Keep editing"
