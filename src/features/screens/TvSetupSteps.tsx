@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { FactRow } from '../../ui/FactRow';
 import { Text } from '../../ui/Text';
-import { createThemedStyles } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
-
-const NUMBER_SIZE = 36;
+import { SPACING } from '../../ui/tokens';
 
 const STEPS = [
   {
@@ -16,39 +14,23 @@ const STEPS = [
 ];
 
 export function TvSetupSteps(): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.steps}>
       {STEPS.map(({ title, detail }, index) => (
-        <View key={title} accessible style={styles.step}>
-          <View style={styles.number}>
+        <FactRow
+          key={title}
+          marker={
             <Text variant="title3" allowFontScaling={false}>
               {index + 1}
             </Text>
-          </View>
-          <View style={styles.text}>
-            <Text variant="headline">{title}</Text>
-            <Text variant="callout" color="textSecondary">
-              {detail}
-            </Text>
-          </View>
-        </View>
+          }
+          title={title}
+          detail={detail}
+          isCompact
+        />
       ))}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  steps: { gap: SPACING.margin },
-  step: { flexDirection: 'row', gap: SPACING.group },
-  number: {
-    width: NUMBER_SIZE,
-    height: NUMBER_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginTop: SPACING.tiny,
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.fill,
-  },
-  text: { flex: 1 },
-}));
+const styles = StyleSheet.create({ steps: { gap: SPACING.margin } });
