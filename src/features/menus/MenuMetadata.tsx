@@ -3,11 +3,8 @@ import type { MenuDocument } from '../../domain/menuDocument';
 import { Text } from '../../ui/Text';
 import { formatRelativeTime } from '../../ui/timeText';
 import { useCurrentTime } from '../../ui/useCurrentTime';
-import { useLayout } from '../../ui/useLayout';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 import { formatCount } from '../../ui/wording';
-
-/** On a narrower phone the full text would wrap beside the Publish button. */
-const MIN_FULL_TEXT_WIDTH = 320;
 
 interface MenuMetadataProps {
   menu: MenuDocument;
@@ -18,9 +15,8 @@ interface MenuMetadataProps {
 /** Shows the page count and the time of the last edit. */
 export function MenuMetadata({ menu, isCompact = false }: MenuMetadataProps): ReactElement {
   const time = formatRelativeTime(menu.updatedAt, useCurrentTime());
-  const { contentWidth, isLargeText } = useLayout();
-  const hasRoom = !isCompact && !isLargeText && contentWidth >= MIN_FULL_TEXT_WIDTH;
-  const editText = hasRoom ? `Edited ${time}` : time.charAt(0).toUpperCase() + time.slice(1);
+  const isNarrow = useHasNarrowRows();
+  const editText = isCompact || isNarrow ? time.charAt(0).toUpperCase() + time.slice(1) : `Edited ${time}`;
   return (
     <Text variant="footnote" color="textSecondary">
       {`${formatCount(menu.pages.length, 'page')} · ${editText}`}

@@ -8,16 +8,13 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useDeviceLocale } from '../../ui/useDeviceLocale';
-import { useLayout } from '../../ui/useLayout';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 import { describeClosedDays, describeCurrentState } from './scheduleText';
 import { useDisplaySettings } from './useDisplaySettings';
 import { useLocalTime } from './useLocalTime';
 import { WeekSummary } from './WeekSummary';
 
 const TITLE = 'Opening hours';
-
-/** On a narrower phone the summary's bars leave no room for the text. */
-const MIN_SUMMARY_CONTENT_WIDTH = 320;
 
 interface OpeningHoursRowProps {
   screenId: string;
@@ -28,7 +25,7 @@ export function OpeningHoursRow({ screenId, onPress }: OpeningHoursRowProps): Re
   const { schedule } = useDisplaySettings(screenId);
   const localTime = useLocalTime(schedule.timezone);
   const { uses24HourClock } = useDeviceLocale();
-  const { contentWidth, isLargeText } = useLayout();
+  const isNarrow = useHasNarrowRows();
   if (schedule.days.length === 0) return <ListRow title={TITLE} value="Always open" onPress={onPress} />;
 
   const isOpen = localTime && getScheduleState(schedule, localTime) === 'open';
@@ -53,9 +50,7 @@ export function OpeningHoursRow({ screenId, onPress }: OpeningHoursRowProps): Re
           {closedDaysText}
         </Text>
       </View>
-      {!isLargeText && contentWidth >= MIN_SUMMARY_CONTENT_WIDTH && (
-        <WeekSummary days={schedule.days} currentWeekday={localTime?.weekday} />
-      )}
+      {!isNarrow && <WeekSummary days={schedule.days} currentWeekday={localTime?.weekday} />}
       <Icon icon={ChevronRight} size={ICON_SIZE.small} color="textSecondary" />
     </Touchable>
   );

@@ -8,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useCurrentTime } from '../../ui/useCurrentTime';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 import { useLayout } from '../../ui/useLayout';
 import { MenuThumbnail } from '../menus/MenuThumbnail';
 import type { ScreenStatus } from '../status/ScreenStatus';
@@ -15,7 +16,6 @@ import { describeLastPublish } from './screenText';
 
 const THUMBNAIL_WIDTH_FRACTION = 0.32;
 const MAX_THUMBNAIL_WIDTH = 140;
-const MIN_THUMBNAIL_CONTENT_WIDTH = 320;
 
 interface AssignedMenuRowProps {
   screen: ScreenStatus;
@@ -24,7 +24,8 @@ interface AssignedMenuRowProps {
 
 export function AssignedMenuRow({ screen, onPress }: AssignedMenuRowProps): ReactElement {
   const currentTime = useCurrentTime();
-  const { contentWidth, isLargeText } = useLayout();
+  const { contentWidth } = useLayout();
+  const isNarrow = useHasNarrowRows();
   const { assignedMenu, publishedMenu, isOutOfDate } = screen;
   if (!assignedMenu) {
     const subtitle = publishedMenu ? `The TV keeps playing ${publishedMenu.name}` : undefined;
@@ -44,9 +45,7 @@ export function AssignedMenuRow({ screen, onPress }: AssignedMenuRowProps): Reac
       onPress={onPress}
       style={styles.row}
     >
-      {!isLargeText && contentWidth >= MIN_THUMBNAIL_CONTENT_WIDTH && (
-        <MenuThumbnail menuId={assignedMenu.id} width={thumbnailWidth} />
-      )}
+      {!isNarrow && <MenuThumbnail menuId={assignedMenu.id} width={thumbnailWidth} />}
       <View style={styles.text}>
         <View style={styles.nameRow}>
           <Text variant="title3" numberOfLines={1} style={styles.name}>

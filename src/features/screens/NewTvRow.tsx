@@ -4,14 +4,13 @@ import { Button } from '../../ui/Button';
 import { StatusDot } from '../../ui/StatusDot';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-import { useLayout } from '../../ui/useLayout';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 import { ScreenThumbnail } from '../publish/ScreenThumbnail';
 import type { ScreenStatus } from '../status/ScreenStatus';
 import { CONNECTION_LABELS } from './screenText';
 
 const ROW_HEIGHT = 72;
 const THUMBNAIL_WIDTH = 72;
-const MIN_THUMBNAIL_CONTENT_WIDTH = 320;
 
 interface NewTvRowProps {
   screen: ScreenStatus;
@@ -19,8 +18,7 @@ interface NewTvRowProps {
 }
 
 export function NewTvRow({ screen, onSetUp }: NewTvRowProps): ReactElement {
-  const { contentWidth, isLargeText } = useLayout();
-  const hasThumbnail = !isLargeText && contentWidth >= MIN_THUMBNAIL_CONTENT_WIDTH;
+  const hasThumbnail = !useHasNarrowRows();
   const label = `New TV found, ${screen.name}, ${CONNECTION_LABELS[screen.connection].toLowerCase()}`;
   return (
     <View style={styles.row}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '../../ui/ListRow';
 import { usePriceFormat } from '../usePriceFormat';
 import { describeCurrency } from './currencies';
-import { useHasNarrowRows } from './useHasNarrowRows';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 
 /** The length of "Australian dollar ($)". A longer description would break the title beside it. */
 const MAX_INLINE_LENGTH = 21;

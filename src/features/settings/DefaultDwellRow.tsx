@@ -5,7 +5,7 @@ import { DwellStepper, getDwellErrorMessage } from '../../ui/DwellStepper';
 import { FieldError } from '../../ui/FieldError';
 import { ListRow } from '../../ui/ListRow';
 import { SPACING } from '../../ui/tokens';
-import { useHasNarrowRows } from './useHasNarrowRows';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 
 const TITLE = 'Time per page';
 

@@ -1,8 +1,8 @@
-import { useLayout } from '../../ui/useLayout';
+import { useLayout } from './useLayout';
 
 const MIN_WIDE_ROW_WIDTH = 320;
 
-/** True when a row's title and its value or control do not fit side by side. */
+/** True when a row's text does not fit beside its picture, value or control. */
 export function useHasNarrowRows(): boolean {
   const { contentWidth, isLargeText } = useLayout();
   return isLargeText || contentWidth < MIN_WIDE_ROW_WIDTH;
