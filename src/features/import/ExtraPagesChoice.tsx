@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImportedPage } from '../../domain/import/importResult';
-import { MAX_PAGES_PER_MENU } from '../../domain/menu';
 import { Banner } from '../../ui/Banner';
 import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { PAGE_LIMIT_TITLE } from '../limitWording';
 import { groupExtraPages } from './extraMenus';
 import { formatPageSummary } from './getReviewTitles';
 
@@ -26,10 +26,7 @@ export function ExtraPagesChoice({ extraPages, shouldKeep, onChange }: ExtraPage
     omittedPages.length > 0 && `${formatPageSummary(omittedPages)} will be left out.`,
   ];
   return (
-    <Banner
-      title={`A menu holds up to ${MAX_PAGES_PER_MENU} pages`}
-      message={sentences.filter(Boolean).join(' ')}
-    >
+    <Banner title={PAGE_LIMIT_TITLE} message={sentences.filter(Boolean).join(' ')}>
       <View style={styles.choice}>
         <Text aria-hidden variant="label" style={styles.label}>
           Create {menuText}

@@ -2,7 +2,6 @@ import { useId, useState, type ReactElement } from 'react';
 import { countItems } from '../../domain/import/importResult';
 import { planPageImport, type PageImportPlan } from '../../domain/import/planPageImport';
 import { findPage } from '../../domain/menuDocument';
-import { MAX_ITEMS_PER_PAGE } from '../../domain/page';
 import { useLibrary } from '../../store/LibraryContext';
 import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -10,6 +9,7 @@ import { announceMessage } from '../../ui/useAnnouncement';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
 import { useSheet } from '../../ui/useSheet';
 import { formatCount } from '../../ui/wording';
+import { ITEM_LIMIT_TITLE } from '../limitWording';
 import { createExtraMenus, groupExtraPages } from './extraMenus';
 import { getReviewTitles } from './getReviewTitles';
 import { ImportFooter } from './ImportFooter';
@@ -88,7 +88,7 @@ export function ImportIntoPageSheet({ pageId, onClose }: ImportIntoPageSheetProp
         <ImportReview flow={flow} pages={pages} extraPages={plan.extraPages}>
           {overflowCount > 0 && (
             <Banner
-              title={`A page holds up to ${MAX_ITEMS_PER_PAGE} items`}
+              title={ITEM_LIMIT_TITLE}
               message={`This page has no room for the last ${formatCount(overflowCount, 'item')}.`}
             />
           )}

@@ -3,6 +3,7 @@ import { isWithinLength } from '../../domain/text';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/weekTime';
 import { formatRelativeTime } from '../../ui/timeText';
 import { formatCount } from '../../ui/wording';
+import { formatLengthLimit } from '../limitWording';
 import type { ScreenStatus } from '../status/ScreenStatus';
 
 export const CONNECTION_LABELS = { online: 'Online', offline: 'Offline', unknown: 'No Wi-Fi' };
@@ -43,5 +44,5 @@ export function getScreenNameError(name: string): string | null {
   if (name === '') return 'Give this screen a name.';
   return isWithinLength(name, MAX_SCREEN_NAME_LENGTH)
     ? null
-    : `Keep the name to ${MAX_SCREEN_NAME_LENGTH} characters.`;
+    : formatLengthLimit('name', MAX_SCREEN_NAME_LENGTH);
 }

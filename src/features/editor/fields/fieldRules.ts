@@ -10,6 +10,7 @@ import { MAX_PAGE_TITLE_LENGTH } from '../../../domain/page';
 import { parsePrice, type PriceError } from '../../../domain/parsePrice';
 import { getPriceConventions, type PriceFormat } from '../../../domain/priceFormat';
 import { countCodePoints, normalizeText } from '../../../domain/text';
+import { formatLengthLimit } from '../../limitWording';
 
 export type FieldResult<Value> = { isValid: true; value: Value } | { isValid: false; message: string };
 
@@ -35,7 +36,7 @@ function createTextRule(noun: string, maxLength: number, emptyMessage?: string):
       const length = countCodePoints(value);
       if (length === 0 && emptyMessage) return { isValid: false, message: emptyMessage };
       if (length <= maxLength) return { isValid: true, value };
-      return { isValid: false, message: `Keep the ${noun} to ${maxLength} characters. This has ${length}.` };
+      return { isValid: false, message: `${formatLengthLimit(noun, maxLength)} This has ${length}.` };
     },
   };
 }

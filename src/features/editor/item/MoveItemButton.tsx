@@ -10,8 +10,9 @@ import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
 import { useSheet } from '../../../ui/useSheet';
 import { formatCount } from '../../../ui/wording';
+import { ITEM_LIMIT_MESSAGE } from '../../limitWording';
 import { useEditorSession } from '../EditorSessionContext';
-import { getPageName, ITEM_LIMIT_MESSAGE } from '../editorWording';
+import { getPageName } from '../getPageName';
 
 interface MoveItemButtonProps {
   pageId: string;

@@ -9,7 +9,7 @@ import { Divider } from '../../../ui/Divider';
 import { Icon, ICON_SIZE } from '../../../ui/Icon';
 import { InlineField } from '../../../ui/InlineField';
 import { useEditorSession, usePageQuery } from '../EditorSessionContext';
-import { getPageName } from '../editorWording';
+import { getPageName } from '../getPageName';
 import { PAGE_TITLE_RULE } from '../fields/fieldRules';
 import { useFieldEditor } from '../fields/useFieldEditor';
 import { SettingsPanel } from '../SettingsPanel';

@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { useEditorSession, useEditorState, usePageQuery } from '../EditorSessionContext';
-import { getPageName } from '../editorWording';
+import { getPageName } from '../getPageName';
 
 const MAX_CHIP_WIDTH = 200;
 const LONG_PRESS_DELAY_MS = 300;

@@ -7,8 +7,8 @@ import { useLibraryQuery } from '../../../store/useLibraryQuery';
 import { IconButton } from '../../../ui/IconButton';
 import { SortableList, type SortableRow } from '../../../ui/SortableList';
 import { SPACING } from '../../../ui/tokens';
+import { PAGE_LIMIT_MESSAGE } from '../../limitWording';
 import { useEditorSession, useEditorState } from '../EditorSessionContext';
-import { PAGE_LIMIT_MESSAGE } from '../editorWording';
 import { PageChip } from './PageChip';
 
 function renderPageChip(row: SortableRow): ReactElement {

@@ -1,9 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
 import { MAX_ITEMS_PER_PAGE } from '../../../domain/page';
 import { ImportIntoPageSheet } from '../../import/ImportIntoPageSheet';
+import { ITEM_LIMIT_MESSAGE } from '../../limitWording';
 import { PublishSheet } from '../../publish/PublishSheet';
 import { useEditorSession, useEditorState, usePageQuery } from '../EditorSessionContext';
-import { ITEM_LIMIT_MESSAGE } from '../editorWording';
 import { EditorToolbar } from './EditorToolbar';
 import { EmptyPage } from './EmptyPage';
 import { ItemList } from './ItemList';

@@ -7,7 +7,7 @@ import { isPageEmpty } from '../../../domain/menuDocument';
 import type { PayloadMenu } from '../../../protocol/menuPayload';
 import { STYLE_NAMES } from '../../../ui/styleNames';
 import { useEditorSession, useEditorState } from '../EditorSessionContext';
-import { getPageName } from '../editorWording';
+import { getPageName } from '../getPageName';
 import { findCurrentSlide, type PreviewSlide } from './previewSlides';
 import { usePreviewMenu, type PreviewMenu } from './usePreviewMenu';
 
