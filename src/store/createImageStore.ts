@@ -3,6 +3,7 @@ import { getImageLocalPath, IMAGE_DIRECTORY, imageSchema } from '../domain/image
 import { listImageIds } from '../domain/menuDocument';
 import type { EnqueueTask } from '../services/createTaskQueue';
 import type { FileSystem } from '../services/FileSystem';
+import { isFileIntact } from '../services/isFileIntact';
 import type { ActionDependencies } from './ActionDependencies';
 
 export interface JpegFile {
@@ -58,9 +59,7 @@ export function createImageStore(
 
   async function copyUnlessStored(sourcePath: string, imageId: string): Promise<void> {
     const path = getImagePath(imageId);
-    const isStored =
-      (await fileSystem.getFileSize(path)) !== null && (await fileSystem.hashFile(path)) === imageId;
-    if (isStored) return;
+    if (await isFileIntact(fileSystem, path, imageId)) return;
 
     const temporaryPath = `${directory}/image.tmp`;
     await fileSystem.createDirectory(directory);

@@ -1,9 +1,9 @@
+import { deleteTemporaryPath } from '../../services/deleteTemporaryPath';
 import type { Services } from '../../services/Services';
 import { BackupError } from './BackupError';
 import { MAX_BACKUP_BYTES } from './backupFormat';
 import type { ProgressOptions } from './processInSequence';
 import { stageBackup, type StagedBackup } from './stageBackup';
-import { deleteTemporaryPath } from './temporaryFiles';
 
 /** Lets the owner choose a file, and validates it. */
 export async function pickBackup(

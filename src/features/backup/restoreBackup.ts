@@ -1,8 +1,8 @@
+import { deleteTemporaryPath } from '../../services/deleteTemporaryPath';
 import type { FileSystem } from '../../services/FileSystem';
 import type { Library } from '../../store/Library';
 import { processInSequence, type ProgressOptions } from './processInSequence';
 import type { StagedBackup } from './stageBackup';
-import { deleteTemporaryPath } from './temporaryFiles';
 
 /**
  * Replaces the library, or rejects and leaves it as it was. Images are named by their content, so copying them

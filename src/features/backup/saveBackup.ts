@@ -2,7 +2,9 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { DateTime } from 'luxon';
 import type { StoredImage } from '../../domain/image';
 import { formatTimestamp } from '../../domain/primitives';
+import { deleteTemporaryPath } from '../../services/deleteTemporaryPath';
 import type { FileSystem } from '../../services/FileSystem';
+import { isFileIntact } from '../../services/isFileIntact';
 import type { Services } from '../../services/Services';
 import type { Library } from '../../store/Library';
 import { serializeLibraryData, type LibraryData } from '../../store/libraryData';
@@ -22,7 +24,7 @@ import {
 import { createZipWriter } from './createZipWriter';
 import { processInSequence, type ProgressOptions } from './processInSequence';
 import { listUsedImages, selectBackupData, sumImageBytes } from './selectBackupData';
-import { createWorkingDirectory, deleteTemporaryPath } from './temporaryFiles';
+import { createWorkingDirectory } from './createWorkingDirectory';
 
 /** An upper bound on a photo's two headers and its data descriptor. */
 const ENTRY_OVERHEAD_BYTES = 300;
@@ -37,9 +39,7 @@ async function findIntactImageIds(
 ): Promise<Set<string>> {
   const intactIds = new Set<string>();
   for (const { id } of images) {
-    const path = library.getImagePath(id);
-    const hasFile = (await fileSystem.getFileSize(path)) !== null;
-    if (hasFile && (await fileSystem.hashFile(path)) === id) intactIds.add(id);
+    if (await isFileIntact(fileSystem, library.getImagePath(id), id)) intactIds.add(id);
   }
   return intactIds;
 }

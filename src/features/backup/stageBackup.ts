@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 import { hasJpegSignature, type StoredImage } from '../../domain/image';
+import { deleteTemporaryPath } from '../../services/deleteTemporaryPath';
 import type { FileSystem } from '../../services/FileSystem';
 import { BackupError } from './BackupError';
 import { MANIFEST_ENTRY_NAME, MAX_BACKUP_BYTES, MAX_IMAGE_BYTES } from './backupFormat';
@@ -7,7 +8,7 @@ import { openZipReader, type ZipReader } from './openZipReader';
 import { processInSequence, type ProgressOptions } from './processInSequence';
 import { readBackupContents, type BackupContents } from './readBackupContents';
 import { sumImageBytes } from './selectBackupData';
-import { createWorkingDirectory, deleteTemporaryPath } from './temporaryFiles';
+import { createWorkingDirectory } from './createWorkingDirectory';
 import { LOCAL_HEADER_LENGTH } from './zipRecords';
 
 /** A backup that has passed every check. Its images wait in `directory`, each named by its id. */

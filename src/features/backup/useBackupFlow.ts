@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { deleteTemporaryPath } from '../../services/deleteTemporaryPath';
 import { useServices } from '../../services/ServicesContext';
 import { useLibrary } from '../../store/LibraryContext';
 import { useHaptics } from '../../ui/useHaptics';
@@ -9,7 +10,6 @@ import type { ProgressOptions } from './processInSequence';
 import { restoreBackup } from './restoreBackup';
 import { saveBackup } from './saveBackup';
 import type { StagedBackup } from './stageBackup';
-import { deleteTemporaryPath } from './temporaryFiles';
 
 export type BackupTask = 'saving' | 'checking' | 'restoring';
 

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { hasJpegSignature } from '../../domain/image';
+import { deleteTemporaryPath } from '../../services/deleteTemporaryPath';
 import type { FileSystem } from '../../services/FileSystem';
 import type { Services } from '../../services/Services';
 import type { JpegFile } from '../../store/createImageStore';
@@ -32,12 +33,15 @@ async function isDiskFull(fileSystem: FileSystem): Promise<boolean> {
 async function readOpaqueJpeg(
   fileSystem: FileSystem,
   path: string,
-  tempDirectory: string,
+  temporaryDirectory: string,
 ): Promise<JpegSource> {
   const bytes = await readPickedPhoto(fileSystem, path);
   if (hasJpegSignature(bytes)) return { path, bytes };
 
-  const flattened = { path: `${tempDirectory}/flattened.jpg`, bytes: redrawAsJpeg(bytes, FLATTEN_OPTIONS) };
+  const flattened = {
+    path: `${temporaryDirectory}/flattened.jpg`,
+    bytes: redrawAsJpeg(bytes, FLATTEN_OPTIONS),
+  };
   await fileSystem.writeBytes(flattened.path, flattened.bytes);
   return flattened;
 }
@@ -48,22 +52,21 @@ async function storePickedPhoto(
   { storeJpeg, onProgress }: PhotoImportCallbacks,
 ): Promise<void> {
   const { fileSystem } = services;
-  const tempDirectory = `${fileSystem.cacheDirectory}/photo-${createUuid()}`;
-  const outputPath = `${tempDirectory}/output.jpg`;
+  const temporaryDirectory = `${fileSystem.cacheDirectory}/photo-${createUuid()}`;
+  const outputPath = `${temporaryDirectory}/output.jpg`;
   try {
     onProgress(0);
     // On iOS the compressor crashes the app when it cannot write its result.
     if (await isDiskFull(fileSystem))
       throw new PhotoError('diskFull', `Under ${LOW_DISK_BYTE_COUNT} bytes are free`);
-    await fileSystem.createDirectory(tempDirectory);
-    const source = await readOpaqueJpeg(fileSystem, pickedPath, tempDirectory);
+    await fileSystem.createDirectory(temporaryDirectory);
+    const source = await readOpaqueJpeg(fileSystem, pickedPath, temporaryDirectory);
     const bytes = await compressPhoto(services, source, onProgress);
     await fileSystem.writeBytes(outputPath, bytes);
     onProgress(1);
     await storeJpeg({ path: outputPath, ...readImageSize(bytes) });
   } finally {
-    // A failed deletion must not fail the import: the system clears the cache directory later.
-    await Promise.allSettled([fileSystem.deletePath(pickedPath), fileSystem.deletePath(tempDirectory)]);
+    await Promise.all([pickedPath, temporaryDirectory].map(path => deleteTemporaryPath(fileSystem, path)));
   }
 }
 

@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { hasJpegSignature } from '../../domain/image';
 
 const MARKER_PREFIX = 0xff;
@@ -68,12 +69,5 @@ export function stripJpegMetadata(bytes: Uint8Array): Uint8Array {
   const segments = hasJpegSignature(bytes) ? splitSegments(bytes) : null;
   if (segments === null) throw new Error(`bytes must be a complete JPEG, received ${bytes.length} bytes`);
 
-  const imageSegments = segments.filter(segment => !isMetadata(segment));
-  const output = new Uint8Array(imageSegments.reduce((byteCount, segment) => byteCount + segment.length, 0));
-  let offset = 0;
-  for (const segment of imageSegments) {
-    output.set(segment, offset);
-    offset += segment.length;
-  }
-  return output;
+  return concatBytes(...segments.filter(segment => !isMetadata(segment)));
 }

@@ -17,8 +17,3 @@ export async function createWorkingDirectory(
   await fileSystem.createDirectory(directory);
   return directory;
 }
-
-/** Never rejects: a leftover in the cache must not turn a finished backup or restore into a failure. */
-export function deleteTemporaryPath(fileSystem: FileSystem, path: string): Promise<void> {
-  return fileSystem.deletePath(path).catch(() => undefined);
-}
