@@ -4,8 +4,7 @@ import { getRotationPosition } from './rotation';
 import { findNextOpening, getScheduleState, type Schedule, type ScheduleDay } from './schedule';
 import type { ClosedMode } from './screen';
 import { findNextWindowStart, isInTimeWindow, type TimeWindow } from './timeWindow';
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from './weekTime';
 
 /** The fields of a menu payload that decide what a TV shows. */
 export interface PlaybackPayload {

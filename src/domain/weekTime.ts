@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { createIntegerSchema } from './primitives';
 
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
+import { MS_PER_MINUTE } from '../domain/weekTime';
 import { useServices } from '../services/ServicesContext';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the clock's time in milliseconds, updated at the start of each minute. */
 export function useCurrentTime(): number {
@@ -15,7 +14,7 @@ export function useCurrentTime(): number {
           setCurrentTime(clock.getTime());
           scheduleUpdate();
         },
-        MINUTE_MS - (clock.getTime() % MINUTE_MS),
+        MS_PER_MINUTE - (clock.getTime() % MS_PER_MINUTE),
       );
     }
     scheduleUpdate();

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import type { MenuDocument } from '../../domain/menuDocument';
+import { sortByLastEdit } from '../../domain/sortByLastEdit';
 import { useLibrary } from '../../store/LibraryContext';
 
 /**
@@ -19,9 +20,5 @@ export function useRecentMenus(): MenuDocument[] {
     }, [library]),
   );
 
-  // Reversing first puts the later-created menu ahead when two have the same time.
-  return useMemo(
-    () => [...menus].reverse().sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)),
-    [menus],
-  );
+  return useMemo(() => sortByLastEdit(menus), [menus]);
 }

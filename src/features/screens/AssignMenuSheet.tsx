@@ -1,6 +1,7 @@
 import Cast from 'lucide-react-native/icons/cast';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { sortByLastEdit } from '../../domain/sortByLastEdit';
 import { useLibrary } from '../../store/LibraryContext';
 import { useLibraryQuery } from '../../store/useLibraryQuery';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -30,9 +31,7 @@ export function AssignMenuSheet({ screenId, onPublish, onClose }: AssignMenuShee
   const canPublish = useNetworkStatus().isAvailable && screen?.isCompatible;
   const optionWidth = Math.floor((useLayout().contentWidth - COLUMN_GAP) / COLUMN_COUNT);
   const menus = useLibraryQuery(queries =>
-    [...queries.listMenus()]
-      .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
-      .map(({ id, name }) => ({ id, name })),
+    sortByLastEdit(queries.listMenus()).map(({ id, name }) => ({ id, name })),
   );
   const [selectedMenu, setSelectedMenu] = useState(screen?.assignedMenu ?? menus[0] ?? null);
 

@@ -1,11 +1,11 @@
 import type { ScheduleState } from '../../domain/schedule';
 import { MAX_SCREEN_NAME_LENGTH } from '../../domain/screen';
 import { normalizeText } from '../../domain/text';
+import { MS_PER_MINUTE } from '../../domain/weekTime';
 import type { PlayerInfo } from '../../protocol/playerInfo';
 import type { PayloadForm } from '../../protocol/publishedSnapshot';
 import type { PlayerAddress } from '../client/playerAddress';
 
-const MS_PER_MINUTE = 60_000;
 const MAX_CLOCK_OFFSET_MS = 2 * MS_PER_MINUTE;
 const DEFAULT_PLAYER_NAME = 'TV';
 

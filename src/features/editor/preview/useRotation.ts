@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
+import { MS_PER_SECOND } from '../../../domain/weekTime';
 import { useServices } from '../../../services/ServicesContext';
 import { useEditorSession, useEditorState } from '../EditorSessionContext';
 import { findCurrentSlide } from './previewSlides';
-
-const MS_PER_SECOND = 1000;
 
 /** Identifies the playing slide and its duration. `slideKey` is null while paused. */
 export function usePlayingSlide(): { slideKey: string | null; durationMs: number } {
