@@ -53,9 +53,10 @@ type PageImages = Pick<PageDocument, 'backgroundImageId'> & { items: Pick<MenuIt
 
 /** Returns each image id that the menu uses, once, in page order. */
 export function listImageIds(menu: { pages: PageImages[] }): string[] {
-  const imageIds = menu.pages.flatMap(page => [
-    page.backgroundImageId,
-    ...page.items.map(item => item.imageId),
-  ]);
-  return [...new Set(imageIds.filter(imageId => imageId !== null))];
+  const imageIds = new Set<string>();
+  for (const { backgroundImageId, items } of menu.pages) {
+    if (backgroundImageId !== null) imageIds.add(backgroundImageId);
+    for (const { imageId } of items) if (imageId !== null) imageIds.add(imageId);
+  }
+  return [...imageIds];
 }

@@ -32,25 +32,26 @@ export function toStoreContent({ settings, ...rowLists }: LibraryData): Content 
 export function createDatabase(): Database {
   const store = createStore();
   const emitter = createEmitter();
-  const tables: Tables = {
-    images: createTable(store, 'images'),
-    menus: createTable(store, 'menus'),
-    screens: createTable(store, 'screens'),
-    schedules: createTable(store, 'schedules'),
-    snapshots: createTable(store, 'snapshots'),
-    publishJobs: createTable(store, 'publishJobs'),
-  };
   let settingsCache: Settings | null = null;
   let revision = 0;
+  // A tables listener would make tinybase decode the old and the new JSON of every changed cell.
+  const countChange = (): void => void revision++;
+  const tables: Tables = {
+    images: createTable(store, 'images', countChange),
+    menus: createTable(store, 'menus', countChange),
+    screens: createTable(store, 'screens', countChange),
+    schedules: createTable(store, 'schedules', countChange),
+    snapshots: createTable(store, 'snapshots', countChange),
+    publishJobs: createTable(store, 'publishJobs', countChange),
+  };
 
-  store.addTablesListener(() => revision++);
   store.addValuesListener(() => {
-    revision++;
+    countChange();
     settingsCache = null;
   });
 
   function clearCaches(): void {
-    Object.values(tables).forEach(table => table.clearCache());
+    Object.values(tables).forEach(table => table.resetCache());
   }
 
   function getSettings(): Settings {
@@ -64,6 +65,7 @@ export function createDatabase(): Database {
     } catch (error) {
       // tinybase has rolled back, so the caches hold rows that the store does not.
       clearCaches();
+      revision = previousRevision;
       throw error;
     }
     // tinybase ignores a write made inside its own listeners, so ours run after the transaction.
@@ -91,6 +93,7 @@ export function createDatabase(): Database {
       runTransaction(() => {
         store.delTables().setContent(toStoreContent(data));
         clearCaches();
+        countChange();
       }),
   };
 }

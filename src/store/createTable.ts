@@ -6,15 +6,19 @@ export interface Table<Entry extends { id: string }> {
   listRows(): Entry[];
   setRow(row: Entry): void;
   deleteRow(id: string): void;
-  /** Call after the store changed other than through this table. */
-  clearCache(): void;
+  /** Call after the store changed other than through this table. `storedRows` spares decoding them again. */
+  resetCache(storedRows?: Entry[]): void;
 }
 
 /**
  * A typed view of one tinybase table. tinybase builds new objects on every read; this view returns the same
  * objects until a row changes, so that React can compare them by identity. Callers must not mutate them.
  */
-export function createTable<Entry extends { id: string }>(store: Store, tableId: string): Table<Entry> {
+export function createTable<Entry extends { id: string }>(
+  store: Store,
+  tableId: string,
+  onChange: () => void,
+): Table<Entry> {
   const rowCache = new Map<string, Entry>();
   let listCache: Entry[] | null = null;
 
@@ -34,14 +38,18 @@ export function createTable<Entry extends { id: string }>(store: Store, tableId:
       rowCache.set(row.id, row);
       listCache = null;
       store.setRow(tableId, row.id, { ...row } as Row);
+      onChange();
     },
     deleteRow(id) {
+      if (!store.hasRow(tableId, id)) return;
       rowCache.delete(id);
       listCache = null;
       store.delRow(tableId, id);
+      onChange();
     },
-    clearCache() {
+    resetCache(storedRows = []) {
       rowCache.clear();
+      for (const row of storedRows) rowCache.set(row.id, row);
       listCache = null;
     },
   };

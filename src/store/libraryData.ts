@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { imageSchema } from '../domain/image';
-import { listImageIds, menuDocumentSchema } from '../domain/menuDocument';
+import { listImageIds, menuDocumentSchema, type MenuDocument } from '../domain/menuDocument';
 import { idSchema } from '../domain/primitives';
 import { publishJobSchema } from '../domain/publishJob';
 import { scheduleDaysSchema, timezoneSchema } from '../domain/schedule';
@@ -70,9 +70,19 @@ const envelopeSchema = v.pipe(
   v.looseObject({ formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) }),
 );
 
+/** Menus are immutable, so a save serializes only those that changed since the previous one. */
+const serializedMenus = new WeakMap<MenuDocument, string>();
+
+function serializeMenu(menu: MenuDocument): string {
+  const json = serializedMenus.get(menu) ?? JSON.stringify(menu);
+  serializedMenus.set(menu, json);
+  return json;
+}
+
 /** `images` comes first, so that a truncated file still names the image files to keep. */
-export function serializeLibraryData({ images, ...otherData }: LibraryData): string {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, images, ...otherData });
+export function serializeLibraryData({ images, menus, ...otherData }: LibraryData): string {
+  const otherMembers = JSON.stringify({ formatVersion: FORMAT_VERSION, images, ...otherData }).slice(1, -1);
+  return `{${otherMembers},"menus":[${menus.map(serializeMenu).join(',')}]}`;
 }
 
 export function parseLibraryData(text: string): LibraryParseResult {

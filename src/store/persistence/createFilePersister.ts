@@ -30,6 +30,7 @@ export async function createFilePersister(
 
   await persister.load();
   if (errors.length > 0) throw errors[0];
+  database.tables.menus.resetCache(loadedData.menus);
 
   return {
     async saveDatabase() {
