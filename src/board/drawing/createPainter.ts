@@ -3,7 +3,7 @@ import type { DisposalScope } from './DisposalScope';
 import type { DrawingResources } from './DrawingResources';
 import type { Painter } from './Painter';
 import { createLayerPaint, createPhotoPaint } from './paints';
-import { INTERSECT_CLIP, LINEAR_FILTER, LINEAR_MIPMAP } from './skiaEnums';
+import { INTERSECT_CLIP, LINEAR_FILTER, NEAREST_MIPMAP } from './skiaEnums';
 
 /** Creates a painter on `canvas`. The Skia objects that it makes go into `scope`. */
 export function createPainter(canvas: SkCanvas, resources: DrawingResources, scope: DisposalScope): Painter {
@@ -26,7 +26,7 @@ export function createPainter(canvas: SkCanvas, resources: DrawingResources, sco
       canvas.save();
       canvas.translate(destination.x, destination.y);
       canvas.scale(destination.width / image.width(), destination.height / image.height());
-      canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, LINEAR_MIPMAP, getPaint(paint));
+      canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, NEAREST_MIPMAP, getPaint(paint));
       canvas.restore();
     },
     drawPhoto(photo, destination, options = {}) {

@@ -6,7 +6,7 @@ import type { Gradient, LayerSpec, PaintSpec, PhotoOptions } from './Painter';
 import {
   BLEND_MODES,
   LINEAR_FILTER,
-  LINEAR_MIPMAP,
+  NEAREST_MIPMAP,
   NORMAL_BLUR,
   ROUND_CAP,
   ROUND_JOIN,
@@ -36,7 +36,7 @@ export function createShapePaint(
   if (spec.mask) {
     const { mirror } = TILE_MODES;
     const image = resources.getAssetImage(spec.mask);
-    paint.setShader(scope.add(image.makeShaderOptions(mirror, mirror, LINEAR_FILTER, LINEAR_MIPMAP)));
+    paint.setShader(scope.add(image.makeShaderOptions(mirror, mirror, LINEAR_FILTER, NEAREST_MIPMAP)));
   }
   if (spec.strokeWidth !== undefined) {
     paint.setStyle(STROKE_STYLE);
@@ -88,7 +88,7 @@ export function createPhotoPaint(
   const top = center.y + offset.y - (scale * image.height()) / 2;
   const matrix = scope.add(skia.Matrix([scale, 0, left, 0, scale, top, 0, 0, 1]));
   const { mirror } = TILE_MODES;
-  let shader = scope.add(image.makeShaderOptions(mirror, mirror, LINEAR_FILTER, LINEAR_MIPMAP, matrix));
+  let shader = scope.add(image.makeShaderOptions(mirror, mirror, LINEAR_FILTER, NEAREST_MIPMAP, matrix));
   if (scrim)
     shader = scope.add(
       resources.getScrimEffect().makeShaderWithChildren([scrim === 'light' ? 1 : 0], [shader]),

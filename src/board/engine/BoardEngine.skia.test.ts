@@ -92,3 +92,15 @@ test("a menu's slides name the ids of their items", async () => {
     { kind: 'fullScreen', itemIds: [paella.id], position: { index: 1, count: 2 } },
   ]);
 });
+
+test('a scene that is drawn in steps has the pixels of one that is drawn at once', async () => {
+  const engine = await createNodeBoardEngine();
+  const scene = createScene({ items: createItems(6) }, { styleId: 'slate' });
+  const expectedBytes = (await renderPixels(engine, scene, SCALE)).bytes;
+
+  const image = await engine.renderScene(scene, SCALE, async () => {});
+
+  const differences = image.readPixels().map((value, index) => Math.abs(value - expectedBytes[index]));
+  // Skia anti-aliases a clipped path slightly differently.
+  expect(differences.reduce((a, b) => Math.max(a, b))).toBeLessThan(16);
+});

@@ -1,4 +1,4 @@
-import type { SkData, SkImage, SkPicture, SkRuntimeEffect } from '@shopify/react-native-skia';
+import type { SkCanvas, SkData, SkImage, SkPicture, SkRuntimeEffect } from '@shopify/react-native-skia';
 import type { FallbackFonts } from '../../services/FallbackFonts';
 import type { AssetName, ImageAssetName } from '../assets/bundledAssets';
 import { createPainter } from '../drawing/createPainter';
@@ -17,6 +17,7 @@ import { createPageLayouts, type PageLayouts } from './createPageLayouts';
 import { createPhotoCache, type PhotoCache } from './createPhotoCache';
 import type { PageInput } from './PageInput';
 import { rasterizeDrawing } from './rasterizeDrawing';
+import { rasterizeInBands } from './rasterizeInBands';
 
 const JPEG_QUALITY = 90;
 
@@ -96,20 +97,31 @@ export class BoardEngine {
     return this.tryRecordScene(scene) ?? this.recordScene(scene);
   }
 
-  /** Draws the scene at `scale` pixels per board pixel. The caller disposes of the image. */
-  async renderScene(scene: Scene, scale = 1): Promise<SkImage> {
+  /**
+   * Draws the scene at `scale` pixels per board pixel. The caller disposes of the image. With `yieldThread` it draws
+   * in steps, and awaits that between them.
+   */
+  async renderScene(scene: Scene, scale = 1, yieldThread?: () => Promise<void>): Promise<SkImage> {
+    const { skia } = this.platform;
+    const bounds = BOARD_BOUNDS[scene.orientation];
     const picture = await this.recordScene(scene);
-    return runInScope(scope => {
-      scope.add(picture);
-      return rasterizeDrawing(this.platform.skia, BOARD_BOUNDS[scene.orientation], scale, canvas =>
-        canvas.drawPicture(picture),
-      );
-    });
+    const draw = (canvas: SkCanvas): void => canvas.drawPicture(picture);
+    try {
+      if (yieldThread) return await rasterizeInBands(skia, bounds, scale, draw, yieldThread);
+      return rasterizeDrawing(skia, bounds, scale, draw);
+    } finally {
+      picture.dispose();
+    }
   }
 
   /** Returns the scene as the bytes of an image file. */
-  async encodeScene(scene: Scene, format: ImageFormat, scale = 1): Promise<Uint8Array> {
-    const image = await this.renderScene(scene, scale);
+  async encodeScene(
+    scene: Scene,
+    format: ImageFormat,
+    scale = 1,
+    yieldThread?: () => Promise<void>,
+  ): Promise<Uint8Array> {
+    const image = await this.renderScene(scene, scale, yieldThread);
     return runInScope(scope => scope.add(image).encodeToBytes(IMAGE_FORMATS[format], JPEG_QUALITY));
   }
 

@@ -3,6 +3,9 @@ import type { Clock } from '../../services/Clock';
 /** The pause between two tasks, in which the interface can draw a frame and handle touches. */
 export const TASK_INTERVAL_MS = 20;
 
+/** How long a task may block the thread before `yieldThread` pauses it. */
+export const TIME_SLICE_MS = 12;
+
 /** How long the queue stays still after an edit. */
 export const QUIET_PERIOD_MS = 350;
 
@@ -13,7 +16,9 @@ export const QUIET_PERIOD_MS = 350;
 export interface IdleQueue {
   /** Resolves to the task's result, or to null if `signal` aborts before the task starts. */
   runTask<Result>(task: () => Promise<Result>, signal: AbortSignal): Promise<Result | null>;
-  /** Holds back the next task, because the owner is editing. */
+  /** A long task awaits this between its steps. It resolves at once until the task has used its time slice. */
+  yieldThread(): Promise<void>;
+  /** Holds back the next task or time slice, because the owner is editing. */
   postponeTasks(): void;
 }
 
@@ -28,17 +33,19 @@ export function createIdleQueue(clock: Clock): IdleQueue {
   const arrivedTasks: QueuedTask[] = [];
   let isDraining = false;
   let isPostponed = false;
+  let sliceStartMs = 0;
 
   function delay(durationMs: number): Promise<void> {
     return new Promise(resolve => clock.startTimer(resolve, durationMs));
   }
 
-  async function waitUntilIdle(): Promise<void> {
-    await delay(TASK_INTERVAL_MS);
+  async function waitUntilIdle(minDelayMs: number): Promise<void> {
+    await delay(minDelayMs);
     while (isPostponed) {
       isPostponed = false;
       await delay(QUIET_PERIOD_MS);
     }
+    sliceStartMs = clock.getTime();
   }
 
   function takeNextTask(): QueuedTask | undefined {
@@ -50,7 +57,7 @@ export function createIdleQueue(clock: Clock): IdleQueue {
   async function drainTasks(): Promise<void> {
     isDraining = true;
     while (queuedTasks.length + arrivedTasks.length > 0) {
-      await waitUntilIdle();
+      await waitUntilIdle(TASK_INTERVAL_MS);
       await takeNextTask()?.run();
     }
     isDraining = false;
@@ -62,6 +69,9 @@ export function createIdleQueue(clock: Clock): IdleQueue {
         arrivedTasks.push({ signal, run: () => task().then(resolve, reject), skip: () => resolve(null) });
         if (!isDraining) void drainTasks();
       }),
+    async yieldThread() {
+      if (clock.getTime() - sliceStartMs >= TIME_SLICE_MS) await waitUntilIdle(0);
+    },
     postponeTasks() {
       isPostponed = true;
     },

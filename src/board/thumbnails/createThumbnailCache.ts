@@ -67,7 +67,7 @@ export function createThumbnailCache(
   async function renderThumbnail({ scene, scale }: ThumbnailRequest, path: string): Promise<string> {
     // An earlier task in the queue may have had the same content.
     if (await hasFile(path)) return fileSystem.getFileUri(path);
-    const bytes = await engine.encodeScene(scene, 'jpeg', scale);
+    const bytes = await engine.encodeScene(scene, 'jpeg', scale, idleQueue.yieldThread);
     return storeFile(path, bytes).then(
       () => fileSystem.getFileUri(path),
       () => `data:image/jpeg;base64,${toBase64(bytes)}`,
