@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import currencySymbols from './currencySymbols.json';
 import { getPriceConventions, type PriceFormat } from './priceFormat';
 
@@ -20,12 +21,22 @@ function applyPlainSymbol(text: string, currency: string): string {
   return LETTERED_SYMBOL_CURRENCIES.includes(currency) ? text : text.replace(COUNTRY_QUALIFIER, '');
 }
 
-/** Returns the price as a board shows it: the plain symbol, the currency's own decimals, never rounded. */
-export function formatPrice(priceCents: number, priceFormat: PriceFormat): string {
+function createPriceText(priceCents: number, priceFormat: PriceFormat): string {
   const { decimalCount, currencyFormatter, fractionFormatter } = getPriceConventions(priceFormat);
   const needsFraction = decimalCount === 0 && priceCents % 100 !== 0;
   const text = (needsFraction ? fractionFormatter : currencyFormatter).format(priceCents / 100);
   return applyPlainSymbol(text, priceFormat.currency);
+}
+
+// Each keystroke formats a page of prices, and on Hermes each `format` call crosses into platform code.
+const priceTexts = new LRUCache<string, string>({ max: 1000 });
+
+/** Returns the price as a board shows it: the plain symbol, the currency's own decimals, never rounded. */
+export function formatPrice(priceCents: number, priceFormat: PriceFormat): string {
+  const key = `${priceFormat.locale} ${priceFormat.currency} ${priceCents}`;
+  const text = priceTexts.get(key) ?? createPriceText(priceCents, priceFormat);
+  priceTexts.set(key, text);
+  return text;
 }
 
 /** Returns the amount with no symbol or grouping, for a text field or a cell. `parsePrice` reads it back. */
