@@ -119,7 +119,7 @@ scene('detail without a menu', async ({ page, phone, venue, capture }) => {
   await capture('detail-no-menu');
 
   await page.getByRole('button', { name: 'Rename' }).click();
-  await page.getByLabel('Name', { exact: true }).fill('');
+  await page.getByLabel('Name', { exact: true }).fill('Till');
   await page.getByRole('button', { name: 'Close' }).click();
   await capture('rename-discard');
 });

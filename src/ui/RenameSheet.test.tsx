@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton } from '../../test/pressControl';
 import { renderPrimitive } from '../../test/renderPrimitive';
 import { RenameSheet } from './RenameSheet';
@@ -22,6 +23,15 @@ test('an error clears on the next valid keystroke', () => {
   typeName('Brunch 2');
 
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a saved name is announced', async () => {
+  renderSheet();
+  typeName('Supper');
+
+  await pressButton('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saved as Supper.');
 });
 
 test('closing with a typed name asks first', async () => {

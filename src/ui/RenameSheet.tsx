@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Chip } from './Chip';
 import { TextField } from './TextField';
 import { SPACING } from './tokens';
+import { announceMessage } from './useAnnouncement';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useSheet } from './useSheet';
 import { useSheetAutoFocus } from './useSheetAutoFocus';
@@ -60,6 +61,7 @@ export function RenameSheet({
     setError(nameError);
     if (nameError) return;
     onSave(name);
+    announceMessage(`Saved as ${name}.`);
     closeSheet(onAfterSave);
   }
 

@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { Dialog } from '../../ui/Dialog';
@@ -9,6 +9,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SHADOW, SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useHaptics } from '../../ui/useHaptics';
 import { useObservable } from '../../services/useObservable';
 import type { PhotoImporter } from './createPhotoImporter';
 import { LockedPhotosPicture } from './LockedPhotosPicture';
@@ -40,7 +41,11 @@ export function PhotoImportStatus({ importer }: { importer: PhotoImporter }): Re
   const styles = useStyles();
   const { systemSettings } = useServices();
   const state = useObservable(importer);
+  const triggerHaptic = useHaptics();
   useAnnouncement(state.status === 'processing' ? PROGRESS_LABEL : null);
+  useEffect(() => {
+    if (state.status === 'failed') triggerHaptic('error');
+  }, [state.status, triggerHaptic]);
 
   switch (state.status) {
     case 'idle':

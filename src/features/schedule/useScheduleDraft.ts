@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useLibrary } from '../../store/LibraryContext';
+import { announceMessage } from '../../ui/useAnnouncement';
 import { createScheduleDraft, getDraftSchedule, type ScheduleDraft } from './scheduleDraft';
 import { useDisplaySettings } from './useDisplaySettings';
 
@@ -24,6 +25,7 @@ export function useScheduleDraft(screenId: string): ScheduleDraftState {
     saveDraft() {
       library.setSchedule(screenId, schedule);
       library.updateScreen(screenId, { closedMode: draft.closedMode });
+      announceMessage('Opening hours saved.');
     },
   };
 }

@@ -7,6 +7,7 @@ import { useLibraryQuery } from '../../store/useLibraryQuery';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { SPACING } from '../../ui/tokens';
+import { announceMessage } from '../../ui/useAnnouncement';
 import { useLayout } from '../../ui/useLayout';
 import { useSheet } from '../../ui/useSheet';
 import { useNetworkStatus } from '../status/useNetworkStatus';
@@ -37,7 +38,7 @@ export function AssignMenuSheet({ screenId, onPublish, onClose }: AssignMenuShee
 
   function assignMenu(): void {
     library.updateScreen(screenId, { assignedMenuId: selectedMenu?.id ?? null });
-    closeSheet();
+    closeSheet(() => announceMessage(`Assigned ${selectedMenu?.name ?? 'no menu'}.`));
   }
 
   const footer =

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.group, padding: SPACING.padding },
   text: { flex: 1, gap: SPACING.hairline },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.hairline },
-  name: { flex: 1 },
+  name: { flex: 1, marginRight: SPACING.small },
 });

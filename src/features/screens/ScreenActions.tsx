@@ -10,6 +10,7 @@ import { ActionTile } from '../../ui/ActionTile';
 import { Dialog } from '../../ui/Dialog';
 import { RenameSheet } from '../../ui/RenameSheet';
 import { SPACING } from '../../ui/tokens';
+import { announceMessage } from '../../ui/useAnnouncement';
 import { useLayout } from '../../ui/useLayout';
 import { ScreenThumbnail } from '../publish/ScreenThumbnail';
 import type { ScreenStatus } from '../status/ScreenStatus';
@@ -35,6 +36,7 @@ export function ScreenActions({ screen, isIdentifying, onIdentify }: ScreenActio
   function forgetScreen(): void {
     navigation.goBack();
     library.forgetScreen(screen.id);
+    announceMessage(`Removed ${screen.name} from this phone.`);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createScreenTestApp } from '../../../test/createScreenTestApp';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { CELLULAR_STATE } from '../../../test/fakes/fakeServices';
@@ -108,6 +109,17 @@ describe('Publish now', () => {
 
     expect(screen.getByRole('button', { name: 'Publish now' })).toBeDisabled();
   });
+});
+
+test('forgetting a screen is announced', async () => {
+  await renderDetail();
+  await pressButton('Forget');
+
+  await pressButton('Forget screen');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Removed Front Bar from this phone.',
+  );
 });
 
 test('a failed publish can be retried', async () => {
