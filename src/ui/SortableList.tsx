@@ -2,7 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } fro
 import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import DraggableFlatList, { ScaleDecorator, type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import { SPRING } from './tokens';
 import { announceMessage } from './useAnnouncement';
 import { useHaptics } from './useHaptics';
@@ -21,6 +21,12 @@ const MOVE_ACTIONS = {
     { name: 'moveLater', label: 'Move later' },
   ],
 };
+
+/** The library's shared values that it resets only when the order of the rows changes. */
+interface DragState {
+  activeIndexAnim: SharedValue<number>;
+  touchTranslate: SharedValue<number>;
+}
 
 export interface SortableRow {
   id: string;
@@ -55,6 +61,7 @@ export function SortableList({
   const triggerHaptic = useHaptics();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<string>>(null);
+  const dragStateRef = useRef<DragState>(null);
   const rowCount = ids.length;
 
   const scrollToVisibleRow = useEffectEvent(() => {
@@ -88,6 +95,19 @@ export function SortableList({
     [direction, onMove, renderRow, rowCount],
   );
 
+  function beginDrag(): void {
+    // The offset of an earlier swipe would displace the row, and keep a release without movement from ending the drag.
+    dragStateRef.current?.touchTranslate.set(0);
+    triggerHaptic('lightImpact');
+  }
+
+  function endDrag({ from, to }: { from: number; to: number }): void {
+    const id = ids[from];
+    // With the active index still set, every later tap on the list would count as a release.
+    if (from === to) dragStateRef.current?.activeIndexAnim.set(-1);
+    else if (id !== undefined) onMove(id, to);
+  }
+
   return (
     <DraggableFlatList
       ref={listRef}
@@ -99,12 +119,10 @@ export function SortableList({
       initialNumToRender={initialRowCount}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       animationConfig={SPRING}
-      onDragBegin={() => triggerHaptic('lightImpact')}
+      onAnimValInit={dragState => (dragStateRef.current = dragState)}
+      onDragBegin={beginDrag}
       onRelease={() => triggerHaptic('lightImpact')}
-      onDragEnd={({ from, to }) => {
-        const id = ids[from];
-        if (id !== undefined && from !== to) onMove(id, to);
-      }}
+      onDragEnd={endDrag}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
       }

@@ -154,6 +154,21 @@ test('dragging an item by its handle reorders the page', async ({ page, phone })
   await expect.poll(() => readSavedItemNames(phone)).toEqual(['Pie', 'Soup', 'Steak']);
 });
 
+test('a tap on a handle after a swipe leaves the list usable', async ({ page, phone }) => {
+  await launchEditor({ page, phone });
+  const soupHandle = page.getByTestId('drag-handle-Soup');
+  const { x, y } = await soupHandle.boundingBox();
+  await page.mouse.move(x + 100, y + 100);
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y - 20, { steps: 10 });
+  await page.mouse.up();
+
+  await soupHandle.click({ delay: 500 });
+
+  await getButton(page, /^Soup/).click();
+  await expect(getField(page, 'Item name')).toHaveValue('Soup');
+});
+
 test('dragging a page chip reorders the menu', async ({ page, phone }) => {
   await launchEditor({ page, phone });
 
