@@ -26,6 +26,7 @@ export function SettingsPanel({ heading, children }: SettingsPanelProps): ReactE
       </View>
       <ScrollView
         alwaysBounceVertical={false}
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
       >

@@ -46,6 +46,7 @@ export function FullScreenPreview(): ReactElement {
       onRequestClose={closePreview}
     >
       <View
+        collapsable={false}
         onAccessibilityEscape={closePreview}
         style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: bottomPadding }]}
       >

@@ -2,6 +2,7 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { Adjustable } from '../../../ui/Adjustable';
 import { IconButton } from '../../../ui/IconButton';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
@@ -40,15 +41,10 @@ export const PlaybackBar = memo(function PlaybackBar(): ReactElement {
   return (
     <View style={styles.bar}>
       <PlayButton />
-      <View
-        accessible
-        role="slider"
-        aria-label="Slide"
-        aria-valuetext={slide && `${slides.indexOf(slide) + 1} of ${slides.length}`}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={event =>
-          session.stepSlide(event.nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
+      <Adjustable
+        accessibilityLabel="Slide"
+        valueText={slide && `${slides.indexOf(slide) + 1} of ${slides.length}`}
+        onAdjust={session.stepSlide}
         style={styles.segments}
       >
         {pageIds.map(pageId => (
@@ -66,7 +62,7 @@ export const PlaybackBar = memo(function PlaybackBar(): ReactElement {
             )}
           </View>
         ))}
-      </View>
+      </Adjustable>
       <IconButton
         icon={Maximize}
         accessibilityLabel="Full-screen preview"
