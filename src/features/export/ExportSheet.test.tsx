@@ -58,6 +58,16 @@ test('Stop returns to the choice and shares nothing', async () => {
   expect(screen.getByRole('button', { name: /^Pictures/ })).toBeOnTheScreen();
 });
 
+test('closing the sheet stops the export before the sheet is unmounted', async () => {
+  const { shareSheet, advanceTime } = await renderExportSheet();
+  await pressButton(/^Pictures/);
+
+  await pressButton('Close');
+  await advanceTime(1000);
+
+  expect(shareSheet.shareFiles).not.toHaveBeenCalled();
+});
+
 test('a double tap shares once', async () => {
   const { shareSheet } = await renderExportSheet();
 

@@ -32,6 +32,14 @@ export function ExportSheet({ menu, onClose }: ExportSheetProps): ReactElement {
   const { state, startExport, stopExport } = useMenuExport(menu, closeSheet);
   const picture = <MenuPicture menu={menu} width={PICTURE_WIDTH} hasShadow />;
 
+  const isWriting = state.status === 'preparing' || state.status === 'drawing';
+
+  // On iOS, a share sheet that opens while this sheet closes would be dismissed in its place.
+  function stopAndClose(): void {
+    stopExport();
+    closeSheet();
+  }
+
   if (!hasContent(menu)) {
     const message = `Add an item to ${menu.name} first.`;
     return (
@@ -46,7 +54,12 @@ export function ExportSheet({ menu, onClose }: ExportSheetProps): ReactElement {
   }
 
   return (
-    <BottomSheet ref={sheetRef} title={`Export ${menu.name}`} onClose={onClose}>
+    <BottomSheet
+      ref={sheetRef}
+      title={`Export ${menu.name}`}
+      onClose={onClose}
+      onCloseRequest={isWriting ? stopAndClose : undefined}
+    >
       <View style={styles.picture}>{picture}</View>
       {state.status === 'drawing' ? (
         <ExportProgress
