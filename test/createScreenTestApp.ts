@@ -1,6 +1,6 @@
 import { createMenuDraft } from './factories/menus';
 import { flushPromises } from './fakes/fakeClock';
-import { createFakePlayers } from './fakes/fakePlayers';
+import { createFakePlayers } from './fakes/createFakePlayers';
 import { createTestApp } from './renderApp';
 
 /** A test app with the menu "Dinner" published to the saved screen "Front Bar", whose TV is `tv`. */

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { createMenuDraft } from './factories/menus';
 import { createFakeServices, DEVICE_LOCALE } from './fakes/fakeServices';
-import { createSharpImageCompressor } from './fakes/sharpImageCompressor';
+import { createSharpImageCompressor } from './fakes/createSharpImageCompressor';
 import { createTestApp, flushUpdates } from './renderApp';
 
 export const MAINS = {

@@ -1,7 +1,7 @@
 import type { Observable } from '../services/createObservable';
 import type { Player } from './presence/player';
-import type { PresenceMonitor } from './presence/presenceMonitor';
-import type { ScreenCommands } from './presence/screenCommands';
+import type { PresenceMonitor } from './presence/createPresenceMonitor';
+import type { ScreenCommands } from './presence/createScreenCommands';
 import type { PublishOutcome, PublishRun } from './publish/publishRun';
 
 /** Everything that the app does with TVs. */

@@ -1,15 +1,15 @@
 import { buildDisplayFields, buildMenuPayload } from '../protocol/buildMenuPayload';
 import type { Services } from '../services/Services';
-import { createPlayerClient } from './client/playerClient';
+import { createPlayerClient } from './client/createPlayerClient';
 import type { PlayerNetwork } from './PlayerNetwork';
-import { createAdvertisementList } from './presence/advertisementList';
-import { createConnectivity } from './presence/connectivity';
-import { createPlayerRegistry } from './presence/playerRegistry';
-import { createPresenceMonitor } from './presence/presenceMonitor';
-import { createProber } from './presence/prober';
-import { createScanner } from './presence/scanner';
-import { createScreenCommands } from './presence/screenCommands';
-import { createPublishQueue } from './publish/publishQueue';
+import { createAdvertisementList } from './presence/createAdvertisementList';
+import { createConnectivity } from './presence/createConnectivity';
+import { createPlayerRegistry } from './presence/createPlayerRegistry';
+import { createPresenceMonitor } from './presence/createPresenceMonitor';
+import { createProber } from './presence/createProber';
+import { createScanner } from './presence/createScanner';
+import { createScreenCommands } from './presence/createScreenCommands';
+import { createPublishQueue } from './publish/createPublishQueue';
 import type { PublishOutcome } from './publish/publishRun';
 import type { Repository } from './Repository';
 

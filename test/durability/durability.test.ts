@@ -3,7 +3,7 @@ import { createAppRuntime } from '../../src/app/createAppRuntime';
 import { listImageIds } from '../../src/domain/menuDocument';
 import { openLibrary } from '../../src/store/openLibrary';
 import { openLibraryWithMenu } from '../factories/library';
-import { createFakePlayers } from '../fakes/fakePlayers';
+import { createFakePlayers } from '../fakes/createFakePlayers';
 import { createFakeServices } from '../fakes/fakeServices';
 import { commandsArbitrary, runCommand } from './commands';
 import { FAULT_KINDS, injectFault } from './injectFault';

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { createNodeBoardEngine } from '../../dev/node/createNodeBoardEngine';
 import { createSlideScene } from '../../src/board/scenes/createSlideScene';
 import { createTestPayload } from '../factories/menus';
-import { createItems, renderPixels } from '../support/boardTestKit';
+import { createItems, renderPixels } from '../support/boardTestHelpers';
 import { getSha256, putImage, putMenu, putName, sendRequest } from '../support/playerRequests';
 import { expect, test } from './support/fixtures';
 

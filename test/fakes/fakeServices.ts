@@ -1,5 +1,5 @@
 import { createFakeClock } from './fakeClock';
-import { createMemoryFileSystem } from './memoryFileSystem';
+import { createMemoryFileSystem } from './createMemoryFileSystem';
 
 export const WIFI_STATE = { connectionType: 'wifi', wifiAddress: '127.0.0.1' };
 export const CELLULAR_STATE = { connectionType: 'cellular', wifiAddress: null };

@@ -1,4 +1,4 @@
-import { createNodePlayerTransport } from '../../dev/node/nodePlayerTransport';
+import { createNodePlayerTransport } from '../../dev/node/createNodePlayerTransport';
 import { addTestImage, createNewScreen } from '../factories/library';
 import { createMenuDraft } from '../factories/menus';
 import { createFakeServices } from '../fakes/fakeServices';

@@ -1,5 +1,5 @@
 import { BOARD_BOUNDS } from '../../src/board/layout/boardGeometry';
-import { renderPixels } from './boardTestKit';
+import { renderPixels } from './boardTestHelpers';
 import { getContrastRatio, getLuminance } from './contrast';
 
 /** A pixel counts as part of a letter from this coverage, out of 255. */

@@ -1,6 +1,6 @@
 import { createAppRuntime } from '../../src/app/createAppRuntime';
 import { flushPromises } from '../fakes/fakeClock';
-import { createFakePlayers } from '../fakes/fakePlayers';
+import { createFakePlayers } from '../fakes/createFakePlayers';
 import { createFakeServices } from '../fakes/fakeServices';
 
 const runtimes = [];

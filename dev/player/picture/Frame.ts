@@ -1,5 +1,5 @@
 import type { TextRole } from '../../../src/board/layout/SlideLayout';
-import type { PlaybackState } from '../../../src/domain/playback';
+import type { PlaybackState } from '../../../src/domain/getPlaybackState';
 import type { PortraitRotation } from '../../../src/domain/screen';
 
 export type SlideKind = PlaybackState['kind'] | 'waiting' | 'identify';

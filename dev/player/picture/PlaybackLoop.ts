@@ -3,7 +3,7 @@ import { createIdentifyScene } from '../../../src/board/scenes/createIdentifySce
 import { createPlaybackScene } from '../../../src/board/scenes/createPlaybackScene';
 import { createWaitingScene } from '../../../src/board/scenes/createWaitingScene';
 import type { Scene } from '../../../src/board/scenes/Scene';
-import { getPlaybackState } from '../../../src/domain/playback';
+import { getPlaybackState } from '../../../src/domain/getPlaybackState';
 import type { MenuPayload } from '../../../src/protocol/menuPayload';
 import type { Clock } from '../../../src/services/Clock';
 import type { RenderScene } from './createSceneRenderer';

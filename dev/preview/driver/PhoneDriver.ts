@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import type { FileSystem } from '../../../src/services/FileSystem';
 import type { LibraryData } from '../../../src/store/libraryData';
 import { loadLibraryData } from '../../../src/store/persistence/loadLibraryData';
-import { createNodeFileSystem } from '../../node/nodeFileSystem';
+import { createNodeFileSystem } from '../../node/createNodeFileSystem';
 import { DEFAULT_DEVICE_STATE, type DeviceState } from '../deviceState';
 import { openLibrarySeeder, type LibrarySeeder } from './LibrarySeeder';
 import { downloadTextDocuments, uploadDocuments } from './phoneFiles';

@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express';
 import * as v from 'valibot';
-import { sendHttpRequest } from '../../node/nodePlayerTransport';
+import { sendHttpRequest } from '../../node/createNodePlayerTransport';
 
 const PLAYER_URL_PATTERN = /^http:\/\/127\.0\.0\.1:(\d+)\/(info|menu|name|identify|images\/[0-9a-f]{64})$/;
 

@@ -3,7 +3,7 @@ import { act, fireEvent, render, renderHook, screen } from '@testing-library/rea
 import { flushPromises } from '../../../test/fakes/fakeClock';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { createTestPayload } from '../../../test/factories/menus';
-import { createBoardMenu, createItems } from '../../../test/support/boardTestKit';
+import { createBoardMenu, createItems } from '../../../test/support/boardTestHelpers';
 import { ServicesContext } from '../../services/ServicesContext';
 import { createSlideScene } from '../scenes/createSlideScene';
 import { Board } from './Board';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { createNodeBoardEngine } from '../../../dev/node/createNodeBoardEngine';
 import { PHOTO_ID } from '../../../test/factories/boardArbitraries';
-import { createBoardMenu, createItems, renderPixels } from '../../../test/support/boardTestKit';
+import { createBoardMenu, createItems, renderPixels } from '../../../test/support/boardTestHelpers';
 import { hasJpegSignature } from '../../domain/image';
 import { createSlideScene } from '../scenes/createSlideScene';
 import { loadMenuSlides } from '../scenes/loadMenuSlides';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createNodeBoardEngine } from '../../../dev/node/createNodeBoardEngine';
 import { layoutSettingsArbitrary, pageDraftArbitrary } from '../../../test/factories/boardArbitraries';
-import { createBoardMenu, layoutDraft } from '../../../test/support/boardTestKit';
+import { createBoardMenu, layoutDraft } from '../../../test/support/boardTestHelpers';
 import {
   findMissingContent,
   findOverlaps,

@@ -5,7 +5,7 @@ import {
   createItems,
   layoutDraft,
   listTextsByRole,
-} from '../../../test/support/boardTestKit';
+} from '../../../test/support/boardTestHelpers';
 import { findOverlaps, findShapesOutsideSafeArea } from '../../../test/support/findLayoutFaults';
 import { STYLE_IDS } from '../../domain/menu';
 import { createPageInput } from '../engine/PageInput';

@@ -1,6 +1,6 @@
 import { formatDayAndTime, formatStartTime } from '../../domain/boardWords/formatBoardTime';
 import { getBoardWords } from '../../domain/boardWords/getBoardWords';
-import type { PlaybackState } from '../../domain/playback';
+import type { PlaybackState } from '../../domain/getPlaybackState';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import type { BoardSlide } from './BoardSlide';
 import { createBlankScene } from './createBlankScene';

@@ -1,5 +1,5 @@
 import { createNodeBoardEngine } from '../../../dev/node/createNodeBoardEngine';
-import { renderPixels } from '../../../test/support/boardTestKit';
+import { renderPixels } from '../../../test/support/boardTestHelpers';
 import { WORDS_BY_LANGUAGE } from '../../domain/boardWords/getBoardWords';
 import { ORIENTATIONS, STYLE_IDS } from '../../domain/menu';
 import { BOARD_BOUNDS } from '../layout/boardGeometry';

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { createNodeBoardEngine } from '../../../dev/node/createNodeBoardEngine';
-import { createBoardMenu, createItems, renderPixels } from '../../../test/support/boardTestKit';
+import { createBoardMenu, createItems, renderPixels } from '../../../test/support/boardTestHelpers';
 import { measureTextContrast } from '../../../test/support/measureTextContrast';
 import { DEFAULT_GLOW, STYLE_IDS } from '../../domain/menu';
 import { createMessageScene } from '../scenes/createMessageScene';

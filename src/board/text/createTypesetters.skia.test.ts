@@ -1,5 +1,5 @@
 import { createNodeBoardEngine } from '../../../dev/node/createNodeBoardEngine';
-import { renderPixels } from '../../../test/support/boardTestKit';
+import { renderPixels } from '../../../test/support/boardTestHelpers';
 import { STYLE_IDS } from '../../domain/menu';
 import { BOARD_BOUNDS } from '../layout/boardGeometry';
 import { getRight } from '../layout/geometry';

@@ -1,5 +1,5 @@
 import { createFakeClock, flushPromises } from '../../../test/fakes/fakeClock';
-import { createMemoryFileSystem } from '../../../test/fakes/memoryFileSystem';
+import { createMemoryFileSystem } from '../../../test/fakes/createMemoryFileSystem';
 import { createIdleQueue, QUIET_PERIOD_MS, TASK_INTERVAL_MS } from './createIdleQueue';
 import { createThumbnailCache, MAX_THUMBNAIL_COUNT } from './createThumbnailCache';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createNewScreen } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
-import { createFakePlayers } from '../../../test/fakes/fakePlayers';
+import { createFakePlayers } from '../../../test/fakes/createFakePlayers';
 import { pressButton } from '../../../test/pressControl';
 import { createTestApp, pressBackInSheet } from '../../../test/renderApp';
 

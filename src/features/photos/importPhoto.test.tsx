@@ -8,7 +8,7 @@ import {
   readPixel,
 } from '../../../test/factories/photos';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
-import { createSharpImageCompressor } from '../../../test/fakes/sharpImageCompressor';
+import { createSharpImageCompressor } from '../../../test/fakes/createSharpImageCompressor';
 import { COMPRESSION_STEPS, MAX_PHOTO_BYTE_COUNT } from './compressPhoto';
 import { importPhoto } from './importPhoto';
 import { MAX_SOURCE_BYTE_COUNT } from './readPickedPhoto';

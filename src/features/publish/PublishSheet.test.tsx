@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { addTestImage } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
-import { createFakePlayers } from '../../../test/fakes/fakePlayers';
+import { createFakePlayers } from '../../../test/fakes/createFakePlayers';
 import { CELLULAR_STATE, createFakeServices } from '../../../test/fakes/fakeServices';
 import { pressButton, pressControl } from '../../../test/pressControl';
 import { createTestApp, flushUpdates } from '../../../test/renderApp';

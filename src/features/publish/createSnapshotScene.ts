@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { createPlaybackScene } from '../../board/scenes/createPlaybackScene';
 import { createSlideScene } from '../../board/scenes/createSlideScene';
 import type { Scene } from '../../board/scenes/Scene';
-import { getPlaybackState } from '../../domain/playback';
+import { getPlaybackState } from '../../domain/getPlaybackState';
 import { findNextOpening, type ScheduleState } from '../../domain/schedule';
 import { getDisplayedPayload } from '../../protocol/getDisplayedPayload';
 import type { PublishedSnapshot } from '../../protocol/publishedSnapshot';

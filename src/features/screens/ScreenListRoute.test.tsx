@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createScreenTestApp } from '../../../test/createScreenTestApp';
 import { createMenuDraft } from '../../../test/factories/menus';
-import { createFakePlayers } from '../../../test/fakes/fakePlayers';
+import { createFakePlayers } from '../../../test/fakes/createFakePlayers';
 import { CELLULAR_STATE } from '../../../test/fakes/fakeServices';
 import { pressButton } from '../../../test/pressControl';
 import { createTestApp, flushUpdates } from '../../../test/renderApp';

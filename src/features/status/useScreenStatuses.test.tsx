@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createMenuDraft } from '../../../test/factories/menus';
-import { createFakePlayers } from '../../../test/fakes/fakePlayers';
+import { createFakePlayers } from '../../../test/fakes/createFakePlayers';
 import { CELLULAR_STATE, createFakeServices } from '../../../test/fakes/fakeServices';
 import { createTestApp } from '../../../test/renderApp';
-import { OFFLINE_TIMEOUT_MS } from '../../network/presence/playerRegistry';
+import { OFFLINE_TIMEOUT_MS } from '../../network/presence/createPlayerRegistry';
 import { useMenuStatus } from './useMenuStatus';
 import { useScreenStatus } from './useScreenStatuses';
 

@@ -1,9 +1,9 @@
 import { createMenuDraft } from '../../../test/factories/menus';
 import { flushPromises } from '../../../test/fakes/fakeClock';
 import { startRuntimeWithFakePlayers } from '../../../test/support/startTestRuntime';
-import { MAX_ADVERTISEMENT_COUNT } from './advertisementList';
-import { POLL_INTERVAL_MS } from './presenceMonitor';
-import { SCAN_STEP_MS } from './scanner';
+import { MAX_ADVERTISEMENT_COUNT } from './createAdvertisementList';
+import { POLL_INTERVAL_MS } from './createPresenceMonitor';
+import { SCAN_STEP_MS } from './createScanner';
 
 async function startDiscovering() {
   const context = await startRuntimeWithFakePlayers();

@@ -2,8 +2,8 @@ import { createMenuDraft } from '../../../test/factories/menus';
 import { flushPromises } from '../../../test/fakes/fakeClock';
 import { CELLULAR_STATE, WIFI_STATE } from '../../../test/fakes/fakeServices';
 import { startRuntimeWithFakePlayers, startTestRuntime } from '../../../test/support/startTestRuntime';
-import { OFFLINE_TIMEOUT_MS } from './playerRegistry';
-import { POLL_INTERVAL_MS } from './presenceMonitor';
+import { OFFLINE_TIMEOUT_MS } from './createPlayerRegistry';
+import { POLL_INTERVAL_MS } from './createPresenceMonitor';
 
 /** The TV does not advertise, as on a network that blocks multicast. */
 async function startWithSavedScreen(playerOverrides = {}) {

@@ -1,6 +1,6 @@
 import { createPublishScenario, SCREEN_ID } from '../../../test/support/createPublishScenario';
 import { FAULTS } from '../../../test/support/startFaultProxy';
-import { IMAGE_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '../client/playerClient';
+import { IMAGE_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '../client/createPlayerClient';
 
 const TIMEOUTS_MS = { info: REQUEST_TIMEOUT_MS, image: IMAGE_TIMEOUT_MS, menu: REQUEST_TIMEOUT_MS };
 

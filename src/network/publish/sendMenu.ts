@@ -5,10 +5,10 @@ import { convertToBasicPayload } from '../../protocol/convertToBasicPayload';
 import { menuPayloadSchema, type MenuPayload } from '../../protocol/menuPayload';
 import { getPayloadForm } from '../../protocol/playerInfo';
 import type { PayloadForm } from '../../protocol/publishedSnapshot';
-import type { PlayerClient, WriteResult } from '../client/playerClient';
+import type { PlayerClient, WriteResult } from '../client/createPlayerClient';
 import type { PlayerRoute } from '../client/sendPlayerRequest';
-import type { Prober } from '../presence/prober';
-import type { ImageVerifier } from './imageVerifier';
+import type { Prober } from '../presence/createProber';
+import type { ImageVerifier } from './createImageVerifier';
 import { createFailure, type FailedOutcome, type PublishFailure, type PublishProgress } from './publishRun';
 
 /** The share of the progress bar that is full when each step starts. */

@@ -1,4 +1,4 @@
-import { createFakeBlobUtilModule } from '../../../test/native/fakeBlobUtilModule';
+import { createFakeBlobUtilModule } from '../../../test/native/createFakeBlobUtilModule';
 import { loadWithNativeModules, PLATFORMS } from '../../../test/native/loadWithNativeModules';
 
 const PICKED_PATH = '/cache/rn_image_picker_lib_temp_picked.jpg';

@@ -1,4 +1,4 @@
-import { createFakeBlobUtilModule } from '../../../test/native/fakeBlobUtilModule';
+import { createFakeBlobUtilModule } from '../../../test/native/createFakeBlobUtilModule';
 import { loadWithNativeModules, PLATFORMS } from '../../../test/native/loadWithNativeModules';
 
 const MAX_RESPONSE_BYTES = 100;

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createFakePlayers } from '../../../../test/fakes/fakePlayers';
+import { createFakePlayers } from '../../../../test/fakes/createFakePlayers';
 import { pressControl, renderEditor, typeText } from '../../../../test/renderEditor';
 
 const SIZES = [

@@ -1,8 +1,8 @@
 import { isSameAddress, type PlayerAddress } from '../client/playerAddress';
-import type { InfoReply, InfoResult, PlayerClient } from '../client/playerClient';
+import type { InfoReply, InfoResult, PlayerClient } from '../client/createPlayerClient';
 import type { ScreenRepository } from '../Repository';
-import type { ProbeTarget } from './advertisementList';
-import type { PlayerRegistry } from './playerRegistry';
+import type { ProbeTarget } from './createAdvertisementList';
+import type { PlayerRegistry } from './createPlayerRegistry';
 
 /** How long a TV's previous address has to answer before the TV counts as moved. */
 export const MOVE_CHECK_TIMEOUT_MS = 2000;

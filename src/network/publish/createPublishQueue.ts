@@ -3,11 +3,11 @@ import { listImageIds } from '../../domain/menuDocument';
 import type { PriceFormat } from '../../domain/priceFormat';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import type { FileSystem } from '../../services/FileSystem';
-import type { PlayerClient } from '../client/playerClient';
+import type { PlayerClient } from '../client/createPlayerClient';
 import { createObservable, type Observable } from '../../services/createObservable';
-import type { Prober } from '../presence/prober';
+import type { Prober } from '../presence/createProber';
 import type { Repository } from '../Repository';
-import { createImageVerifier, type ImageVerifier } from './imageVerifier';
+import { createImageVerifier, type ImageVerifier } from './createImageVerifier';
 import type { PublishOutcome, PublishRun, PublishState } from './publishRun';
 import { CONNECTING_PROGRESS, sendMenu } from './sendMenu';
 

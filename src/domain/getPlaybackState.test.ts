@@ -1,4 +1,4 @@
-import { getPlaybackState } from './playback';
+import { getPlaybackState } from './getPlaybackState';
 import { WEEKDAYS } from './weekTime';
 
 /** A Monday. */

@@ -8,7 +8,7 @@ import {
   type PlayerInfo,
 } from '../../protocol/playerInfo';
 import type { Services } from '../../services/Services';
-import type { Connectivity } from '../presence/connectivity';
+import type { Connectivity } from '../presence/createConnectivity';
 import type { PlayerAddress } from './playerAddress';
 import {
   sendPlayerRequest,

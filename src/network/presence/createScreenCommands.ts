@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { screenNameSchema } from '../../domain/screen';
 import type { PlayerAddress } from '../client/playerAddress';
-import type { PlayerClient } from '../client/playerClient';
+import type { PlayerClient } from '../client/createPlayerClient';
 import type { ScreenRepository } from '../Repository';
-import type { Connectivity } from './connectivity';
-import type { PlayerRegistry } from './playerRegistry';
-import type { Prober } from './prober';
+import type { Connectivity } from './createConnectivity';
+import type { PlayerRegistry } from './createPlayerRegistry';
+import type { Prober } from './createProber';
 
 export type AddScreenResult =
   | { status: 'added' | 'alreadySaved' | 'duplicateId'; screenId: string }

@@ -1,11 +1,11 @@
 import type { Services } from '../../services/Services';
 import { formatAddress } from '../client/playerAddress';
 import type { ScreenRepository } from '../Repository';
-import type { AdvertisementList, ProbeTarget } from './advertisementList';
-import type { Connectivity } from './connectivity';
-import type { PlayerRegistry } from './playerRegistry';
-import type { Prober } from './prober';
-import type { Scanner } from './scanner';
+import type { AdvertisementList, ProbeTarget } from './createAdvertisementList';
+import type { Connectivity } from './createConnectivity';
+import type { PlayerRegistry } from './createPlayerRegistry';
+import type { Prober } from './createProber';
+import type { Scanner } from './createScanner';
 
 export const POLL_INTERVAL_MS = 10_000;
 

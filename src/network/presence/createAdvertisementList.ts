@@ -3,7 +3,7 @@ import type { TxtRecord } from '../../protocol/playerInfo';
 import type { DiscoveredService } from '../../services/Discovery';
 import { isInSameSubnet, isLocalAddress, type PlayerAddress } from '../client/playerAddress';
 import { sanitizePlayerName } from './player';
-import type { PlayerRegistry } from './playerRegistry';
+import type { PlayerRegistry } from './createPlayerRegistry';
 
 /** Bounds the memory and the polling that a flood of mDNS records can cause. */
 export const MAX_ADVERTISEMENT_COUNT = 100;

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import type { Page } from './page';
-import { getRotationPosition } from './rotation';
+import { getRotationPosition } from './getRotationPosition';
 import { findNextOpening, getScheduleState, type Schedule, type ScheduleDay } from './schedule';
 import type { ClosedMode } from './screen';
 import { findNextWindowStart, isInTimeWindow, type TimeWindow } from './timeWindow';

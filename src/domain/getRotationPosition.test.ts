@@ -1,4 +1,4 @@
-import { getRotationPosition } from './rotation';
+import { getRotationPosition } from './getRotationPosition';
 
 const SLIDES = [{ dwellSeconds: 5 }, { dwellSeconds: 20 }, { dwellSeconds: 10 }];
 

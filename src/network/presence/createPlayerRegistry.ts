@@ -3,7 +3,7 @@ import { formatTimestamp } from '../../domain/primitives';
 import { getPayloadForm } from '../../protocol/playerInfo';
 import type { Clock } from '../../services/Clock';
 import { isSameAddress, type PlayerAddress } from '../client/playerAddress';
-import type { InfoReply } from '../client/playerClient';
+import type { InfoReply } from '../client/createPlayerClient';
 import { createObservable, type Observable } from '../../services/createObservable';
 import type { ScreenRepository } from '../Repository';
 import { createPlayer, createPlayerReport, sanitizePlayerName, type Player } from './player';
