@@ -7,7 +7,8 @@ import type { ItemDraft, ItemFields } from '../domain/menuItem';
 import type { PageDraft, PageFields } from '../domain/page';
 import type { ActionDependencies } from './ActionDependencies';
 import { copyUndoableFields, type HistoryDirection } from './createUndoHistory';
-import { assertValidEdit, writeMenuChange } from './writeMenuChange';
+import { assertValidEdit } from './menuAssertions';
+import { writeMenuChange } from './writeMenuChange';
 
 export interface EditOptions {
   /** Consecutive edits with the same value are one undo step. Use a new value for each gesture or focus. */

@@ -5,7 +5,8 @@ import { createCopyName, findMenuNameError } from '../domain/menuName';
 import type { Screen } from '../domain/screen';
 import { normalizeText } from '../domain/text';
 import type { ActionDependencies } from './ActionDependencies';
-import { assertImagesExist, writeMenuChange } from './writeMenuChange';
+import { assertImagesExist } from './menuAssertions';
+import { writeMenuChange } from './writeMenuChange';
 
 export type DeleteMenuResult = { status: 'deleted' } | { status: 'assigned'; screens: Screen[] };
 

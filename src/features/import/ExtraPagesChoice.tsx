@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { PAGE_LIMIT_TITLE } from '../limitWording';
 import { groupExtraPages } from './extraMenus';
-import { formatPageSummary } from './getReviewTitles';
+import { formatPageSummary } from './formatPageSummary';
 
 interface ExtraPagesChoiceProps {
   extraPages: ImportedPage[];

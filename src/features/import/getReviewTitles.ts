@@ -1,9 +1,5 @@
 import { countItems, type ImportedPage } from '../../domain/import/importResult';
-import { formatCount } from '../../ui/wording';
-
-export function formatPageSummary(pages: ImportedPage[]): string {
-  return `${formatCount(countItems(pages), 'item')} on ${formatCount(pages.length, 'page')}`;
-}
+import { formatPageSummary } from './formatPageSummary';
 
 /** Returns the sheet's title and subtitle for the review of `pages`. */
 export function getReviewTitles(pages: ImportedPage[]): { title: string; subtitle?: string } {
