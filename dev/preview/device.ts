@@ -41,6 +41,6 @@ export function subscribeToDeviceValue<Value>(
   });
 }
 
-export function canReachLocalNetwork(state: DeviceState): boolean {
+export function isLocalNetworkReachable(state: DeviceState): boolean {
   return state.connectionType === 'wifi' && state.isLocalNetworkAllowed;
 }

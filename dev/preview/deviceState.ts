@@ -25,7 +25,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   isPhotoAccessAllowed: true,
   isStorageFull: false,
   isInForeground: true,
-  deviceLocale: { locale: 'en-GB', currency: 'GBP', timezone: 'Europe/London', uses24HourClock: false },
+  deviceLocale: { locale: 'en-GB', currency: 'GBP', timezone: 'Europe/London', is24HourClock: false },
   clockOffsetMs: 0,
   fontScale: 1,
   keyboardHeight: 0,

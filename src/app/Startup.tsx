@@ -36,7 +36,7 @@ export function Startup(): ReactElement {
           <ErrorBoundary>
             <RootNavigator />
           </ErrorBoundary>
-          {result.wasRecovered && !hasStartedEmpty && <RecoveredLibraryDialog />}
+          {result.isRecovered && !hasStartedEmpty && <RecoveredLibraryDialog />}
         </RuntimeProviders>
       );
   }

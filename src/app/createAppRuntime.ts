@@ -17,7 +17,7 @@ export interface AppRuntime {
 
 export type RuntimeServices = NetworkServices & Pick<Services, 'localization'>;
 
-export type StartupResult = { status: 'ready'; runtime: AppRuntime; wasRecovered: boolean } | LoadFailure;
+export type StartupResult = { status: 'ready'; runtime: AppRuntime; isRecovered: boolean } | LoadFailure;
 
 function createRepository(library: Library, { localization }: RuntimeServices): Repository {
   return {
@@ -35,7 +35,7 @@ export async function createAppRuntime(
   const result = await openLibrary(services, options);
   if (result.status !== 'ready') return result;
 
-  const { library, wasRecovered } = result;
+  const { library, isRecovered } = result;
   const network = createPlayerNetwork(services, createRepository(library, services), createUuid);
 
   function stopRuntime(): Promise<void> {
@@ -43,5 +43,5 @@ export async function createAppRuntime(
     return library.closeLibrary();
   }
 
-  return { status: 'ready', runtime: { library, network, stopRuntime }, wasRecovered };
+  return { status: 'ready', runtime: { library, network, stopRuntime }, isRecovered };
 }

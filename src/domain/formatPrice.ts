@@ -23,8 +23,8 @@ function applyPlainSymbol(text: string, currency: string): string {
 
 function createPriceText(priceCents: number, priceFormat: PriceFormat): string {
   const { decimalCount, currencyFormatter, fractionFormatter } = getPriceConventions(priceFormat);
-  const needsFraction = decimalCount === 0 && priceCents % 100 !== 0;
-  const text = (needsFraction ? fractionFormatter : currencyFormatter).format(priceCents / 100);
+  const shouldShowFraction = decimalCount === 0 && priceCents % 100 !== 0;
+  const text = (shouldShowFraction ? fractionFormatter : currencyFormatter).format(priceCents / 100);
   return applyPlainSymbol(text, priceFormat.currency);
 }
 

@@ -5,7 +5,7 @@ export interface DeviceLocale {
   currency: string;
   /** An IANA zone name. */
   timezone: string;
-  uses24HourClock: boolean;
+  is24HourClock: boolean;
 }
 
 export interface Localization {

@@ -99,7 +99,7 @@ describe('undo', () => {
     for (const name of ['Stea', 'Steak'])
       library.updateItem(menuId, itemId, { name }, { undoGroup: 'focus-1' });
 
-    expect(library.canUndo(menuId)).toBe(false);
+    expect(library.hasUndoStep(menuId)).toBe(false);
   });
 
   test('keeps a later rename', async () => {
@@ -130,6 +130,6 @@ describe('undo', () => {
 
     library.updateItem(menuId, itemId, { name: 'Fish' });
 
-    expect(library.canRedo(menuId)).toBe(false);
+    expect(library.hasRedoStep(menuId)).toBe(false);
   });
 });

@@ -22,8 +22,8 @@ export interface Queries {
   getSnapshot(screenId: string): PublishedSnapshot | undefined;
   listPublishJobs(): PublishJob[];
   getSettings(): Settings;
-  canUndo(menuId: string): boolean;
-  canRedo(menuId: string): boolean;
+  hasUndoStep(menuId: string): boolean;
+  hasRedoStep(menuId: string): boolean;
 }
 
 export function createQueries({ database, history }: ActionDependencies): Queries {
@@ -44,7 +44,7 @@ export function createQueries({ database, history }: ActionDependencies): Querie
     getSnapshot: snapshots.getRow,
     listPublishJobs: publishJobs.listRows,
     getSettings: database.getSettings,
-    canUndo: menuId => history.hasStep(menuId, 'undo'),
-    canRedo: menuId => history.hasStep(menuId, 'redo'),
+    hasUndoStep: menuId => history.hasStep(menuId, 'undo'),
+    hasRedoStep: menuId => history.hasStep(menuId, 'redo'),
   };
 }

@@ -36,9 +36,9 @@ test.each([
   const services = await createTwoSaves();
   await services.fileSystem.writeText(SECOND_SAVE_PATH, text);
 
-  const { library, wasRecovered } = await openLibrary(services);
+  const { library, isRecovered } = await openLibrary(services);
 
-  expect([library.listMenus()[0].name, wasRecovered]).toEqual(['Dinner', true]);
+  expect([library.listMenus()[0].name, isRecovered]).toEqual(['Dinner', true]);
 });
 
 test('an unreadable save outlives later saves, unchanged', async () => {

@@ -21,7 +21,7 @@ import { createSaveArchive } from './persistence/createSaveArchive';
 import { loadLibraryData, type LoadFailure, type LoadOptions } from './persistence/loadLibraryData';
 
 export type LibraryServices = Pick<Services, 'fileSystem' | 'clock' | 'appLifecycle'>;
-export type OpenLibraryResult = { status: 'ready'; library: Library; wasRecovered: boolean } | LoadFailure;
+export type OpenLibraryResult = { status: 'ready'; library: Library; isRecovered: boolean } | LoadFailure;
 
 function failInterruptedJobs(data: LibraryData): LibraryData {
   const publishJobs = data.publishJobs.map(job =>
@@ -35,7 +35,7 @@ function failInterruptedJobs(data: LibraryData): LibraryData {
 async function createLibrary(
   services: LibraryServices,
   data: LibraryData,
-  wasRecovered: boolean,
+  isRecovered: boolean,
 ): Promise<Library> {
   const { fileSystem, clock, appLifecycle } = services;
   const database = createDatabase();
@@ -59,7 +59,7 @@ async function createLibrary(
   async function deleteExpiredFiles(): Promise<void> {
     const savedImageIds = await archive.pruneSaves();
     // The unreadable save may refer to images that no readable one does.
-    if (!wasRecovered) await imageStore.deleteUnusedFiles(savedImageIds);
+    if (!isRecovered) await imageStore.deleteUnusedFiles(savedImageIds);
   }
 
   async function writeDatabase(): Promise<number | null> {
@@ -115,6 +115,6 @@ export async function openLibrary(
   const result = await loadLibraryData(services.fileSystem, options);
   if (result.status !== 'loaded') return result;
 
-  const { data, wasRecovered } = result;
-  return { status: 'ready', library: await createLibrary(services, data, wasRecovered), wasRecovered };
+  const { data, isRecovered } = result;
+  return { status: 'ready', library: await createLibrary(services, data, isRecovered), isRecovered };
 }

@@ -28,7 +28,7 @@ export function TimeField({
   variant = 'title2',
 }: TimeFieldProps): ReactElement {
   const styles = useStyles();
-  const timeText = formatClockTime(time, useDeviceLocale().uses24HourClock);
+  const timeText = formatClockTime(time, useDeviceLocale().is24HourClock);
   return (
     <Touchable
       role="button"

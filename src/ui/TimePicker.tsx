@@ -33,11 +33,11 @@ interface TimePickerProps {
 
 export function TimePicker({ accessibilityLabel, time, onChange }: TimePickerProps): ReactElement {
   const styles = useStyles();
-  const { uses24HourClock } = useDeviceLocale();
+  const { is24HourClock } = useDeviceLocale();
   const minuteOfDay = parseTimeOfDay(time);
   const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
   const minute = minuteOfDay % MINUTES_PER_HOUR;
-  const periodStart = uses24HourClock || hour < HOURS_PER_HALF_DAY ? 0 : HOURS_PER_HALF_DAY;
+  const periodStart = is24HourClock || hour < HOURS_PER_HALF_DAY ? 0 : HOURS_PER_HALF_DAY;
 
   function changeTime(newHour: number, newMinute: number): void {
     onChange(formatTimeOfDay(newHour * MINUTES_PER_HOUR + newMinute));
@@ -48,7 +48,7 @@ export function TimePicker({ accessibilityLabel, time, onChange }: TimePickerPro
       <View style={styles.selection} />
       <PickerWheel
         accessibilityLabel={`${accessibilityLabel} hour`}
-        options={uses24HourClock ? FULL_DAY_HOURS : HALF_DAY_HOURS}
+        options={is24HourClock ? FULL_DAY_HOURS : HALF_DAY_HOURS}
         value={hour - periodStart}
         onChange={hourInPeriod => changeTime(periodStart + hourInPeriod, minute)}
       />
@@ -58,7 +58,7 @@ export function TimePicker({ accessibilityLabel, time, onChange }: TimePickerPro
         value={minute}
         onChange={newMinute => changeTime(hour, newMinute)}
       />
-      {!uses24HourClock && (
+      {!is24HourClock && (
         <PickerWheel
           accessibilityLabel={`${accessibilityLabel} am or pm`}
           options={PERIODS}

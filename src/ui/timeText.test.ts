@@ -6,15 +6,15 @@ test.each([
   ['12:00', false, '12:00 pm'],
   ['21:30', false, '9:30 pm'],
   ['09:00', true, '09:00'],
-])('%s with uses24HourClock %s reads "%s"', (time, uses24HourClock, expectedText) => {
-  expect(formatClockTime(time, uses24HourClock)).toBe(expectedText);
+])('%s with is24HourClock %s reads "%s"', (time, is24HourClock, expectedText) => {
+  expect(formatClockTime(time, is24HourClock)).toBe(expectedText);
 });
 
 test.each([
   [false, '9 pm'],
   [true, '21:00'],
-])('the short form of a whole hour with uses24HourClock %s is "%s"', (uses24HourClock, expectedText) => {
-  expect(formatShortClockTime('21:00', uses24HourClock)).toBe(expectedText);
+])('the short form of a whole hour with is24HourClock %s is "%s"', (is24HourClock, expectedText) => {
+  expect(formatShortClockTime('21:00', is24HourClock)).toBe(expectedText);
 });
 
 test.each([

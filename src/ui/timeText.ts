@@ -16,16 +16,16 @@ export function getWeekdayName(weekday: number): string {
 }
 
 /** Formats an "HH:mm" time as "9:00 pm", or unchanged for a 24-hour clock. */
-export function formatClockTime(time: string, uses24HourClock: boolean): string {
-  if (uses24HourClock) return time;
+export function formatClockTime(time: string, is24HourClock: boolean): string {
+  if (is24HourClock) return time;
   const hour = Math.floor(parseTimeOfDay(time) / MINUTES_PER_HOUR);
   const period = hour < HOURS_PER_HALF_DAY ? 'am' : 'pm';
   return `${hour % HOURS_PER_HALF_DAY || HOURS_PER_HALF_DAY}:${time.slice(3)} ${period}`;
 }
 
 /** Like `formatClockTime`, but a whole hour on a 12-hour clock is "9 pm". */
-export function formatShortClockTime(time: string, uses24HourClock: boolean): string {
-  return formatClockTime(time, uses24HourClock).replace(':00 ', ' ');
+export function formatShortClockTime(time: string, is24HourClock: boolean): string {
+  return formatClockTime(time, is24HourClock).replace(':00 ', ' ');
 }
 
 /** Formats an ISO instant in the device's zone as "2 Jan", with the year if it is not the current one. */

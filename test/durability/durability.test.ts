@@ -40,9 +40,9 @@ async function runSession(commands, fault) {
 }
 
 async function expectIntactRestart({ fileSystem, acceptableStates }) {
-  const { status, wasRecovered, library } = await openLibrary(createFakeServices({ fileSystem }));
+  const { status, isRecovered, library } = await openLibrary(createFakeServices({ fileSystem }));
 
-  expect({ status, wasRecovered }).toEqual({ status: 'ready', wasRecovered: false });
+  expect({ status, isRecovered }).toEqual({ status: 'ready', isRecovered: false });
   expect(acceptableStates).toContainEqual(getState(library));
   const { menus, snapshots } = library.exportData();
   for (const imageId of [...menus, ...snapshots.map(snapshot => snapshot.payload.menu)].flatMap(

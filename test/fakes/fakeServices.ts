@@ -7,7 +7,7 @@ export const DEVICE_LOCALE = {
   locale: 'en-GB',
   currency: 'GBP',
   timezone: 'Europe/London',
-  uses24HourClock: false,
+  is24HourClock: false,
 };
 
 function createObservable(initialValue) {

@@ -10,10 +10,10 @@ declare global {
 
 const FREE_BYTE_COUNT = 8e9;
 
-async function openDirectory(path: string, create = false): Promise<FileSystemDirectoryHandle> {
+async function openDirectory(path: string, shouldCreate = false): Promise<FileSystemDirectoryHandle> {
   let directory = await navigator.storage.getDirectory();
   for (const name of path.split('/').filter(Boolean)) {
-    directory = await directory.getDirectoryHandle(name, { create });
+    directory = await directory.getDirectoryHandle(name, { create: shouldCreate });
   }
   return directory;
 }
@@ -23,9 +23,9 @@ async function openParent(path: string): Promise<[parent: FileSystemDirectoryHan
   return [await openDirectory(path.slice(0, separatorIndex)), path.slice(separatorIndex + 1)];
 }
 
-async function openFile(path: string, create = false): Promise<FileSystemFileHandle> {
+async function openFile(path: string, shouldCreate = false): Promise<FileSystemFileHandle> {
   const [parent, name] = await openParent(path);
-  return parent.getFileHandle(name, { create });
+  return parent.getFileHandle(name, { create: shouldCreate });
 }
 
 export async function readBlob(path: string): Promise<Blob> {

@@ -1,6 +1,6 @@
 import type { Discovery, ScanListener } from '../../../src/services/Discovery';
 import { BRIDGE_ROUTES, type DiscoveryEvent } from '../bridgeProtocol';
-import { canReachLocalNetwork, device, subscribeToDeviceValue } from '../device';
+import { isLocalNetworkReachable, device, subscribeToDeviceValue } from '../device';
 
 function openDiscoveryStream(listener: ScanListener): EventSource {
   const stream = new EventSource(BRIDGE_ROUTES.discovery);
@@ -24,8 +24,8 @@ export const relayedDiscovery: Discovery = {
       stream?.close();
       stream = isReachable ? openDiscoveryStream(listener) : null;
     }
-    updateStream(canReachLocalNetwork(device.getState()));
-    const unsubscribe = subscribeToDeviceValue(canReachLocalNetwork, updateStream);
+    updateStream(isLocalNetworkReachable(device.getState()));
+    const unsubscribe = subscribeToDeviceValue(isLocalNetworkReachable, updateStream);
     return () => {
       unsubscribe();
       updateStream(false);

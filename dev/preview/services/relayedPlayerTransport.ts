@@ -1,6 +1,6 @@
 import type { PlayerTransport, RequestBody } from '../../../src/services/PlayerTransport';
 import { BRIDGE_ROUTES } from '../bridgeProtocol';
-import { canReachLocalNetwork, device, subscribeToDeviceValue } from '../device';
+import { isLocalNetworkReachable, device, subscribeToDeviceValue } from '../device';
 import { readBlob } from './browserFileSystem';
 
 async function readBody(body: RequestBody): Promise<Blob> {
@@ -12,9 +12,9 @@ async function readBody(body: RequestBody): Promise<Blob> {
 /** Sends each request through the preview server. Leaving the local network fails the requests in flight. */
 export const relayedPlayerTransport: PlayerTransport = {
   async sendRequest({ method, url, body, maxResponseBytes, signal }) {
-    if (!canReachLocalNetwork(device.getState())) throw new Error(`ENETUNREACH: ${url}`);
+    if (!isLocalNetworkReachable(device.getState())) throw new Error(`ENETUNREACH: ${url}`);
     const connection = new AbortController();
-    const unsubscribe = subscribeToDeviceValue(canReachLocalNetwork, () => connection.abort());
+    const unsubscribe = subscribeToDeviceValue(isLocalNetworkReachable, () => connection.abort());
     try {
       const query = new URLSearchParams({ method, url, maxResponseBytes: String(maxResponseBytes) });
       const response = await fetch(`${BRIDGE_ROUTES.relay}?${query}`, {

@@ -10,11 +10,11 @@ export function StatusBar({ state }: { state: DeviceState }): ReactElement {
     const timer = setInterval(() => setTime(Date.now()), REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
-  const { timezone, uses24HourClock } = state.deviceLocale;
+  const { timezone, is24HourClock } = state.deviceLocale;
   const localTime = DateTime.fromMillis(time + state.clockOffsetMs, { zone: timezone });
 
   return (
-    <div className="status-bar" data-time={localTime.toFormat(uses24HourClock ? 'HH:mm' : 'h:mm')}>
+    <div className="status-bar" data-time={localTime.toFormat(is24HourClock ? 'HH:mm' : 'h:mm')}>
       <svg width="76" height="13" viewBox="0 0 76 13" fill="currentColor" stroke="currentColor">
         <path
           d="M1.5 11.5V9M6.5 11.5V7M11.5 11.5V4.5M16.5 11.5V2"

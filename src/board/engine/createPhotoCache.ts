@@ -53,8 +53,8 @@ export function createPhotoCache(
   return {
     getPhoto: source => photos.get(getKey(source))?.image,
     async loadPhoto(source) {
-      const wasMissing = photos.get(getKey(source))?.image === null;
-      await photos.fetch(getKey(source), { context: source, forceRefresh: wasMissing });
+      const isKnownMissing = photos.get(getKey(source))?.image === null;
+      await photos.fetch(getKey(source), { context: source, forceRefresh: isKnownMissing });
     },
   };
 }

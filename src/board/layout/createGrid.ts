@@ -85,7 +85,7 @@ function getPhotoSize(list: ShapedList, choice: GridChoice, column: Size, gap: n
 function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoSize: number): RowSpec {
   const priceColumns = measurePriceColumns(list, sizes);
   const priceWidth = list.maxPriceWidth * sizes.price;
-  const canPricesLead = list.arrangement === 'priceFirst' && priceWidth <= MAX_LEADING_PRICE_SHARE * width;
+  const hasLeadingPrices = list.arrangement === 'priceFirst' && priceWidth <= MAX_LEADING_PRICE_SHARE * width;
   const hasPhotoInEveryRow = list.photoCount === list.items.length;
   const hasLargePhotos =
     hasPhotoInEveryRow &&
@@ -99,7 +99,7 @@ function createRowSpec(list: ShapedList, sizes: TextSizes, width: number, photoS
     isPriceBelow: list.items.length === 1 || (hasLargePhotos && !priceColumns),
     photoSize,
     isTextCenteredOnPhoto: hasPhotoInEveryRow,
-    leadingPriceWidth: canPricesLead ? priceWidth : 0,
+    leadingPriceWidth: hasLeadingPrices ? priceWidth : 0,
     priceColumns,
   };
 }

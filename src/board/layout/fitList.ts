@@ -29,7 +29,7 @@ function setTextScale(list: ShapedList, textScale: number): ShapedList {
 }
 
 function removePriceColumns({ page, box, context }: ShapedList): ShapedList {
-  return shapeList(page, box, context, { canUsePriceColumns: false });
+  return shapeList(page, box, context, { shouldTryPriceColumns: false });
 }
 
 /** Writes the sizes out on a line if their columns leave the names no room. */
@@ -52,12 +52,12 @@ function enlargeText(list: ShapedList, { grid }: ListFit, maxSlideCount: number)
   const minGrowth = MIN_GROWTH_SHARE * (target - grid.nameSize);
   let minNameSize = Math.round(Math.max(MIN_NAME_SIZE * textScale, grid.nameSize + minGrowth));
   // A caller that limits the slides, such as the panel, would rather fail than get text that has not grown.
-  const canFallBack = maxSlideCount === list.items.length;
+  const isFallbackAllowed = maxSlideCount === list.items.length;
   do {
     const fit = findFit(list, [{ ...tier, minNameSize }], { maxSlideCount });
     if (fit) return fit;
     minNameSize -= FALLBACK_SIZE_STEP;
-  } while (canFallBack && minNameSize >= MIN_NAME_SIZE);
+  } while (isFallbackAllowed && minNameSize >= MIN_NAME_SIZE);
   return null;
 }
 

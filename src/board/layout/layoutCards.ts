@@ -24,7 +24,7 @@ interface CardFit {
   textHeight: number;
 }
 
-function canUseCards({ items, photoCount, context }: ShapedList): boolean {
+function isSuitedToCards({ items, photoCount, context }: ShapedList): boolean {
   const hasSizes = items.some(({ price }) => price.kind === 'cells' || price.kind === 'sizeLine');
   return (
     context.orientation === 'landscape' &&
@@ -62,7 +62,7 @@ function placeCard(plan: ItemPlan, { spec, textHeight }: CardFit, bounds: Rect):
 
 /** Lays out up to three items as photos with text below. Returns null if the page does not suit cards. */
 export function layoutCards(list: ShapedList): ListLayout | null {
-  if (!canUseCards(list)) return null;
+  if (!isSuitedToCards(list)) return null;
   const { items } = list;
   const area = getListArea(list, CARD_TITLE_SCALE);
   const guttersWidth = GUTTER * (items.length - 1);

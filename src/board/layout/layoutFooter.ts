@@ -70,9 +70,9 @@ export function layoutFooter(tags: DietaryTag[], bounds: Rect, context: LayoutCo
   const centerY = getBottom(bounds) - CENTER_LINE_OFFSET;
 
   const lines = fitLegend(tags, maxWidth, context);
-  const canCenter =
+  const hasSpaceToCenter =
     lines.length === 1 && lines.every(line => measureLine(line) <= maxWidth - PAGE_MARKS_WIDTH);
-  const isCentered = context.style.legendAlign === 'center' && canCenter;
+  const isCentered = context.style.legendAlign === 'center' && hasSpaceToCenter;
   const legend = lines.flatMap((entries, lineIndex) => {
     const width = measureLine(entries);
     const x = bounds.x + (isCentered ? (bounds.width - width) / 2 : 0);

@@ -44,7 +44,7 @@ function tryCards(list: ShapedList): ItemsLayout | null {
 
 /** Lays out a page's items in the first form that suits them. The page must have an item. */
 export function layoutItems(page: PageContent, context: LayoutContext): ItemsLayout {
-  const list = shapeList(page, TEXT_BOXES[context.orientation], context, { canUsePriceColumns: true });
+  const list = shapeList(page, TEXT_BOXES[context.orientation], context, { shouldTryPriceColumns: true });
   const featuredLayout = page.backgroundImageId ? tryPanel(list) : tryCards(list);
   return featuredLayout ?? placeRows(fitList(list, page.items.length) ?? fitOversizedList(list));
 }

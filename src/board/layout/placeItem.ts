@@ -2,7 +2,7 @@ import { getBottom, getCenter, getRight, type Point } from './geometry';
 import { placeDots } from './placeDots';
 import { placePrice, type PlacedPrice } from './placePrice';
 import { placeTags } from './placeTags';
-import { getPriceOffset, hasRoomForTags, type ItemPlan } from './planItem';
+import { getPriceOffset, hasSpaceForTags, type ItemPlan } from './planItem';
 import type { PricePlan } from './planPrice';
 import { getContentLeft, type Row } from './Row';
 import {
@@ -26,7 +26,7 @@ function placeParagraph(row: Row, role: 'name' | 'description', block: TextBlock
   const maxWidth = role === 'name' ? plan.nameWidth : plan.textWidth;
   const tagsWidth = plan.tagPlacement === role ? plan.tagsWidth : 0;
   const minWidth = maxWidth * (isCentered ? MIN_CENTERED_BALANCED_SHARE : MIN_BALANCED_SHARE);
-  const balanced = balanceText(block, minWidth, text => hasRoomForTags(text, tagsWidth, maxWidth, spec));
+  const balanced = balanceText(block, minWidth, text => hasSpaceForTags(text, tagsWidth, maxWidth, spec));
   if (!isCentered) return placeText(balanced, role, { x: row.frame.x, y });
 
   // One line is centered together with the price and the tags that follow it.

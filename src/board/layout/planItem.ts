@@ -47,7 +47,12 @@ function getNameWidth(price: PricePlan | null, spec: RowSpec, textWidth: number)
 }
 
 /** True if badges that are `tagsWidth` wide fit after the last line of `text`. */
-export function hasRoomForTags(text: TextBlock, tagsWidth: number, maxWidth: number, spec: RowSpec): boolean {
+export function hasSpaceForTags(
+  text: TextBlock,
+  tagsWidth: number,
+  maxWidth: number,
+  spec: RowSpec,
+): boolean {
   // A centered text of several lines cannot shift aside, so it needs the room on both sides.
   const sideCount = spec.arrangement === 'centered' && text.lineCount > 1 ? 2 : 1;
   return text.breaks.lastLine.width * text.fontSize + sideCount * tagsWidth <= maxWidth;
@@ -56,20 +61,20 @@ export function hasRoomForTags(text: TextBlock, tagsWidth: number, maxWidth: num
 function chooseTagPlacement(plan: ItemPlan, spec: RowSpec): ItemPlan['tagPlacement'] {
   const { name, description, price, tagsWidth, nameWidth, textWidth } = plan;
   if (plan.item.tags.length === 0) return 'none';
-  const canFollowName = hasRoomForTags(name, tagsWidth, nameWidth, spec);
-  const canFollowDescription =
-    description !== null && hasRoomForTags(description, tagsWidth, textWidth, spec);
-  const canFollowPrice =
+  const hasSpaceAfterName = hasSpaceForTags(name, tagsWidth, nameWidth, spec);
+  const hasSpaceAfterDescription =
+    description !== null && hasSpaceForTags(description, tagsWidth, textWidth, spec);
+  const hasSpaceAfterPrice =
     price?.placement === 'below' && price.text?.lineCount === 1 && price.width + tagsWidth <= textWidth;
 
   if (spec.arrangement === 'centered') {
-    if (canFollowPrice) return 'price';
-    if (canFollowDescription) return 'description';
-    return canFollowName ? 'name' : 'ownLine';
+    if (hasSpaceAfterPrice) return 'price';
+    if (hasSpaceAfterDescription) return 'description';
+    return hasSpaceAfterName ? 'name' : 'ownLine';
   }
-  if (canFollowName) return 'name';
-  if (canFollowDescription) return 'description';
-  return canFollowPrice ? 'price' : 'ownLine';
+  if (hasSpaceAfterName) return 'name';
+  if (hasSpaceAfterDescription) return 'description';
+  return hasSpaceAfterPrice ? 'price' : 'ownLine';
 }
 
 /** Returns the distance from the top of the name to the top of a price that shares its baseline. */

@@ -57,9 +57,9 @@ export function shapeList(
   page: PageContent,
   box: Rect,
   context: LayoutContext,
-  { canUsePriceColumns }: { canUsePriceColumns: boolean },
+  { shouldTryPriceColumns }: { shouldTryPriceColumns: boolean },
 ): ShapedList {
-  const labels = canUsePriceColumns ? findPriceLabels(page.items) : [];
+  const labels = shouldTryPriceColumns ? findPriceLabels(page.items) : [];
   const items = page.items.map((item, itemIndex) => shapeItem(item, itemIndex, labels, context));
   const priceLabels = labels.map(label => context.measurer.shapeText(label, context.style.fonts.label));
   return {

@@ -11,15 +11,15 @@ import { formatContents, formatPhotoSummary } from './backupWording';
 import { listUsedImages, sumImageBytes } from './selectBackupData';
 
 /** Returns "3 Jan, 4:12 pm". */
-function formatDateAndTime(timestamp: string, currentTimeMs: number, uses24HourClock: boolean): string {
+function formatDateAndTime(timestamp: string, currentTimeMs: number, is24HourClock: boolean): string {
   const time = DateTime.fromISO(timestamp).toFormat('HH:mm', { locale: 'en' });
-  return `${formatDate(timestamp, currentTimeMs)}, ${formatClockTime(time, uses24HourClock)}`;
+  return `${formatDate(timestamp, currentTimeMs)}, ${formatClockTime(time, is24HourClock)}`;
 }
 
 export function BackupSummary(): ReactElement {
   const library = useLibrary();
   const currentTimeMs = useCurrentTime();
-  const { uses24HourClock } = useDeviceLocale();
+  const { is24HourClock } = useDeviceLocale();
   const { contents, photos, lastBackupAt } = useLibraryQuery(() => {
     const data = library.exportData();
     const images = listUsedImages(data);
@@ -35,7 +35,7 @@ export function BackupSummary(): ReactElement {
       <ListRow title="Photos" value={photos} />
       <ListRow
         title="Last backup"
-        value={lastBackupAt ? formatDateAndTime(lastBackupAt, currentTimeMs, uses24HourClock) : 'Never'}
+        value={lastBackupAt ? formatDateAndTime(lastBackupAt, currentTimeMs, is24HourClock) : 'Never'}
       />
     </ListGroup>
   );

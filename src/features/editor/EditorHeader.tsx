@@ -24,10 +24,10 @@ export const EditorHeader = memo(function EditorHeader(): ReactElement {
   const navigation = useNavigation();
   const { menuId, restoreStep } = useEditorSession();
   const status = SAVE_STATUSES[useSaveStatus()];
-  const { name, canUndo, canRedo } = useLibraryQuery(queries => ({
+  const { name, hasUndoStep, hasRedoStep } = useLibraryQuery(queries => ({
     name: queries.getMenu(menuId)?.name ?? '',
-    canUndo: queries.canUndo(menuId),
-    canRedo: queries.canRedo(menuId),
+    hasUndoStep: queries.hasUndoStep(menuId),
+    hasRedoStep: queries.hasRedoStep(menuId),
   }));
 
   function applyStep(direction: 'undo' | 'redo'): void {
@@ -48,14 +48,14 @@ export const EditorHeader = memo(function EditorHeader(): ReactElement {
         icon={Undo}
         accessibilityLabel="Undo"
         color="onPreview"
-        isDisabled={!canUndo}
+        isDisabled={!hasUndoStep}
         onPress={() => applyStep('undo')}
       />
       <IconButton
         icon={Redo}
         accessibilityLabel="Redo"
         color="onPreview"
-        isDisabled={!canRedo}
+        isDisabled={!hasRedoStep}
         onPress={() => applyStep('redo')}
       />
     </PreviewHeader>

@@ -16,7 +16,9 @@ export function EditorNotices({ bottomOffset }: { bottomOffset: number }): React
         <Snackbar
           key={notice.id}
           message={notice.message}
-          action={notice.canUndo ? { label: 'Undo', onPress: () => session.restoreStep('undo') } : undefined}
+          action={
+            notice.isUndoable ? { label: 'Undo', onPress: () => session.restoreStep('undo') } : undefined
+          }
           onDismiss={() => session.updateState({ notice: null })}
         />
       )}

@@ -11,7 +11,7 @@ export interface EditorNotice {
   id: number;
   message: string;
   /** Whether the notice describes the latest undo step, and offers to undo it. */
-  canUndo: boolean;
+  isUndoable: boolean;
 }
 
 /** What the editor shows. The menu itself lives in the library. */

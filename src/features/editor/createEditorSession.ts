@@ -18,7 +18,7 @@ export interface EditorSession extends Observable<EditorState> {
   stepSlide(offset: 1 | -1): void;
   openPanel(panel: EditorPanel): void;
   closePanel(): void;
-  showNotice(message: string, options?: { canUndo: boolean }): void;
+  showNotice(message: string, options?: { isUndoable: boolean }): void;
   /** Runs `editMenu` without changing the preview, until the returned function is called or another edit. */
   holdPreview(editMenu: () => void): () => void;
   /** Undoes or redoes one step and shows the page that it changed. */
@@ -68,7 +68,7 @@ export function createEditorSession(
 
     const { pageId, notice, panel } = getValue();
     // After another edit, a notice's Undo would undo that edit instead.
-    updateState({ isPlaying: false, heldMenu: null, notice: notice?.canUndo ? null : notice });
+    updateState({ isPlaying: false, heldMenu: null, notice: notice?.isUndoable ? null : notice });
     if (findPage(knownMenu, pageId)) return;
 
     const deletedIndex = findPage(previousMenu, pageId)?.order ?? 0;
@@ -91,7 +91,7 @@ export function createEditorSession(
     observeMenu: () => library.subscribe(handleLibraryChange),
     openPanel: panel => updateState({ panel, isPlaying: false, notice: null }),
     showNotice: (message, options) =>
-      updateState({ notice: { id: ++noticeCount, message, canUndo: options?.canUndo ?? false } }),
+      updateState({ notice: { id: ++noticeCount, message, isUndoable: options?.isUndoable ?? false } }),
     holdPreview(editMenu) {
       const heldMenu = library.getMenu(menuId) ?? null;
       editMenu();

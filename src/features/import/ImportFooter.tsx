@@ -8,7 +8,7 @@ import type { ImportFlow } from './useImportFlow';
 interface ImportFooterProps {
   flow: ImportFlow;
   confirmLabel: string;
-  canConfirm: boolean;
+  isConfirmEnabled: boolean;
   onReview: () => void;
   onConfirm: () => void;
 }
@@ -17,7 +17,7 @@ interface ImportFooterProps {
 export function ImportFooter({
   flow,
   confirmLabel,
-  canConfirm,
+  isConfirmEnabled,
   onReview,
   onConfirm,
 }: ImportFooterProps): ReactElement {
@@ -32,7 +32,12 @@ export function ImportFooter({
         label={flow.source.isEditable ? 'Edit text' : 'Back'}
         onPress={() => flow.editText()}
       />
-      <Button label={confirmLabel} isDisabled={!canConfirm} onPress={onConfirm} style={styles.confirm} />
+      <Button
+        label={confirmLabel}
+        isDisabled={!isConfirmEnabled}
+        onPress={onConfirm}
+        style={styles.confirm}
+      />
     </View>
   );
 }

@@ -76,7 +76,7 @@ export function ImportIntoPageSheet({ pageId, onClose }: ImportIntoPageSheetProp
         <ImportFooter
           flow={flow}
           confirmLabel={`Add ${formatCount(addedItemCount, 'item')}`}
-          canConfirm={addedItemCount > 0}
+          isConfirmEnabled={addedItemCount > 0}
           onReview={flow.startReview}
           onConfirm={() => closeSheet(addItems)}
         />

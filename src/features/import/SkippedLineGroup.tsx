@@ -22,20 +22,20 @@ interface SkippedLineGroupProps {
 export function SkippedLineGroup({ reason, lines, onFix }: SkippedLineGroupProps): ReactElement {
   const styles = useStyles();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const { title, consequence, needsAttention } = SKIP_MESSAGES[reason];
+  const { title, consequence, isProblem } = SKIP_MESSAGES[reason];
   const nextRowCount = Math.min(lines.length - rowCount, ROW_COUNT_STEP);
   return (
-    <View style={[styles.group, needsAttention && styles.attention]}>
+    <View style={[styles.group, isProblem && styles.attention]}>
       <View style={styles.header}>
         <Text role="heading" variant="headline">
           {formatCount(lines.length, ...title)}
         </Text>
-        <Text variant="footnote" color={needsAttention ? 'accentText' : 'textSecondary'}>
+        <Text variant="footnote" color={isProblem ? 'accentText' : 'textSecondary'}>
           {consequence}
         </Text>
       </View>
       {lines.slice(0, rowCount).map(line => (
-        <SkippedLineRow key={line.lineNumber} line={line} onFix={needsAttention ? onFix : undefined} />
+        <SkippedLineRow key={line.lineNumber} line={line} onFix={isProblem ? onFix : undefined} />
       ))}
       {nextRowCount > 0 && (
         <Button

@@ -7,15 +7,15 @@ interface SkipMessage {
   title: [singular: string, plural: string];
   consequence: string;
   /** False where leaving the line out is normally what the owner wants. */
-  needsAttention: boolean;
+  isProblem: boolean;
 }
 
 function createProblem(singular: string, plural: string, consequence: string): SkipMessage {
-  return { title: [singular, plural], consequence, needsAttention: true };
+  return { title: [singular, plural], consequence, isProblem: true };
 }
 
 function createNote(singular: string, plural: string, consequence: string): SkipMessage {
-  return { title: [singular, plural], consequence, needsAttention: false };
+  return { title: [singular, plural], consequence, isProblem: false };
 }
 
 /** In the order of the review. */

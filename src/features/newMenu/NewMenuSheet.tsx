@@ -61,7 +61,7 @@ export function NewMenuSheet({ initialMode, onClose, onCreated }: NewMenuSheetPr
           <ImportFooter
             flow={flow}
             confirmLabel="Create menu"
-            canConfirm={flow.itemCount > 0}
+            isConfirmEnabled={flow.itemCount > 0}
             onReview={startReview}
             onConfirm={createMenu}
           />

@@ -13,7 +13,7 @@ import type { PublishEntry } from './usePublishSession';
 interface ChoiceRowProps {
   entry: PublishEntry;
   payload: MenuPayload;
-  canSend: boolean;
+  isNetworkAvailable: boolean;
   onToggle: () => void;
 }
 
@@ -21,7 +21,7 @@ interface ChoiceRowProps {
 export function ChoiceRow({
   entry: { screen, isSelected },
   payload,
-  canSend,
+  isNetworkAvailable,
   onToggle,
 }: ChoiceRowProps): ReactElement {
   const texts = listChoiceTexts(screen, isSelected, payload);
@@ -34,7 +34,7 @@ export function ChoiceRow({
       aria-label={labelParts.join(', ')}
       aria-checked={isSelected}
       feedback="dim"
-      isDisabled={!canSend || !screen.isCompatible}
+      isDisabled={!isNetworkAvailable || !screen.isCompatible}
       haptic="selection"
       onPress={onToggle}
     >

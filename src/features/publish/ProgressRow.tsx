@@ -22,7 +22,7 @@ const PERCENT_WIDTH = 32;
 interface ProgressRowProps {
   entry: PublishEntry;
   payload: MenuPayload;
-  canSend: boolean;
+  isNetworkAvailable: boolean;
   onRetry: () => void;
 }
 
@@ -35,7 +35,7 @@ function getOverlayIcon(state: PublishState | null): LucideIcon | null {
 export function ProgressRow({
   entry: { screen, state },
   payload,
-  canSend,
+  isNetworkAvailable,
   onRetry,
 }: ProgressRowProps): ReactElement {
   const isActive = state?.status === 'queued' || state?.status === 'sending';
@@ -83,7 +83,7 @@ export function ProgressRow({
               size="small"
               label="Retry"
               accessibilityLabel={`Retry ${screen.name}`}
-              isDisabled={!canSend}
+              isDisabled={!isNetworkAvailable}
               onPress={onRetry}
             />
           )}

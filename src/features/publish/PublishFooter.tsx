@@ -28,14 +28,19 @@ function getRetryLabel(failedCount: number): string {
 export function PublishFooter({ session, closeSheet }: PublishFooterProps): ReactElement {
   const navigation = useNavigation();
   const { contentWidth, isLargeText } = useLayout();
-  const { phase, entries, selectedIds, failedIds, canSend, sendToScreens } = session;
+  const { phase, entries, selectedIds, failedIds, isNetworkAvailable, sendToScreens } = session;
 
   function getMainAction(): ButtonProps {
     if (phase === 'failed') {
       const label = getRetryLabel(failedIds.length);
-      return { label, icon: RotateCw, isDisabled: !canSend, onPress: () => sendToScreens(failedIds) };
+      return {
+        label,
+        icon: RotateCw,
+        isDisabled: !isNetworkAvailable,
+        onPress: () => sendToScreens(failedIds),
+      };
     }
-    if (entries.length === 0 && canSend) {
+    if (entries.length === 0 && isNetworkAvailable) {
       const showScreens = (): void => navigation.navigate('Tabs', { screen: 'ScreenList' }, { pop: true });
       return { label: 'Find my TV', variant: 'primary', onPress: () => closeSheet(showScreens) };
     }
@@ -51,7 +56,7 @@ export function PublishFooter({ session, closeSheet }: PublishFooterProps): Reac
     return <Button variant="secondary" label="Stop sending" onPress={session.stopSending} />;
   if (phase === 'published') return <Button label="Done" onPress={closeSheet} />;
 
-  const cancelLabel = canSend ? 'Cancel' : 'Close';
+  const cancelLabel = isNetworkAvailable ? 'Cancel' : 'Close';
   return (
     <View style={isLargeText ? styles.column : styles.row}>
       <Button

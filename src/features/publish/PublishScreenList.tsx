@@ -17,10 +17,10 @@ interface PublishScreenListProps {
 
 export function PublishScreenList({ session, payload }: PublishScreenListProps): ReactElement | null {
   const { isAccessDenied } = useNetworkStatus();
-  const { phase, entries, canSend } = session;
+  const { phase, entries, isNetworkAvailable } = session;
 
   if (entries.length === 0) {
-    if (!canSend || isAccessDenied) return null;
+    if (!isNetworkAvailable || isAccessDenied) return null;
     return (
       <ListGroup>
         <View style={styles.scanRow}>
@@ -37,7 +37,7 @@ export function PublishScreenList({ session, payload }: PublishScreenListProps):
     <ListGroup>
       {entries.map(entry => {
         const { id } = entry.screen;
-        const props = { entry, payload, canSend };
+        const props = { entry, payload, isNetworkAvailable };
         return phase === 'choosing' ? (
           <ChoiceRow key={id} {...props} onToggle={() => session.toggleScreen(id)} />
         ) : (

@@ -45,7 +45,7 @@ export function PublishSessionSheet({
 
   useEffect(() => void network.refresh(), [network]);
 
-  const shouldStart = autoStart !== undefined && session.canSend;
+  const shouldStart = autoStart !== undefined && session.isNetworkAvailable;
   const startSending = useEffectEvent(() => {
     if (screenId !== undefined && session.phase === 'choosing') session.sendToScreens([screenId]);
   });

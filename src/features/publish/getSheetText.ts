@@ -24,7 +24,9 @@ function getPublishedText(entries: PublishEntry[], menuName: string, content: Pu
 
 function describeFailures(failedEntries: PublishEntry[], liveCount: number): string {
   const names = formatList(failedEntries.map(entry => entry.screen.name));
-  const isUncertain = failedEntries.some(({ state }) => state?.status === 'failed' && state.mayHaveApplied);
+  const isUncertain = failedEntries.some(
+    ({ state }) => state?.status === 'failed' && state.isPossiblyApplied,
+  );
   if (isUncertain) return `Retry to be sure that it reached ${names}.`;
   if (failedEntries.some(entry => !entry.screen.publishedMenu)) return `Nothing changed on ${names}.`;
   if (failedEntries.length === 1) return `${names} kept its previous menu.`;
@@ -47,7 +49,7 @@ export function getSheetText(session: PublishSession, menuName: string, content:
   const subject = content === 'menu' ? menuName : 'the new hours';
   switch (session.phase) {
     case 'choosing':
-      if (!session.canSend) return { title: `Publish ${subject}`, message: null };
+      if (!session.isNetworkAvailable) return { title: `Publish ${subject}`, message: null };
       if (session.entries.length === 0)
         return { title: 'No screens yet', message: `Set up a TV to show ${menuName} on.` };
       return { title: `Publish ${subject}`, message: 'Which screens should show it?' };

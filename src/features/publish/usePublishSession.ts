@@ -28,7 +28,7 @@ export interface PublishSession {
   entries: PublishEntry[];
   selectedIds: string[];
   failedIds: string[];
-  canSend: boolean;
+  isNetworkAvailable: boolean;
   toggleScreen(screenId: string): void;
   sendToScreens(screenIds: string[]): void;
   stopSending(): void;
@@ -50,7 +50,7 @@ export function usePublishSession(
   const { clock } = useServices();
   const network = usePlayerNetwork();
   const runs = useObservable(network.runs);
-  const canSend = useObservable(network.isAvailable);
+  const isNetworkAvailable = useObservable(network.isAvailable);
   const screens = useStableOrder(useScreenStatuses());
   const sendTimeRef = useRef(-Infinity);
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
@@ -61,7 +61,7 @@ export function usePublishSession(
   const checkedIds = chosenIds ?? getDefaultSelection(screens, menuId, sourceScreenId);
   const entries = screens.map(screen => ({
     screen,
-    isSelected: canSend && screen.isCompatible && checkedIds.includes(screen.id),
+    isSelected: isNetworkAvailable && screen.isCompatible && checkedIds.includes(screen.id),
     state: includedIds.includes(screen.id) ? (runs.get(screen.id)?.state ?? null) : null,
   }));
 
@@ -70,7 +70,7 @@ export function usePublishSession(
     entries,
     selectedIds: entries.filter(entry => entry.isSelected).map(entry => entry.screen.id),
     failedIds: entries.filter(entry => entry.state?.status === 'failed').map(entry => entry.screen.id),
-    canSend,
+    isNetworkAvailable,
     toggleScreen(screenId) {
       const otherIds = checkedIds.filter(id => id !== screenId);
       setChosenIds(checkedIds.includes(screenId) ? otherIds : [...otherIds, screenId]);

@@ -27,7 +27,7 @@ interface OpenHoursFieldsProps {
 
 export function OpenHoursFields({ weekday, times, onChange }: OpenHoursFieldsProps): ReactElement {
   const [activeField, setActiveField] = useState<FieldName>('open');
-  const areTimesEqual = times.open === times.close;
+  const hasEqualTimes = times.open === times.close;
   const overnightNote = describeOvernight(weekday, times.open, times.close);
   useAnnouncement(overnightNote);
 
@@ -40,13 +40,13 @@ export function OpenHoursFields({ weekday, times, onChange }: OpenHoursFieldsPro
             label={FIELD_LABELS[field]}
             time={times[field]}
             isActive={field === activeField}
-            isInvalid={field === activeField && areTimesEqual}
+            isInvalid={field === activeField && hasEqualTimes}
             onPress={() => setActiveField(field)}
           />
         ))}
       </View>
       <View style={styles.noteArea}>
-        <FieldError message={areTimesEqual ? 'Opening and closing times can’t be the same.' : null} />
+        <FieldError message={hasEqualTimes ? 'Opening and closing times can’t be the same.' : null} />
         {overnightNote && (
           <View style={styles.note}>
             <Icon icon={Moon} size={NOTE_ICON_SIZE} />

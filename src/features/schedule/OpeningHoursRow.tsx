@@ -24,12 +24,12 @@ interface OpeningHoursRowProps {
 export function OpeningHoursRow({ screenId, onPress }: OpeningHoursRowProps): ReactElement {
   const { schedule } = useDisplaySettings(screenId);
   const localTime = useLocalTime(schedule.timezone);
-  const { uses24HourClock } = useDeviceLocale();
+  const { is24HourClock } = useDeviceLocale();
   const isNarrow = useHasNarrowRows();
   if (schedule.days.length === 0) return <ListRow title={TITLE} value="Always open" onPress={onPress} />;
 
   const isOpen = localTime && getScheduleState(schedule, localTime) === 'open';
-  const stateText = localTime && describeCurrentState(schedule, localTime, uses24HourClock);
+  const stateText = localTime && describeCurrentState(schedule, localTime, is24HourClock);
   const closedDaysText = describeClosedDays(schedule.days);
   return (
     <Touchable

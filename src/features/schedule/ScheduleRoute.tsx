@@ -24,7 +24,7 @@ export function ScheduleRoute({ navigation, route }: RouteProps<'Schedule'>): Re
   const [step, setStep] = useState<Step>({ kind: 'editing' });
   const assignedMenu = screen?.assignedMenu;
   const publishedMenu = screen?.publishedMenu;
-  const canPublish = isAvailable && assignedMenu && screen.isCompatible;
+  const isPublishable = isAvailable && assignedMenu && screen.isCompatible;
 
   // Leaving waits for the render after the save, in which the guard no longer blocks it.
   useEffect(() => {
@@ -33,7 +33,7 @@ export function ScheduleRoute({ navigation, route }: RouteProps<'Schedule'>): Re
 
   function saveHours(): void {
     saveDraft();
-    if (!canPublish) setStep({ kind: 'finished' });
+    if (!isPublishable) setStep({ kind: 'finished' });
     else if (screen.hasUnpublishedEdits && publishedMenu) setStep({ kind: 'choosingMenu' });
     else setStep({ kind: 'publishing', menuId: assignedMenu.id, autoStart: 'menu' });
   }
@@ -42,7 +42,7 @@ export function ScheduleRoute({ navigation, route }: RouteProps<'Schedule'>): Re
     <RouteContainer
       header={<NavigationHeader title="Opening hours" onBack={navigation.goBack} />}
       footer={
-        canPublish ? (
+        isPublishable ? (
           <Button label="Save and publish" variant="accent" icon={Cast} onPress={saveHours} />
         ) : (
           <Button label="Save" onPress={saveHours} />

@@ -21,7 +21,7 @@ interface ScheduleRowProps {
   axis: MinuteSpan;
   trackWidth: number;
   isToday: boolean;
-  uses24HourClock: boolean;
+  is24HourClock: boolean;
   onPress: () => void;
 }
 
@@ -30,12 +30,12 @@ export function ScheduleRow({
   axis,
   trackWidth,
   isToday,
-  uses24HourClock,
+  is24HourClock,
   onPress,
 }: ScheduleRowProps): ReactElement {
   const styles = useStyles();
   const span = getOpenSpan(day);
-  const hoursText = formatDayHours(day, uses24HourClock);
+  const hoursText = formatDayHours(day, is24HourClock);
   const otherDayColor = span ? 'textPrimary' : 'textSecondary';
   return (
     <Touchable

@@ -25,9 +25,9 @@ function listTickMinutes(axis: MinuteSpan, trackWidth: number): number[] {
   return minutes.filter(minute => minute >= axis.start);
 }
 
-function formatTick(minute: number, uses24HourClock: boolean): string {
+function formatTick(minute: number, is24HourClock: boolean): string {
   const time = formatTimeOfDay(minute % MINUTES_PER_DAY);
-  return uses24HourClock ? time : (TIME_NAMES[time] ?? formatShortClockTime(time, false));
+  return is24HourClock ? time : (TIME_NAMES[time] ?? formatShortClockTime(time, false));
 }
 
 interface WeekChartProps {
@@ -38,7 +38,7 @@ interface WeekChartProps {
 
 export function WeekChart({ days, currentWeekday, onPressDay }: WeekChartProps): ReactElement {
   const styles = useStyles();
-  const { uses24HourClock } = useDeviceLocale();
+  const { is24HourClock } = useDeviceLocale();
   const trackWidth = useLayout().contentWidth - 2 * SPACING.padding - DAY_COLUMN_WIDTH - CHEVRON_COLUMN_WIDTH;
   const axis = getWeekAxis(days);
   return (
@@ -47,7 +47,7 @@ export function WeekChart({ days, currentWeekday, onPressDay }: WeekChartProps):
         {listTickMinutes(axis, trackWidth).map(minute => (
           <View key={minute} style={[styles.tick, { left: getAxisFraction(axis, minute) * trackWidth }]}>
             <Text variant="caption" color="textSecondary" allowFontScaling={false}>
-              {formatTick(minute, uses24HourClock)}
+              {formatTick(minute, is24HourClock)}
             </Text>
             <View style={styles.gridLine} />
           </View>
@@ -60,7 +60,7 @@ export function WeekChart({ days, currentWeekday, onPressDay }: WeekChartProps):
           axis={axis}
           trackWidth={trackWidth}
           isToday={day.weekday === currentWeekday}
-          uses24HourClock={uses24HourClock}
+          is24HourClock={is24HourClock}
           onPress={() => onPressDay(day)}
         />
       ))}

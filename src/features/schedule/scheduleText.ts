@@ -17,9 +17,9 @@ export function getShortWeekdayName(weekday: number): string {
   return getWeekdayName(weekday).slice(0, 3);
 }
 
-export function formatDayHours({ open, close }: ScheduleDay, uses24HourClock: boolean): string {
+export function formatDayHours({ open, close }: ScheduleDay, is24HourClock: boolean): string {
   if (open === null || close === null) return 'Closed all day';
-  return [open, close].map(time => formatShortClockTime(time, uses24HourClock)).join(' – ');
+  return [open, close].map(time => formatShortClockTime(time, is24HourClock)).join(' – ');
 }
 
 /** Returns null unless the period runs past midnight. */
@@ -61,7 +61,7 @@ function findNextClosing(schedule: Schedule, localTime: DateTime): DateTime | un
 export function describeCurrentState(
   schedule: Schedule,
   localTime: DateTime,
-  uses24HourClock: boolean,
+  is24HourClock: boolean,
 ): string {
   const isOpen = getScheduleState(schedule, localTime) === 'open';
   const nextChange = isOpen ? findNextClosing(schedule, localTime) : findNextOpening(schedule, localTime);
@@ -72,6 +72,6 @@ export function describeCurrentState(
     ? nextChange < localTime.plus({ days: 1 })
     : nextChange.hasSame(localTime, 'day');
   const dayPrefix = isDayObvious ? '' : `${getShortWeekdayName(nextChange.weekday)} `;
-  const timeText = dayPrefix + formatShortClockTime(time, uses24HourClock);
+  const timeText = dayPrefix + formatShortClockTime(time, is24HourClock);
   return isOpen ? `Open now, until ${timeText}` : `Closed, opens ${timeText}`;
 }

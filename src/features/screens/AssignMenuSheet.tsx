@@ -29,7 +29,7 @@ export function AssignMenuSheet({ screenId, onPublish, onClose }: AssignMenuShee
   const library = useLibrary();
   const { sheetRef, closeSheet } = useSheet();
   const screen = useScreenStatus(screenId);
-  const canPublish = useNetworkStatus().isAvailable && screen?.isCompatible;
+  const isPublishable = useNetworkStatus().isAvailable && screen?.isCompatible;
   const optionWidth = Math.floor((useLayout().contentWidth - COLUMN_GAP) / COLUMN_COUNT);
   const menus = useLibraryQuery(queries =>
     sortByLastEdit(queries.listMenus()).map(({ id, name }) => ({ id, name })),
@@ -42,7 +42,7 @@ export function AssignMenuSheet({ screenId, onPublish, onClose }: AssignMenuShee
   }
 
   const footer =
-    selectedMenu && canPublish ? (
+    selectedMenu && isPublishable ? (
       <>
         <Button
           label={`Publish ${selectedMenu.name}`}

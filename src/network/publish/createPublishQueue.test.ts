@@ -83,7 +83,7 @@ test('stopping ends the job without waiting for the TV', async () => {
 
   network.stopPublishing([tv.id]);
 
-  expect(await outcomes).toEqual([{ status: 'failed', reason: 'stopped', mayHaveApplied: false }]);
+  expect(await outcomes).toEqual([{ status: 'failed', reason: 'stopped', isPossiblyApplied: false }]);
   expect(tv.payload).toBeNull();
 });
 

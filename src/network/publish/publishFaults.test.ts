@@ -126,7 +126,7 @@ test('a wrong `applied` fails the job', async () => {
   const { proxy, publish } = await createPublishScenario();
   void proxy.setFault('/menu', FAULTS.createJsonReply({ applied: 999 }));
 
-  expect(await publish()).toEqual({ status: 'failed', reason: 'invalidReply', mayHaveApplied: true });
+  expect(await publish()).toEqual({ status: 'failed', reason: 'invalidReply', isPossiblyApplied: true });
 });
 
 test('a connection that closes during image 2 of 3 leaves no partial image', async () => {
@@ -154,7 +154,7 @@ test('after a lost reply to the menu, the retry succeeds without sending images'
 
   const outcome = await scenario.publish();
 
-  expect(firstOutcome).toMatchObject({ status: 'failed', mayHaveApplied: true });
+  expect(firstOutcome).toMatchObject({ status: 'failed', isPossiblyApplied: true });
   expect(outcome.status).toBe('done');
   expect(scenario.listUploads()).toEqual([]);
 });

@@ -26,7 +26,7 @@ export interface FailedOutcome {
   status: 'failed';
   reason: PublishFailure;
   /** Set if the menu was sent and no valid answer came back. */
-  mayHaveApplied: boolean;
+  isPossiblyApplied: boolean;
   /** The image that caused `imageMissing`. */
   imageId?: string;
 }
@@ -47,6 +47,6 @@ export function isRunActive({ state }: PublishRun): boolean {
   return state.status === 'queued' || state.status === 'sending';
 }
 
-export function createFailure(reason: PublishFailure, mayHaveApplied = false): FailedOutcome {
-  return { status: 'failed', reason, mayHaveApplied };
+export function createFailure(reason: PublishFailure, isPossiblyApplied = false): FailedOutcome {
+  return { status: 'failed', reason, isPossiblyApplied };
 }

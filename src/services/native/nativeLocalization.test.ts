@@ -12,7 +12,7 @@ test('the device locale is the first language, with its currency and the zone of
     locale: 'de-CH',
     currency: 'CHF',
     timezone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-    uses24HourClock: true,
+    is24HourClock: true,
   });
 });
 

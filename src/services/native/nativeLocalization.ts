@@ -16,6 +16,6 @@ export const nativeLocalization: Localization = {
     currency: getCurrencies()[0] ?? DEFAULT_CURRENCY,
     // On iOS, Hermes accepts an alias such as Asia/Kolkata only after Intl has read it as the device's zone.
     timezone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-    uses24HourClock: uses24HourClock(),
+    is24HourClock: uses24HourClock(),
   }),
 };

@@ -9,8 +9,8 @@ import { getSaveDirectory, listSaveFiles, quarantineSaveFile } from './saveFiles
 
 export type LoadFailure = { status: 'unreadable' } | { status: 'newerVersion' };
 
-/** `wasRecovered` means that the newest save was unreadable, so `data` lacks its changes. */
-export type LoadResult = { status: 'loaded'; data: LibraryData; wasRecovered: boolean } | LoadFailure;
+/** `isRecovered` means that the newest save was unreadable, so `data` lacks its changes. */
+export type LoadResult = { status: 'loaded'; data: LibraryData; isRecovered: boolean } | LoadFailure;
 
 export interface LoadOptions {
   /** When no save file is readable, quarantines them all and starts empty. Requires the owner's consent. */
@@ -44,7 +44,7 @@ async function loadNewestValidFile(fileSystem: FileSystem, options: LoadOptions)
 
   if (!data && saveFiles.length > 0 && !options.shouldStartEmpty) return { status: 'unreadable' };
   for (const path of unreadablePaths) await quarantineSaveFile(fileSystem, path);
-  return { status: 'loaded', data: data ?? EMPTY_LIBRARY_DATA, wasRecovered: unreadablePaths.length > 0 };
+  return { status: 'loaded', data: data ?? EMPTY_LIBRARY_DATA, isRecovered: unreadablePaths.length > 0 };
 }
 
 /** Loads the newest save that validates. A failed load changes no file. */

@@ -80,7 +80,7 @@ describe('"1.250", an ambiguous price with a valid prefix', () => {
   });
 
   test('leaves no undo step', () => {
-    expect(app.library.canUndo(app.menuId)).toBe(false);
+    expect(app.library.hasUndoStep(app.menuId)).toBe(false);
   });
 
   test('has no prefix in the autosave', async () => {

@@ -158,7 +158,7 @@ describe('a new item', () => {
     fireEvent.changeText(screen.getByLabelText('Item name'), '');
 
     expect(listItemNames()).toHaveLength(3);
-    expect(library.canUndo(menuId)).toBe(false);
+    expect(library.hasUndoStep(menuId)).toBe(false);
   });
 
   test('Done closes an untouched form and changes nothing', async () => {

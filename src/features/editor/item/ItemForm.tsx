@@ -76,7 +76,7 @@ export function ItemForm({ pageId, itemId, bottomPadding }: ItemFormProps): Reac
       </ScrollView>
       <KeyboardToolbar
         actions={actions}
-        canAddNextItem={!form.hasInvalidText}
+        isNextItemEnabled={!form.hasInvalidText}
         bottomPadding={bottomPadding}
       />
       {isDiscardDialogOpen && (

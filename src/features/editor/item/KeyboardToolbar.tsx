@@ -10,13 +10,13 @@ import type { ItemFormActions } from './useItemForm';
 
 interface KeyboardToolbarProps {
   actions: ItemFormActions;
-  canAddNextItem: boolean;
+  isNextItemEnabled: boolean;
   bottomPadding: number;
 }
 
 export const KeyboardToolbar = memo(function KeyboardToolbar({
   actions,
-  canAddNextItem,
+  isNextItemEnabled,
   bottomPadding,
 }: KeyboardToolbarProps): ReactElement {
   const styles = useStyles();
@@ -34,7 +34,7 @@ export const KeyboardToolbar = memo(function KeyboardToolbar({
         size="small"
         icon={CornerDownLeft}
         label="Add next item"
-        isDisabled={!canAddNextItem}
+        isDisabled={!isNextItemEnabled}
         onPress={actions.addNextItem}
         style={styles.nextButton}
       />

@@ -38,7 +38,7 @@ export const MoveItemButton = memo(function MoveItemButton({
   function moveItem(page: { id: string; name: string }): void {
     session.closePanel();
     library.moveItem(session.menuId, itemId, page.id);
-    session.showNotice(`Moved to ${page.name}.`, { canUndo: true });
+    session.showNotice(`Moved to ${page.name}.`, { isUndoable: true });
   }
 
   return (

@@ -78,7 +78,7 @@ export function useItemForm(pageId: string, initialItemId: string | null): ItemF
         const { itemId, fields } = model.getValue();
         if (itemId === null) return;
         library.deleteItem(menuId, itemId);
-        session.showNotice(`Deleted ${fields.name}.`, { canUndo: true });
+        session.showNotice(`Deleted ${fields.name}.`, { isUndoable: true });
       },
     };
   }, [editor, library, menuId, model, pageId, session, triggerHaptic]);

@@ -43,7 +43,7 @@ export function PageSettingsPanel({ pageId, shouldFocusTitle }: PageSettingsPane
     if (library.getMenu(menuId)?.pages.length === 1)
       library.addPages(menuId, [{ title: '', items: [] }], options);
     library.deletePage(menuId, pageId, options);
-    session.showNotice(`Deleted ${pageName}.`, { canUndo: true });
+    session.showNotice(`Deleted ${pageName}.`, { isUndoable: true });
   }
 
   const titleField = (

@@ -4,19 +4,19 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { useEditorSession, useEditorState } from '../EditorSessionContext';
-import { canRotate } from './previewSlides';
+import { hasSeveralPublishedSlides } from './previewSlides';
 
 export function PlayButton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const { updateState } = useEditorSession();
   const isPlaying = useEditorState(state => state.isPlaying);
-  const canPlay = useEditorState(canRotate);
+  const isPlayable = useEditorState(hasSeveralPublishedSlides);
   return (
     <IconButton
       icon={isPlaying ? Pause : Play}
       accessibilityLabel={isPlaying ? 'Pause' : 'Play'}
       color="onPreview"
       isIconFilled
-      isDisabled={!canPlay}
+      isDisabled={!isPlayable}
       onPress={() => updateState({ isPlaying: !isPlaying })}
       style={style}
     />

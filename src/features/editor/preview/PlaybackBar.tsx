@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
 import { useEditorSession, useEditorState } from '../EditorSessionContext';
 import { PlayButton } from './PlayButton';
-import { canRotate, findCurrentSlide, listPageSlides } from './previewSlides';
+import { hasSeveralPublishedSlides, findCurrentSlide, listPageSlides } from './previewSlides';
 import { usePlayingSlide } from './useRotation';
 
 const SEGMENT_HEIGHT = 3;
@@ -67,7 +67,12 @@ export const PlaybackBar = memo(function PlaybackBar(): ReactElement {
         icon={Maximize}
         accessibilityLabel="Full-screen preview"
         color="onPreview"
-        onPress={() => session.updateState({ isFullScreen: true, isPlaying: canRotate(session.getValue()) })}
+        onPress={() =>
+          session.updateState({
+            isFullScreen: true,
+            isPlaying: hasSeveralPublishedSlides(session.getValue()),
+          })
+        }
       />
     </View>
   );

@@ -40,12 +40,12 @@ export const PreviewArea = memo(function PreviewArea({
   useRotation();
 
   // The item form and the page settings belong to one page, which a swipe would leave.
-  const canSwipe = panelKind === 'pages' || panelKind === 'style';
+  const isSwipeEnabled = panelKind === 'pages' || panelKind === 'style';
   const swipeGesture = useMemo(
     () =>
       Gesture.Pan()
         .withTestId('preview-swipe')
-        .enabled(canSwipe)
+        .enabled(isSwipeEnabled)
         .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
         .runOnJS(true)
         .onEnd(({ translationX }, isCompleted) => {
@@ -53,7 +53,7 @@ export const PreviewArea = memo(function PreviewArea({
           triggerHaptic('selection');
           session.stepSlide(translationX < 0 ? 1 : -1);
         }),
-    [canSwipe, session, triggerHaptic],
+    [isSwipeEnabled, session, triggerHaptic],
   );
 
   return (

@@ -39,6 +39,6 @@ export function findAdjacentSlide(
 }
 
 /** A single slide does not rotate. */
-export function canRotate({ slides }: SlideCursor): boolean {
+export function hasSeveralPublishedSlides({ slides }: SlideCursor): boolean {
   return slides.filter(slide => slide.isPublished).length > 1;
 }
