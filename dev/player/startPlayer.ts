@@ -60,7 +60,7 @@ export async function startPlayer({
   const { port } = server.address() as AddressInfo;
   const stopAdvertising = shouldAdvertise ? advertisePlayer(device, host, port) : undefined;
 
-  async function stop(): Promise<void> {
+  async function stopPlayer(): Promise<void> {
     if (!server.listening) return;
     server.close();
     server.closeAllConnections();
@@ -68,5 +68,5 @@ export async function startPlayer({
   }
 
   const url = `http://${host === WILDCARD_HOST ? LOOPBACK_HOST : host}:${port}`;
-  return { id: device.getInfo().id, host, port, url, device, stop };
+  return { id: device.getInfo().id, host, port, url, device, stop: stopPlayer };
 }

@@ -5,7 +5,8 @@ import type { ScreenCommands } from './presence/createScreenCommands';
 import type { PublishOutcome, PublishRun } from './publish/publishRun';
 
 /** Everything that the app does with TVs. */
-export interface PlayerNetwork extends ScreenCommands, Pick<PresenceMonitor, 'startDiscovery' | 'refresh'> {
+export interface PlayerNetwork
+  extends ScreenCommands, Pick<PresenceMonitor, 'startDiscovery' | 'refreshPlayers'> {
   /** Whether the phone has a local network, which publishing needs. */
   isAvailable: Observable<boolean>;
   /** Whether the system denies the app local network access. */

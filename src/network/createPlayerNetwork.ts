@@ -63,7 +63,7 @@ export function createPlayerNetwork(
     players: registry.players,
     runs: queue.runs,
     startDiscovery: monitor.startDiscovery,
-    refresh: monitor.refresh,
+    refreshPlayers: monitor.refreshPlayers,
 
     publishMenu(menuId, screenIds) {
       const menu = repository.getMenu(menuId);

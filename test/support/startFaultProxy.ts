@@ -65,12 +65,12 @@ export async function startFaultProxy(player) {
     activeFault.onRequest({ closed: once(response, 'close') });
   });
 
-  async function start(port) {
+  async function startListening(port) {
     await once(server.listen(port, '127.0.0.1'), 'listening');
     return server.address().port;
   }
 
-  const port = await start(0);
+  const port = await startListening(0);
   const proxy = {
     port,
     requests,
@@ -78,7 +78,7 @@ export async function startFaultProxy(player) {
     setFault: (path, handle) => new Promise(onRequest => (activeFault = { path, handle, onRequest })),
     clearFault: () => (activeFault = null),
     refuseConnections: () => server.close(),
-    restart: () => start(port),
+    restart: () => startListening(port),
     async stop() {
       if (!server.listening) return;
       server.close().closeAllConnections();

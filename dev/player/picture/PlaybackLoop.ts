@@ -51,7 +51,7 @@ export class PlaybackLoop {
   constructor(input: PlaybackInput, dependencies: PlaybackDependencies) {
     this.input = input;
     this.dependencies = dependencies;
-    void this.run();
+    void this.runLoop();
   }
 
   setInput(input: PlaybackInput): void {
@@ -64,7 +64,7 @@ export class PlaybackLoop {
     this.interruption.abort();
   }
 
-  private async run(): Promise<never> {
+  private async runLoop(): Promise<never> {
     for (;;) {
       this.interruption = new AbortController();
       try {
@@ -72,7 +72,7 @@ export class PlaybackLoop {
         else await this.playUntilInterrupted(this.input, this.interruption.signal);
       } catch (error) {
         this.dependencies.reportError(error);
-        await this.delay(RETRY_DELAY_MS, this.interruption.signal);
+        await this.waitForDuration(RETRY_DELAY_MS, this.interruption.signal);
       }
     }
   }
@@ -84,11 +84,11 @@ export class PlaybackLoop {
       const { kind, scene, endTimeMs } = getStep(input, slides, clock.getTime());
       await this.showScene(kind, scene, input);
       // The zero delay lets messages that arrived during drawing interrupt the loop.
-      await this.delay(0, signal);
+      await this.waitForDuration(0, signal);
       if (!signal.aborted && clock.getTime() < endTimeMs) {
         await renderScene(getStep(input, slides, endTimeMs).scene, input.scale);
       }
-      await this.delay(endTimeMs - clock.getTime(), signal);
+      await this.waitForDuration(endTimeMs - clock.getTime(), signal);
     }
   }
 
@@ -97,7 +97,7 @@ export class PlaybackLoop {
     this.isIdentifyPending = false;
     for (let phase = 0; phase < 2 * IDENTIFY_FLASH_COUNT && !this.isIdentifyPending; phase++) {
       await this.showScene('identify', createIdentifyScene(input.name, orientation, phase % 2 === 1), input);
-      await this.delay(IDENTIFY_PHASE_MS);
+      await this.waitForDuration(IDENTIFY_PHASE_MS);
     }
   }
 
@@ -111,7 +111,7 @@ export class PlaybackLoop {
   }
 
   /** Resolves after `durationMs`, or as soon as `signal` is aborted. */
-  private delay(durationMs: number, signal?: AbortSignal): Promise<void> {
+  private waitForDuration(durationMs: number, signal?: AbortSignal): Promise<void> {
     if (signal?.aborted) return Promise.resolve();
     return new Promise(resolve => {
       const cancelTimer = this.dependencies.clock.startTimer(finishDelay, Math.max(0, durationMs));

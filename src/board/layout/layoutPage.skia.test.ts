@@ -21,13 +21,13 @@ beforeAll(async () => {
   engine = await createNodeBoardEngine();
 });
 
-const layout = (pageDraft, settings) => layoutDraft(engine, pageDraft, settings);
+const layoutSlides = (pageDraft, settings) => layoutDraft(engine, pageDraft, settings);
 const listStrings = (slides, role) => listTextsByRole(slides, role).map(box => box.text);
 const createSizes = pricesByLabel =>
   Object.entries(pricesByLabel).map(([label, priceCents]) => ({ label, priceCents }));
 
 async function getNameSize(pageDraft, settings) {
-  return listTextsByRole(await layout(pageDraft, settings), 'name')[0].fontSize;
+  return listTextsByRole(await layoutSlides(pageDraft, settings), 'name')[0].fontSize;
 }
 
 describe('auto-fit', () => {
@@ -36,7 +36,7 @@ describe('auto-fit', () => {
   });
 
   test('a lone item is centered', async () => {
-    const [name] = listTextsByRole(await layout({ items: createItems(1) }), 'name');
+    const [name] = listTextsByRole(await layoutSlides({ items: createItems(1) }), 'name');
 
     expect(getCenter(name).x).toBeCloseTo(960);
   });
@@ -46,13 +46,13 @@ describe('auto-fit', () => {
     [10, 2],
     [30, 3],
   ])('%i short items take %i columns', async (itemCount, columnCount) => {
-    const [slide] = await layout({ items: createItems(itemCount) });
+    const [slide] = await layoutSlides({ items: createItems(itemCount) });
 
     expect(slide.list.columns).toHaveLength(columnCount);
   });
 
   test('a portrait board has at most two columns', async () => {
-    const [slide] = await layout({ items: createItems(30) }, { orientation: 'portrait' });
+    const [slide] = await layoutSlides({ items: createItems(30) }, { orientation: 'portrait' });
 
     expect(slide.list.columns).toHaveLength(2);
   });
@@ -60,14 +60,14 @@ describe('auto-fit', () => {
   test('30 items with 160-character descriptions continue on more slides, each item once', async () => {
     const items = createItems(30, { description: LONGEST_DESCRIPTION });
 
-    const slides = await layout({ items });
+    const slides = await layoutSlides({ items });
 
     expect(slides.length).toBeGreaterThan(1);
     expect(listStrings(slides, 'name')).toEqual(items.map(item => item.name));
   });
 
   test('continuation slides repeat the title', async () => {
-    const slides = await layout({ items: createItems(30, { description: LONGEST_DESCRIPTION }) });
+    const slides = await layoutSlides({ items: createItems(30, { description: LONGEST_DESCRIPTION }) });
 
     expect(listStrings(slides, 'title')).toEqual(slides.map(() => 'Mains'));
   });
@@ -75,7 +75,7 @@ describe('auto-fit', () => {
   test('60 "W" with a large price at text scale 1.6 in neon stay clear of the price and the edges', async () => {
     const items = [{ name: 'W'.repeat(60), priceCents: 123_450 }, ...createItems(2)];
 
-    const slides = await layout({ items }, { styleId: 'neon', glow: 1, textScale: 1.6 });
+    const slides = await layoutSlides({ items }, { styleId: 'neon', glow: 1, textScale: 1.6 });
 
     expect([...findOverlaps(slides), ...findShapesOutsideSafeArea(slides, 'landscape')]).toEqual([]);
   });
@@ -83,7 +83,7 @@ describe('auto-fit', () => {
   test('an item of glyphs too wide for the minimum size still fits its slide', async () => {
     const items = [{ name: '\uFDFD'.repeat(60), description: '\uFDFD'.repeat(160) }];
 
-    const slides = await layout({ items });
+    const slides = await layoutSlides({ items });
 
     expect(findShapesOutsideSafeArea(slides, 'landscape')).toEqual([]);
   });
@@ -124,31 +124,35 @@ describe('prices', () => {
   ];
 
   test("price columns are labelled in the owner's order", async () => {
-    expect(listStrings(await layout({ items: COFFEES }), 'priceLabel')).toEqual(['Small', 'Medium', 'Large']);
+    expect(listStrings(await layoutSlides({ items: COFFEES }), 'priceLabel')).toEqual([
+      'Small',
+      'Medium',
+      'Large',
+    ]);
   });
 
   test('a price stands under the label of its size', async () => {
-    const slides = await layout({ items: COFFEES });
+    const slides = await layoutSlides({ items: COFFEES });
 
     const price = listTextsByRole(slides, 'price').find(box => box.text === '£4.00');
     expect(getCenter(price).x).toBeCloseTo(getCenter(listTextsByRole(slides, 'priceLabel')[2]).x);
   });
 
   test('a missing size is a dash under its label', async () => {
-    const slides = await layout({ items: COFFEES });
+    const slides = await layoutSlides({ items: COFFEES });
 
     const [dash] = listSlideItems(slides[0])[0].rules;
     expect(getCenter(dash).x).toBeCloseTo(getCenter(listTextsByRole(slides, 'priceLabel')[1]).x);
   });
 
   test('sizes form one line when few items have them', async () => {
-    const slides = await layout({ items: [COFFEES[0], ...createItems(3)] });
+    const slides = await layoutSlides({ items: [COFFEES[0], ...createItems(3)] });
 
     expect(listStrings(slides, 'price')[0].replaceAll('\u00A0', ' ')).toBe('Small £3.00 · Large £4.00');
   });
 
   test('enlarged text gives up price columns that leave the names no room', async () => {
-    const slides = await layout({ items: COFFEES }, { orientation: 'portrait', textScale: 1.6 });
+    const slides = await layoutSlides({ items: COFFEES }, { orientation: 'portrait', textScale: 1.6 });
 
     expect(listStrings(slides, 'priceLabel')).toEqual([]);
   });
@@ -162,7 +166,7 @@ describe('prices', () => {
   });
 
   test('a sold-out item has a badge in place of its price', async () => {
-    const slides = await layout({ items: createItems(1, { soldOut: true }) }, { locale: 'de-DE' });
+    const slides = await layoutSlides({ items: createItems(1, { soldOut: true }) }, { locale: 'de-DE' });
 
     expect([...listStrings(slides, 'price'), ...listStrings(slides, 'soldOut')]).toEqual(['Ausverkauft']);
   });
@@ -173,7 +177,7 @@ test("the legend lists only the slide's own tags", async () => {
   items[0].tags = ['spicy', 'vegan'];
   items[29].tags = ['nuts'];
 
-  const [firstSlide] = await layout({ items });
+  const [firstSlide] = await layoutSlides({ items });
 
   expect(firstSlide.footer.legend.map(entry => entry.label.text)).toEqual(['Vegan', 'Spicy']);
 });
@@ -182,19 +186,19 @@ describe('right-to-left pages', () => {
   const ARABIC_ITEMS = createItems(10, { name: 'شاورما دجاج' });
 
   test('the price is left of the name', async () => {
-    const [name, price] = listSlideItems((await layout({ items: ARABIC_ITEMS }))[0])[0].texts;
+    const [name, price] = listSlideItems((await layoutSlides({ items: ARABIC_ITEMS }))[0])[0].texts;
 
     expect(getRight(price)).toBeLessThan(name.x);
   });
 
   test('the first column is on the right', async () => {
-    const [{ list }] = await layout({ items: ARABIC_ITEMS });
+    const [{ list }] = await layoutSlides({ items: ARABIC_ITEMS });
 
     expect(list.columns[0].bounds.x).toBeGreaterThan(list.columns[1].bounds.x);
   });
 
   test('one Arabic name does not mirror an English page', async () => {
-    const [{ list }] = await layout({ items: [ARABIC_ITEMS[0], ...createItems(9)] });
+    const [{ list }] = await layoutSlides({ items: [ARABIC_ITEMS[0], ...createItems(9)] });
 
     expect(list.columns[0].bounds.x).toBeLessThan(list.columns[1].bounds.x);
   });
@@ -208,7 +212,10 @@ describe('photos', () => {
     [4, 'landscape', 'rows'],
     [3, 'portrait', 'rows'],
   ])('%i dish photos on a %s board are %s', async (itemCount, orientation, kind) => {
-    const [slide] = await layout({ items: createItems(itemCount, { imageId: PHOTO_ID }) }, { orientation });
+    const [slide] = await layoutSlides(
+      { items: createItems(itemCount, { imageId: PHOTO_ID }) },
+      { orientation },
+    );
 
     expect(slide.list.kind).toBe(kind);
   });
@@ -217,7 +224,7 @@ describe('photos', () => {
     const items = createItems(2, { imageId: PHOTO_ID });
     items[0].description = DESCRIPTION;
 
-    const [firstPrice, secondPrice] = listTextsByRole(await layout({ items }), 'price');
+    const [firstPrice, secondPrice] = listTextsByRole(await layoutSlides({ items }), 'price');
 
     expect(firstPrice.y).toBeCloseTo(secondPrice.y);
   });
@@ -228,7 +235,7 @@ describe('photos', () => {
     ['is left out when sold out', [{ ...FULL_SCREEN_ITEM, soldOut: true }], ['list']],
     ['is left out without a photo', [{ ...FULL_SCREEN_ITEM, imageId: null }], ['list']],
   ])('the full-screen slide %s', async (_case, items, expectedKinds) => {
-    expect((await layout({ items })).map(slide => slide.kind)).toEqual(expectedKinds);
+    expect((await layoutSlides({ items })).map(slide => slide.kind)).toEqual(expectedKinds);
   });
 
   test.each([
@@ -236,7 +243,7 @@ describe('photos', () => {
     ['a long page has a scrim', { items: createItems(20, { description: DESCRIPTION }) }, 'scrim'],
     ['a page without text has the photo alone', { title: '', items: [] }, 'photo'],
   ])('over a background photo, %s', async (_case, page, kind) => {
-    const [slide] = await layout({ ...page, backgroundImageId: PHOTO_ID });
+    const [slide] = await layoutSlides({ ...page, backgroundImageId: PHOTO_ID });
 
     expect(slide.backdrop.kind).toBe(kind);
   });
@@ -244,12 +251,12 @@ describe('photos', () => {
 
 describe('a page without items', () => {
   test('shows its title in the middle of the board', async () => {
-    const [slide] = await layout({ items: [] });
+    const [slide] = await layoutSlides({ items: [] });
 
     expect(getCenter(slide.title.bounds)).toEqual({ x: expect.closeTo(960), y: expect.closeTo(540) });
   });
 
   test('has one slide even without a title', async () => {
-    expect(await layout({ title: '', items: [] })).toMatchObject([{ title: null, list: null }]);
+    expect(await layoutSlides({ title: '', items: [] })).toMatchObject([{ title: null, list: null }]);
   });
 });

@@ -52,13 +52,13 @@ export function createIdentifyScene(name: string, orientation: Orientation, isIn
         placeText(nameBlock, 'title', { x, y: top + caption.height }, 'center'),
       ];
 
-      function draw(painter: Painter): void {
+      function drawScene(painter: Painter): void {
         painter.drawRect(board, { color: backgroundColor });
         drawBrackets(painter, board, color);
         for (const text of texts) painter.drawText(text, { color });
       }
 
-      return { texts, photos: [], draw };
+      return { texts, photos: [], draw: drawScene };
     },
   };
 }

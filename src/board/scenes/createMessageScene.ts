@@ -63,7 +63,7 @@ function composeMessage(message: BoardMessage, appearance: Appearance, measurer:
     measurer,
   );
 
-  function draw(painter: Painter): void {
+  function drawScene(painter: Painter): void {
     const stage: Stage = {
       board,
       surface: board,
@@ -82,7 +82,11 @@ function composeMessage(message: BoardMessage, appearance: Appearance, measurer:
     });
   }
 
-  return { texts: [{ ...title.text, ...title.bounds }, ...lines.map(line => line.text)], photos: [], draw };
+  return {
+    texts: [{ ...title.text, ...title.bounds }, ...lines.map(line => line.text)],
+    photos: [],
+    draw: drawScene,
+  };
 }
 
 /** Returns a slide that shows `message` in the menu's style. */

@@ -89,7 +89,7 @@ function composeWaitingSlide(name: string, address: string, measurer: TextMeasur
   const title = layoutStandaloneTitle({ ...TITLE, box: BOX }, chalkStyle, measurer);
   const texts = layoutTexts(name, address, measurer);
 
-  function draw(painter: Painter): void {
+  function drawScene(painter: Painter): void {
     const { titleScale } = TITLE;
     const stage: Stage = {
       board: BOARD,
@@ -108,7 +108,11 @@ function composeWaitingSlide(name: string, address: string, measurer: TextMeasur
     });
   }
 
-  return { texts: [{ ...title.text, ...title.bounds }, ...texts.map(({ text }) => text)], photos: [], draw };
+  return {
+    texts: [{ ...title.text, ...title.bounds }, ...texts.map(({ text }) => text)],
+    photos: [],
+    draw: drawScene,
+  };
 }
 
 /** Returns the slide of a TV that has no menu yet. */

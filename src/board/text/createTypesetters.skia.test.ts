@@ -33,11 +33,11 @@ async function renderText(text, { font = FONT, maxWidth = Infinity, align = 'lef
         ANCHORS[align],
         align,
       );
-      function draw(painter) {
+      function drawScene(painter) {
         painter.drawRect(BOARD_BOUNDS.landscape, { color: 'black' });
         painter.drawText(box, { color: 'white' });
       }
-      return { texts: [box], photos: [], draw };
+      return { texts: [box], photos: [], draw: drawScene };
     },
   };
   const { texts } = await engine.loadScene(scene);
@@ -106,8 +106,8 @@ test('Arabic text starts at the right', async () => {
 
   const { box, getPixel } = await renderText(text);
 
-  const leftPart = (x, y) => (x < box.x + box.width / 2 ? getPixel(x, y) : [0]);
-  const ink = findInkExtent(leftPart, getLineBounds(box, 0));
+  const getLeftHalfPixel = (x, y) => (x < box.x + box.width / 2 ? getPixel(x, y) : [0]);
+  const ink = findInkExtent(getLeftHalfPixel, getLineBounds(box, 0));
   expect(ink.right - ink.left).toBeGreaterThan(2 * FONT_SIZE);
 });
 

@@ -35,15 +35,15 @@ export function createIdleQueue(clock: Clock): IdleQueue {
   let isPostponed = false;
   let sliceStartMs = 0;
 
-  function delay(durationMs: number): Promise<void> {
+  function waitForDuration(durationMs: number): Promise<void> {
     return new Promise(resolve => clock.startTimer(resolve, durationMs));
   }
 
   async function waitUntilIdle(minDelayMs: number): Promise<void> {
-    await delay(minDelayMs);
+    await waitForDuration(minDelayMs);
     while (isPostponed) {
       isPostponed = false;
-      await delay(QUIET_PERIOD_MS);
+      await waitForDuration(QUIET_PERIOD_MS);
     }
     sliceStartMs = clock.getTime();
   }

@@ -22,12 +22,12 @@ export const STARTER_MENUS: Record<StarterId, MenuDraft> = {
 };
 
 function localizeItem(item: ItemDraft, currency: string): ItemDraft {
-  const localize = (priceCents: number | null): number | null =>
+  const convertPrice = (priceCents: number | null): number | null =>
     priceCents === null ? null : localizePrice(priceCents, currency);
   return {
     ...item,
-    priceCents: localize(item.priceCents ?? null),
-    sizes: (item.sizes ?? []).map(size => ({ ...size, priceCents: localize(size.priceCents) })),
+    priceCents: convertPrice(item.priceCents ?? null),
+    sizes: (item.sizes ?? []).map(size => ({ ...size, priceCents: convertPrice(size.priceCents) })),
   };
 }
 

@@ -117,12 +117,12 @@ test('progress rises from 0 to 1', async () => {
   expect(fractions).toEqual([0, expect.any(Number), 1]);
 });
 
-const truncate = bytes => bytes.subarray(0, bytes.length - 100);
+const truncateBytes = bytes => bytes.subarray(0, bytes.length - 100);
 
 test.each([
   ['HEIC bytes in a file named .jpg', createHeicBytes, 'unsupportedFormat'],
-  ['a truncated JPEG', async () => truncate(await createJpeg()), 'unreadable'],
-  ['a truncated PNG', async () => truncate(await createTransparentPng()), 'unreadable'],
+  ['a truncated JPEG', async () => truncateBytes(await createJpeg()), 'unreadable'],
+  ['a truncated PNG', async () => truncateBytes(await createTransparentPng()), 'unreadable'],
   ['a JPEG without an image', () => Buffer.from([0xff, 0xd8, 0xff, 0xd9]), 'unreadable'],
   ['text', () => Buffer.from('Steak 24.50'), 'unreadable'],
   ['an empty file', () => Buffer.alloc(0), 'unreadable'],

@@ -43,7 +43,7 @@ export function PublishSessionSheet({
   const sheetText = getSheetText(session, payload.menu.name, content);
   usePublishFeedback(session, sheetText, payload.menu);
 
-  useEffect(() => void network.refresh(), [network]);
+  useEffect(() => void network.refreshPlayers(), [network]);
 
   const shouldStart = autoStart !== undefined && session.isNetworkAvailable;
   const startSending = useEffectEvent(() => {

@@ -22,7 +22,7 @@ export function ScreenListRoute(): ReactElement {
   const newTvs = screens.filter(screen => !screen.isSaved);
   const savedScreens = screens.filter(screen => screen.isSaved);
   const { isAvailable, isAccessDenied, isScanning } = useNetworkStatus();
-  const { isRefreshing, refresh } = useDiscovery(newTvs.length);
+  const { isRefreshing, refreshScreens } = useDiscovery(newTvs.length);
   const [setupStep, setSetupStep] = useState<SetupStep | null>(null);
 
   const isEmpty = screens.length === 0;
@@ -40,7 +40,11 @@ export function ScreenListRoute(): ReactElement {
         )
       }
       refreshControl={
-        <RefreshControl refreshing={isRefreshing} tintColor={colors.textSecondary} onRefresh={refresh} />
+        <RefreshControl
+          refreshing={isRefreshing}
+          tintColor={colors.textSecondary}
+          onRefresh={refreshScreens}
+        />
       }
     >
       <NetworkBanner
@@ -54,7 +58,7 @@ export function ScreenListRoute(): ReactElement {
         <EmptyScreenList
           isScanning={isScanning}
           hasBanner={!isAvailable || isAccessDenied}
-          onScan={refresh}
+          onScan={refreshScreens}
           onAddByAddress={openAddressSheet}
         />
       )}

@@ -8,8 +8,8 @@ import { useHaptics } from '../../ui/useHaptics';
 /** A dead TV can hold a refresh for its whole timeout, so "Scanning…" takes over from the spinner. */
 const SPINNER_DURATION_MS = 800;
 
-/** Scans whenever the route gains focus and on `refresh`, and signals each rise of `newTvCount`. */
-export function useDiscovery(newTvCount: number): { isRefreshing: boolean; refresh: () => void } {
+/** Scans whenever the route gains focus and on `refreshScreens`, and signals each rise of `newTvCount`. */
+export function useDiscovery(newTvCount: number): { isRefreshing: boolean; refreshScreens: () => void } {
   const network = usePlayerNetwork();
   const { clock } = useServices();
   const triggerHaptic = useHaptics();
@@ -35,9 +35,9 @@ export function useDiscovery(newTvCount: number): { isRefreshing: boolean; refre
 
   return {
     isRefreshing,
-    refresh() {
+    refreshScreens() {
       setIsRefreshing(true);
-      void network.refresh();
+      void network.refreshPlayers();
     },
   };
 }

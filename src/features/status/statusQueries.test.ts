@@ -51,7 +51,7 @@ describe.each(Object.entries(CHANGES))('when %s', (_name, applyChange) => {
     const context = await startWithLiveMenu();
 
     applyChange(context);
-    await context.network.refresh();
+    await context.network.refreshPlayers();
 
     expect(context.getSummary().isOutOfDate).toBe(true);
   });
@@ -59,7 +59,7 @@ describe.each(Object.entries(CHANGES))('when %s', (_name, applyChange) => {
   test('publishing again makes the screen current', async () => {
     const context = await startWithLiveMenu();
     applyChange(context);
-    await context.network.refresh();
+    await context.network.refreshPlayers();
 
     await context.network.publishMenu(context.getSummary().assignedMenu.id, [context.tv.id]);
 
@@ -72,7 +72,7 @@ test.each([true, false])(
   async hasExtendedMenu => {
     const { network, getSummary } = await startWithLiveMenu({ hasExtendedMenu });
 
-    await network.refresh();
+    await network.refreshPlayers();
 
     expect(getSummary().isOutOfDate).toBe(false);
   },
@@ -91,7 +91,7 @@ test.each([
   [false, []],
 ])('a forgotten TV with isAdvertised %s is listed as %j', async (isAdvertised, expectedSummaries) => {
   const { library, network, tv, getSources } = await startWithLiveMenu({ isAdvertised });
-  await network.refresh();
+  await network.refreshPlayers();
 
   library.forgetScreen(tv.id);
 

@@ -14,7 +14,7 @@ export interface PresenceMonitor {
   /** Scans and polls if the phone has a local link, now and on each later return to the foreground. */
   startDiscovery(): void;
   /** Scans and polls on any network, at the owner's request. Resolves when every probe has settled. */
-  refresh(): Promise<void>;
+  refreshPlayers(): Promise<void>;
   handleNetworkChange(): void;
   /** Follows the app's lifecycle until the returned function is called. */
   startMonitoring(): () => void;
@@ -85,7 +85,7 @@ export function createPresenceMonitor(dependencies: PresenceMonitorDependencies)
       isDiscoveryRequested = true;
       if (connectivity.hasLocalLink()) updateDiscovery();
     },
-    async refresh() {
+    async refreshPlayers() {
       isDiscoveryRequested = true;
       await connectivity.updateState();
       await scanAndProbe();

@@ -51,7 +51,7 @@ describe('polling', () => {
     tv.isOn = false;
     await clock.advanceTime(OFFLINE_TIMEOUT_MS);
 
-    await network.refresh();
+    await network.refreshPlayers();
 
     expect(getScreen().online).toBe(false);
   });
@@ -136,7 +136,7 @@ describe('the phone’s network', () => {
     const { services, network } = await startWithSavedScreen();
     services.networkStatus.setState(CELLULAR_STATE);
 
-    await network.refresh();
+    await network.refreshPlayers();
 
     expect(network.isAvailable.getValue()).toBe(true);
   });
@@ -156,7 +156,7 @@ describe('the phone’s network', () => {
   test('a network change discards that answer', async () => {
     const { services, network } = await startWithSavedScreen();
     services.networkStatus.setState(CELLULAR_STATE);
-    await network.refresh();
+    await network.refreshPlayers();
 
     services.networkStatus.setState({ connectionType: 'none', wifiAddress: null });
 
@@ -211,7 +211,7 @@ describe('commands', () => {
   test('naming a newly found TV saves it', async () => {
     const { network, library, addPlayer } = await startRuntimeWithFakePlayers();
     const tv = addPlayer();
-    await network.refresh();
+    await network.refreshPlayers();
 
     network.renameScreen(tv.id, 'Front Bar');
 

@@ -38,7 +38,7 @@ test('pending edits are saved before the first request', async () => {
 test('publishing to a newly found TV saves it', async () => {
   const { library, network, menuId, addPlayer } = await startWithMenu();
   const newTv = addPlayer({ name: 'Fire TV Stick' });
-  await network.refresh();
+  await network.refreshPlayers();
 
   await network.publishMenu(menuId, [newTv.id]);
 
@@ -172,7 +172,7 @@ test('an /info reply from before a publish does not replace the report that foll
   let sendStaleReply;
   const staleReply = new Promise(resolve => (sendStaleReply = resolve));
   tv.intercept = () => staleReply;
-  void network.refresh();
+  void network.refreshPlayers();
   await flushPromises();
   tv.intercept = null;
   await network.publishMenu(menuId, [tv.id]);

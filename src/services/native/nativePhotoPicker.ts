@@ -39,8 +39,8 @@ async function pickPhoto(maxDimension: number): Promise<PhotoPickResult> {
     }),
   );
   if (result.status === 'picked') retainedPaths.push(result.path);
-  const strayPaths = (await listTemporaryFiles()).filter(path => !retainedPaths.includes(path));
-  await Promise.allSettled(strayPaths.map(nativeFileSystem.deletePath));
+  const orphanedPaths = (await listTemporaryFiles()).filter(path => !retainedPaths.includes(path));
+  await Promise.allSettled(orphanedPaths.map(nativeFileSystem.deletePath));
   return result;
 }
 
