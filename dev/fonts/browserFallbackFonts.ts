@@ -6,13 +6,10 @@ import emoji from '@expo-google-fonts/noto-emoji/500Medium/NotoEmoji_500Medium.t
 import japanese from '@expo-google-fonts/noto-sans-jp/500Medium/NotoSansJP_500Medium.ttf';
 import korean from '@expo-google-fonts/noto-sans-kr/500Medium/NotoSansKR_500Medium.ttf';
 import chinese from '@expo-google-fonts/noto-sans-sc/500Medium/NotoSansSC_500Medium.ttf';
+import { fetchBytes } from '../fetchBytes';
 import { createNotoFallbackFonts } from './createNotoFallbackFonts';
 
 const FONT_URLS = { arabic, devanagari, hebrew, thai, emoji, japanese, korean, chinese };
 
 /** Downloads a font from the page's own server when a text first needs it. */
-export const browserFallbackFonts = createNotoFallbackFonts(async name => {
-  const response = await fetch(String(FONT_URLS[name]));
-  if (!response.ok) throw new Error(`Font "${name}" answered with status ${response.status}`);
-  return new Uint8Array(await response.arrayBuffer());
-});
+export const browserFallbackFonts = createNotoFallbackFonts(name => fetchBytes(String(FONT_URLS[name])));

@@ -1,6 +1,5 @@
-import { Bonjour } from 'bonjour-service';
 import { PROTOCOL_VERSION, SERVICE_TYPE } from '../../src/protocol/constants';
-import { WILDCARD_HOST } from './formatPlayerAddress';
+import { createBonjour } from '../node/createBonjour';
 import type { PlayerDevice } from './PlayerDevice';
 
 /**
@@ -8,10 +7,7 @@ import type { PlayerDevice } from './PlayerDevice';
  * Returns the stop function.
  */
 export function advertisePlayer(device: PlayerDevice, host: string, port: number): () => Promise<void> {
-  // A multicast socket receives nothing unless it is bound to the wildcard address.
-  // bonjour-service passes these options to multicast-dns, but its types omit them.
-  const socketOptions: object = host === WILDCARD_HOST ? {} : { interface: host, bind: WILDCARD_HOST };
-  const bonjour = new Bonjour(socketOptions, (error: Error) => console.warn(`mDNS: ${error.message}`));
+  const bonjour = createBonjour(host);
 
   function publishService(): void {
     const { id, name, menuVersion } = device.getInfo();

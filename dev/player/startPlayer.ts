@@ -3,9 +3,9 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { DEFAULT_PLAYER_PORT } from '../../src/protocol/constants';
 import { systemClock, type Clock } from '../../src/services/Clock';
+import { LOOPBACK_HOST, WILDCARD_HOST } from '../hosts';
 import { advertisePlayer } from './advertisePlayer';
 import { createPlayerApp } from './createPlayerApp';
-import { LOOPBACK_HOST, WILDCARD_HOST } from './formatPlayerAddress';
 import { PlayerDevice } from './PlayerDevice';
 
 const DEFAULT_NAME = 'Menu Board TV';

@@ -1,30 +1,26 @@
+import { createObservable } from '../../src/services/createObservable';
 import { DEFAULT_DEVICE_STATE, DEVICE_STATE_KEY, type DeviceState } from './deviceState';
 
 function readStoredState(): DeviceState {
   return { ...DEFAULT_DEVICE_STATE, ...JSON.parse(localStorage.getItem(DEVICE_STATE_KEY) ?? '{}') };
 }
 
-let currentState = readStoredState();
-const listeners = new Set<() => void>();
+const observedState = createObservable(readStoredState());
 
 function reloadState(): void {
-  currentState = readStoredState();
-  for (const listener of [...listeners]) listener();
+  observedState.setValue(readStoredState());
 }
 
 window.addEventListener('storage', reloadState);
 
 /** The device state, shared by the control panel and the phone's frame through `localStorage`. */
 export const device = {
-  getState: (): DeviceState => currentState,
+  getState: observedState.getValue,
   updateState(changes: Partial<DeviceState>): void {
     localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify({ ...readStoredState(), ...changes }));
     reloadState();
   },
-  subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  },
+  subscribe: observedState.subscribe,
 };
 
 /** Calls `listener` when the selected value changes. Returns the unsubscribe function. */
@@ -32,9 +28,9 @@ export function subscribeToDeviceValue<Value>(
   selectValue: (state: DeviceState) => Value,
   listener: (value: Value) => void,
 ): () => void {
-  let previousValue = selectValue(currentState);
+  let previousValue = selectValue(device.getState());
   return device.subscribe(() => {
-    const value = selectValue(currentState);
+    const value = selectValue(device.getState());
     if (value === previousValue) return;
     previousValue = value;
     listener(value);

@@ -4,14 +4,9 @@ import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { BUNDLED_ASSETS } from '../../../src/board/assets/bundledAssets';
 import type { SkiaApi } from '../../../src/board/drawing/skiaEnums';
 import { BoardEngine } from '../../../src/board/engine/BoardEngine';
+import { fetchBytes } from '../../fetchBytes';
 import { browserFallbackFonts } from '../../fonts/browserFallbackFonts';
 import { PICTURE_PATH } from './PictureState';
-
-async function fetchBytes(url: string): Promise<Uint8Array> {
-  const response = await fetch(url);
-  if (!response.ok) throw new Error(`GET ${url} answered with status ${response.status}`);
-  return new Uint8Array(await response.arrayBuffer());
-}
 
 /** Returns an engine on CanvasKit's software rasterizer that loads its files from the player. */
 export async function createBrowserBoardEngine(): Promise<BoardEngine> {

@@ -1,7 +1,8 @@
-import { Bonjour, type Service } from 'bonjour-service';
+import type { Service } from 'bonjour-service';
 import { SERVICE_TYPE } from '../../../src/protocol/constants';
+import { LOOPBACK_HOST } from '../../hosts';
+import { createBonjour } from '../../node/createBonjour';
 import type { DiscoveryEvent } from '../bridgeProtocol';
-import { LOOPBACK_HOST } from './loopback';
 
 const QUERY_INTERVAL_MS = 2000;
 
@@ -10,11 +11,7 @@ export function browsePlayers(
   isPortVisible: (port: number) => boolean,
   reportEvent: (event: DiscoveryEvent) => void,
 ): () => void {
-  // A multicast socket receives nothing unless it is bound to the wildcard address.
-  const socketOptions = { interface: LOOPBACK_HOST, bind: '0.0.0.0' };
-  const bonjour = new Bonjour(socketOptions as object, (error: Error) =>
-    console.warn(`mDNS: ${error.message}`),
-  );
+  const bonjour = createBonjour(LOOPBACK_HOST);
   const browser = bonjour.find({ type: SERVICE_TYPE });
 
   // A record sent on loopback lists no address, and its source can be any address of this computer.

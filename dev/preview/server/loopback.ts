@@ -1,6 +1,5 @@
 import type { RequestHandler } from 'express';
-
-export const LOOPBACK_HOST = '127.0.0.1';
+import { LOOPBACK_HOST } from '../../hosts';
 
 /** Refuses a foreign `Host`, which is how a DNS rebinding page would reach this server. */
 export const requireLoopbackHost: RequestHandler = (request, response, next) => {

@@ -2,10 +2,11 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import express, { type RequestHandler, type Router } from 'express';
+import { LOOPBACK_HOST } from '../../hosts';
 import { BRIDGE_ROUTES, type TvCommand } from '../bridgeProtocol';
 import { browsePlayers } from './browsePlayers';
 import { createRelayHandler } from './createRelayHandler';
-import { LOOPBACK_HOST, requireLoopbackHost, requireSameOrigin } from './loopback';
+import { requireLoopbackHost, requireSameOrigin } from './loopback';
 import type { StandInTv } from './StandInTv';
 
 const MAX_RELAY_BODY_SIZE = '20mb';
