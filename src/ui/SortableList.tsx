@@ -11,6 +11,9 @@ const LIFTED_SCALE = 1.02;
 /** Longer than the distance at which a scroll begins, so that the list scrolls unless a row is lifted. */
 const DRAG_ACTIVATION_DISTANCE = 12;
 
+/** Rows out of view mount after a route's transition, which they would slow down. A scroll mounts them at once. */
+const ROW_BATCH_DELAY_MS = 500;
+
 const MOVE_ACTIONS = {
   vertical: [
     { name: 'moveEarlier', label: 'Move up' },
@@ -117,6 +120,7 @@ export function SortableList({
       horizontal={direction === 'horizontal'}
       showsHorizontalScrollIndicator={false}
       initialNumToRender={initialRowCount}
+      updateCellsBatchingPeriod={ROW_BATCH_DELAY_MS}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       animationConfig={SPRING}
       onAnimValInit={dragState => (dragStateRef.current = dragState)}
