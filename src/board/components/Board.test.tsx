@@ -84,6 +84,19 @@ describe('Board', () => {
     expect(listPictures()).toHaveLength(1);
   });
 
+  test('a fading picture is not freed while a busy thread delays its removal', async () => {
+    await renderBoard(createScene('Steak'));
+    const dispose = jest.spyOn(listPictures()[0], 'dispose');
+    screen.rerender(createBoard(createScene('Steak', { styleId: 'paper' })));
+    await finishLoading();
+
+    // React renders nothing until the end of this call.
+    await advanceTime(2000);
+    jest.runOnlyPendingTimers();
+
+    expect(dispose).not.toHaveBeenCalled();
+  });
+
   test('a replaced picture is freed', async () => {
     await renderBoard(createScene('Stea'));
     const dispose = jest.spyOn(listPictures()[0], 'dispose');

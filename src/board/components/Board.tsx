@@ -22,6 +22,7 @@ export function Board({ scene, width, accessibilityLabel }: BoardProps): ReactEl
   const frame = useSceneFrame(scene);
   const outgoingFrame = useOutgoingFrame(frame);
   useFrameDisposal(frame);
+  useFrameDisposal(outgoingFrame);
 
   const bounds = BOARD_BOUNDS[scene.orientation];
   const scale = width / bounds.width;
