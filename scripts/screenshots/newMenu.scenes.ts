@@ -63,7 +63,8 @@ scene('blank and starter', async ({ page, phone, capture }) => {
   await page.getByLabel('Name', { exact: true }).fill('Specials');
   await capture('name-typing');
   await page.getByLabel('Name', { exact: true }).blur();
-  await page.getByRole('radio', { name: 'Linen style' }).click({ position: { x: 8, y: 60 } });
+  // `click` would first scroll the clipped carousel, which a finger cannot do.
+  await page.getByRole('radio', { name: 'Linen style' }).dispatchEvent('click');
   await waitForBoards(page);
   await capture('blank');
   await pressControl(page, 'Close');

@@ -51,7 +51,8 @@ export function BottomSheet({
 
   const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - SPACING.control;
   const keyboardHeight = useKeyboardHeight();
-  const paddingBottom = Math.max(useLayout().bottomPadding, keyboardHeight + SPACING.group);
+  const { bottomPadding, isNarrow } = useLayout();
+  const paddingBottom = Math.max(bottomPadding, keyboardHeight + SPACING.group);
 
   return (
     <SheetModal ref={sheetRef} accessibilityLabel={title} onClose={onClose} onCloseRequest={onCloseRequest}>
@@ -60,7 +61,7 @@ export function BottomSheet({
         {hasHeader && (
           <View style={styles.header}>
             <View style={styles.titles}>
-              <Text role="heading" variant="title1" numberOfLines={2}>
+              <Text role="heading" variant={isNarrow ? 'title2' : 'title1'} numberOfLines={2}>
                 {title}
               </Text>
               {subtitle ? (

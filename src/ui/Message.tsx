@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { SPACING } from './tokens';
+import { useLayout } from './useLayout';
 
 interface MessageProps {
   picture?: ReactNode;
@@ -11,10 +12,11 @@ interface MessageProps {
 
 /** A centred picture, title and explanation: the body of a dialog, an empty state or an error state. */
 export function Message({ picture, title, message }: MessageProps): ReactElement {
+  const { isNarrow } = useLayout();
   return (
     <View style={styles.message}>
       {picture ? <View style={styles.picture}>{picture}</View> : null}
-      <Text role="heading" variant="title1" align="center" style={styles.text}>
+      <Text role="heading" variant={isNarrow ? 'title2' : 'title1'} align="center" style={styles.text}>
         {title}
       </Text>
       <Text color="textSecondary" align="center" style={styles.text}>

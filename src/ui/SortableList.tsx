@@ -10,6 +10,8 @@ import { useHaptics } from './useHaptics';
 const LIFTED_SCALE = 1.02;
 /** Longer than the distance at which a scroll begins, so that the list scrolls unless a row is lifted. */
 const DRAG_ACTIVATION_DISTANCE = 12;
+/** The library's default of 30 scrolls a list of two visible rows as soon as the second is lifted. */
+const AUTOSCROLL_THRESHOLD = 12;
 
 /** Rows out of view mount after a route's transition, which they would slow down. A scroll mounts them at once. */
 const ROW_BATCH_DELAY_MS = 500;
@@ -122,6 +124,7 @@ export function SortableList({
       initialNumToRender={initialRowCount}
       updateCellsBatchingPeriod={ROW_BATCH_DELAY_MS}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      autoscrollThreshold={AUTOSCROLL_THRESHOLD}
       animationConfig={SPRING}
       onAnimValInit={dragState => (dragStateRef.current = dragState)}
       onDragBegin={beginDrag}

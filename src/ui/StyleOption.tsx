@@ -4,7 +4,7 @@ import { getBoardRadius } from './BoardFrame';
 import { RadioOption } from './RadioOption';
 import { SelectionRing } from './SelectionRing';
 import { Text } from './Text';
-import { SPACING } from './tokens';
+import { SPACING, TOUCH_TARGET_SIZE } from './tokens';
 
 interface StyleOptionProps {
   label: string;
@@ -31,9 +31,9 @@ export function StyleOption({
       accessibilityLabel={label}
       isSelected={isSelected}
       onPress={onPress}
-      style={[styles.option, { width }]}
+      style={[styles.option, { width: Math.max(width, TOUCH_TARGET_SIZE) }]}
     >
-      <View aria-hidden>
+      <View aria-hidden style={styles.picture}>
         {children}
         {isSelected && <SelectionRing radius={getBoardRadius(width)} />}
       </View>
@@ -52,4 +52,4 @@ export function StyleOption({
   );
 }
 
-const styles = StyleSheet.create({ option: { gap: SPACING.control } });
+const styles = StyleSheet.create({ option: { gap: SPACING.control }, picture: { alignSelf: 'center' } });

@@ -3,6 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
+const MIN_REGULAR_CONTENT_WIDTH = 320;
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface Layout {
   /** The width between the margins of a route or a sheet. */
@@ -11,14 +13,21 @@ interface Layout {
   bottomPadding: number;
   /** True above 130% text size, where side-by-side layouts stack. */
   isLargeText: boolean;
+  /** True on the narrowest phones, where rows and titles need a compact form. */
+  isNarrow: boolean;
+  /** True where a decorative picture would push the controls out of view. */
+  isShort: boolean;
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const contentWidth = Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SPACING.margin;
   return {
-    contentWidth: Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SPACING.margin,
+    contentWidth,
     bottomPadding: Math.max(insets.bottom, SPACING.padding),
     isLargeText: fontScale > LARGE_TEXT_FONT_SCALE,
+    isNarrow: contentWidth < MIN_REGULAR_CONTENT_WIDTH,
+    isShort: height < MIN_REGULAR_WINDOW_HEIGHT,
   };
 }

@@ -40,6 +40,7 @@ const TOURS: Record<string, Step[]> = {
   'the editor panels': [
     ['button', 'Edit Pub'],
     ['button', 'Style'],
+    ['radio', 'Portrait'],
     ['button', 'Done'],
     ['button', /^Page settings/],
     ['switch', 'Only at certain times'],

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../ui/IconCircle';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useLayout } from '../../ui/useLayout';
 
 export function BlankMenuNote(): ReactElement {
+  const { isShort } = useLayout();
   return (
     <View style={styles.note}>
-      <IconCircle icon={PenLine} />
+      {!isShort && <IconCircle icon={PenLine} />}
       <Text variant="title3" align="center" style={styles.title}>
         Start from scratch
       </Text>

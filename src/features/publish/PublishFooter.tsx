@@ -12,9 +12,6 @@ import type { PublishSession } from './usePublishSession';
 
 const DISMISS_BUTTON_WIDTH = 104;
 
-/** Below this width, "Publish to 3 screens" does not fit on one line beside Cancel. */
-const MIN_WIDTH_WITH_COUNT = 320;
-
 interface PublishFooterProps {
   session: PublishSession;
   closeSheet: SheetHandle['close'];
@@ -27,7 +24,7 @@ function getRetryLabel(failedCount: number): string {
 
 export function PublishFooter({ session, closeSheet }: PublishFooterProps): ReactElement {
   const navigation = useNavigation();
-  const { contentWidth, isLargeText } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
   const { phase, entries, selectedIds, failedIds, isNetworkAvailable, sendToScreens } = session;
 
   function getMainAction(): ButtonProps {
@@ -48,7 +45,7 @@ export function PublishFooter({ session, closeSheet }: PublishFooterProps): Reac
     const accessibilityLabel = isDisabled
       ? 'Publish'
       : `Publish to ${formatCount(selectedIds.length, 'screen')}`;
-    const label = contentWidth >= MIN_WIDTH_WITH_COUNT ? accessibilityLabel : 'Publish';
+    const label = isNarrow ? 'Publish' : accessibilityLabel;
     return { label, accessibilityLabel, icon: Cast, isDisabled, onPress: () => sendToScreens(selectedIds) };
   }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { ScanIndicator } from '../../ui/ScanIndicator';
 import { Text } from '../../ui/Text';
@@ -11,9 +11,6 @@ import { TvSetupSteps } from './TvSetupSteps';
 
 const STATUS_ROW_HEIGHT = 72;
 const SCAN_INDICATOR_SIZE = 36;
-
-/** On a shorter phone the picture would push the steps out of view. */
-const MIN_PICTURE_WINDOW_HEIGHT = 700;
 
 interface EmptyScreenListProps {
   isScanning: boolean;
@@ -29,8 +26,8 @@ export function EmptyScreenList({
   onAddByAddress,
 }: EmptyScreenListProps): ReactElement {
   const styles = useStyles();
-  const { contentWidth } = useLayout();
-  const hasPicture = useWindowDimensions().height >= MIN_PICTURE_WINDOW_HEIGHT && !hasBanner;
+  const { contentWidth, isShort } = useLayout();
+  const hasPicture = !isShort && !hasBanner;
   return (
     <View style={styles.content}>
       {hasPicture && <SampleTv width={contentWidth - SPACING.margin} />}

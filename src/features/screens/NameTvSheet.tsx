@@ -2,11 +2,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
 import { useLibraryQuery } from '../../store/useLibraryQuery';
 import { RenameSheet } from '../../ui/RenameSheet';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 import { useScreenStatuses } from '../status/useScreenStatuses';
 import { getScreenNameError } from './screenText';
 
 const NAME_SUGGESTIONS = ['Counter', 'Bar', 'Window', 'Kitchen', 'Entrance', 'Upstairs', 'Patio'];
 const SUGGESTION_COUNT = 4;
+const NARROW_SUGGESTION_COUNT = 3;
 
 interface NameTvSheetProps {
   screenId: string;
@@ -21,6 +23,7 @@ export function NameTvSheet({ screenId, onChooseMenu, onClose }: NameTvSheetProp
   const screens = useScreenStatuses();
   const hasMenus = useLibraryQuery(queries => queries.listMenus().length > 0);
   const [hasIdentifyFailed, setHasIdentifyFailed] = useState(false);
+  const suggestionCount = useHasNarrowRows() ? NARROW_SUGGESTION_COUNT : SUGGESTION_COUNT;
   const otherNames = screens.filter(screen => screen.id !== screenId).map(screen => screen.name);
 
   useEffect(() => {
@@ -35,7 +38,7 @@ export function NameTvSheet({ screenId, onChooseMenu, onClose }: NameTvSheetProp
       }
       initialName={screens.find(screen => screen.id === screenId)?.name ?? ''}
       getNameError={getScreenNameError}
-      suggestions={NAME_SUGGESTIONS.filter(name => !otherNames.includes(name)).slice(0, SUGGESTION_COUNT)}
+      suggestions={NAME_SUGGESTIONS.filter(name => !otherNames.includes(name)).slice(0, suggestionCount)}
       saveLabel={hasMenus ? 'Save and choose a menu' : 'Save'}
       onSave={name => network.renameScreen(screenId, name)}
       onAfterSave={hasMenus ? onChooseMenu : undefined}

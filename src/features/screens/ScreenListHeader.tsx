@@ -6,10 +6,7 @@ import { ScanIndicator } from '../../ui/ScanIndicator';
 import { TabHeader } from '../../ui/TabHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-import { useLayout } from '../../ui/useLayout';
-
-/** On a narrower phone the word does not fit beside the title, so the indicator stands alone. */
-const MIN_WIDTH_WITH_LABEL = 320;
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 
 interface ScreenListHeaderProps {
   isScanning: boolean;
@@ -17,8 +14,7 @@ interface ScreenListHeaderProps {
 }
 
 export function ScreenListHeader({ isScanning, onAddByAddress }: ScreenListHeaderProps): ReactElement {
-  const { contentWidth, isLargeText } = useLayout();
-  const hasLabel = !isLargeText && contentWidth >= MIN_WIDTH_WITH_LABEL;
+  const hasLabel = !useHasNarrowRows();
   return (
     <TabHeader title="Screens">
       {isScanning && (

@@ -20,7 +20,7 @@ interface ScreenRowProps {
 }
 
 export function ScreenRow({ screen, onPress }: ScreenRowProps): ReactElement {
-  const { contentWidth, isLargeText } = useLayout();
+  const { contentWidth, isLargeText, isNarrow } = useLayout();
   const menuName = screen.assignedMenu?.name ?? 'No menu';
   const stateLabel = getStateLabel(screen);
   const stateSuffix = stateLabel ? ` · ${stateLabel}` : '';
@@ -36,7 +36,7 @@ export function ScreenRow({ screen, onPress }: ScreenRowProps): ReactElement {
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
-      style={isLargeText ? styles.stack : styles.row}
+      style={isLargeText ? styles.stack : [styles.row, !isNarrow && styles.tallRow]}
     >
       <ScreenThumbnail screen={screen} width={isLargeText ? contentWidth : Math.floor(sideThumbnailWidth)} />
       <View style={[styles.text, !isLargeText && styles.sideText]}>
@@ -69,12 +69,12 @@ export function ScreenRow({ screen, onPress }: ScreenRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.padding,
     paddingVertical: SPACING.small,
   },
+  tallRow: { minHeight: ROW_HEIGHT },
   stack: { gap: SPACING.group, paddingVertical: SPACING.control },
   text: { gap: SPACING.hairline },
   sideText: { flex: 1 },

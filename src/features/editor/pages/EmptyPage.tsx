@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Message } from '../../../ui/Message';
+import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useLayout } from '../../../ui/useLayout';
 import { usePageQuery } from '../EditorSessionContext';
 
 interface EmptyPageProps {
@@ -13,14 +15,25 @@ interface EmptyPageProps {
 }
 
 export function EmptyPage({ pageId, onAddItem, onImport }: EmptyPageProps): ReactElement {
-  const title = usePageQuery(pageId, page => page.title);
+  const { isShort } = useLayout();
+  const pageTitle = usePageQuery(pageId, page => page.title);
+  const title = `Nothing on ${pageTitle || 'this page'} yet`;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <Message
-        title={`Nothing on ${title || 'this page'} yet`}
-        message="Items appear on the board as you type."
+      {isShort ? (
+        <Text role="heading" variant="title3" align="center" numberOfLines={1}>
+          {title}
+        </Text>
+      ) : (
+        <Message title={title} message="Items appear on the board as you type." />
+      )}
+      <Button
+        icon={Plus}
+        size={isShort ? 'small' : 'regular'}
+        label="Add the first item"
+        onPress={onAddItem}
+        style={styles.button}
       />
-      <Button icon={Plus} label="Add the first item" onPress={onAddItem} style={styles.button} />
       <Button variant="plain" size="small" label="Paste a list" onPress={onImport} style={styles.button} />
     </ScrollView>
   );

@@ -14,13 +14,13 @@ import { listPageSlides } from '../preview/previewSlides';
 /** The row that opens the page's settings, with the heading of the sold-out column. */
 export function PageSummary({ pageId }: { pageId: string }): ReactElement | null {
   const { openPanel } = useEditorSession();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const slideCount = useEditorState(state => listPageSlides(state).length);
   const page = usePageQuery(pageId, ({ items, dwellSeconds }) => ({ itemCount: items.length, dwellSeconds }));
   if (!page) return null;
 
   const facts = [
-    page.itemCount > 0 && formatCount(page.itemCount, 'item'),
+    page.itemCount > 0 && !isNarrow && formatCount(page.itemCount, 'item'),
     slideCount > 1 ? `${slideCount} slides` : `${page.dwellSeconds} sec`,
   ].filter(Boolean);
   return (
