@@ -128,6 +128,7 @@ scene('detail after a failed publish', async ({ page, phone, venue, capture }) =
   const tv = await venue.startTv({ name: 'Counter' });
   await phone.launchApp({
     async seed(seeder) {
+      seeder.setAge(DAY_MS);
       await seeder.publishMenu(seeder.library.createMenu(createStarterDraft('cafe', 'GBP')), tv);
       await tv.powerOff();
     },

@@ -7,6 +7,7 @@ import { Icon, ICON_SIZE } from './Icon';
 import { Text } from './Text';
 import { SPACING } from './tokens';
 import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
 
 const ROW_HEIGHT = 56;
 const SUBTITLE_ROW_HEIGHT = 64;
@@ -34,6 +35,7 @@ export function ListRow({
   onPress,
   isSelected,
 }: ListRowProps): ReactElement {
+  const { isLargeText } = useLayout();
   const isChoice = isSelected !== undefined;
   const rowStyle = [styles.row, { minHeight: subtitle ? SUBTITLE_ROW_HEIGHT : ROW_HEIGHT }];
   const chevron = onPress && !isChoice && (
@@ -51,8 +53,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isLargeText ? <Text color="textSecondary">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { SPACING, TOUCH_TARGET_SIZE } from './tokens';
+import { MAX_COMPACT_FONT_SCALE } from './typography';
 
 interface NavigationHeaderProps {
   title: string;
@@ -14,7 +15,14 @@ export function NavigationHeader({ title, onBack }: NavigationHeaderProps): Reac
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} accessibilityLabel="Back" background="fill" onPress={onBack} />
-      <Text role="heading" variant="title3" align="center" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="title3"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
     </View>
@@ -28,5 +36,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.margin,
     paddingVertical: SPACING.small,
   },
-  title: { flex: 1, marginRight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.control },
+  title: { flex: 1, marginRight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.tiny },
 });
