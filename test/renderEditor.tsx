@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { createMenuDraft } from './factories/menus';
 import { createFakeServices, DEVICE_LOCALE } from './fakes/fakeServices';
 import { createSharpImageCompressor } from './fakes/createSharpImageCompressor';
-import { createTestApp, flushUpdates } from './renderApp';
+import { createTestApp } from './renderApp';
 
 export const MAINS = {
   title: 'Mains',
@@ -42,11 +42,6 @@ export async function renderEditor({
     listItemNames: (pageIndex = 0) => getMenu().pages[pageIndex].items.map(item => item.name),
     listPageTitles: () => getMenu().pages.map(page => page.title),
   };
-}
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }
 
 /** Replaces the field's text with one more character of `text` at a time. */

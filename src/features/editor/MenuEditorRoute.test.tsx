@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../test/pressControl';
 import {
   createItems,
   defineAndroidTest,
   getPreviewLabel,
   pressAndroidBack,
-  pressControl,
   renderEditor,
   typeText,
 } from '../../../test/renderEditor';
@@ -17,7 +17,7 @@ function performAction(element, actionName) {
 
 test('a keystroke re-renders no other item row', async () => {
   await renderEditor({ pages: [{ title: 'Mains', items: createItems(30) }] });
-  await pressControl(/^Dish 2$/);
+  await pressButton(/^Dish 2$/);
   // Each render of a row creates a new props object for its switch.
   const listSwitchProps = () => screen.UNSAFE_getAllByType(ItemRow).map(row => row.findByType(Switch).props);
   const renderCounts = listSwitchProps().map(() => 0);
@@ -36,7 +36,7 @@ test('a keystroke re-renders no other item row', async () => {
 test('the header says Saving until the autosave has finished', async () => {
   const { advanceTime } = await renderEditor();
 
-  await pressControl('Sold out: Pie', 'switch');
+  await pressControl('switch', 'Sold out: Pie');
   expect(screen.getByText('Saving…')).toBeOnTheScreen();
   await advanceTime(500);
 
@@ -46,38 +46,38 @@ test('the header says Saving until the autosave has finished', async () => {
 test('the sold-out switch marks the item on the board', async () => {
   await renderEditor();
 
-  await pressControl('Sold out: Pie', 'switch');
+  await pressControl('switch', 'Sold out: Pie');
 
   expect(getPreviewLabel()).toContain('Pie sold out');
 });
 
 test('Redo repeats an undone edit', async () => {
   const { getItem } = await renderEditor();
-  await pressControl('Sold out: Steak', 'switch');
-  await pressControl('Undo');
+  await pressControl('switch', 'Sold out: Steak');
+  await pressButton('Undo');
 
-  await pressControl('Redo');
+  await pressButton('Redo');
 
   expect(getItem().soldOut).toBe(true);
 });
 
 test('Undo shows the page that it changed', async () => {
   await renderEditor();
-  await pressControl('Sold out: Steak', 'switch');
-  await pressControl('Desserts', 'tab');
+  await pressControl('switch', 'Sold out: Steak');
+  await pressControl('tab', 'Desserts');
 
-  await pressControl('Undo');
+  await pressButton('Undo');
 
   expect(screen.getByRole('tab', { name: 'Mains' })).toBeSelected();
 });
 
 test('a later edit withdraws the offer to undo a deletion', async () => {
   await renderEditor();
-  await pressControl(/^Pie/);
-  await pressControl('Delete item');
+  await pressButton(/^Pie/);
+  await pressButton('Delete item');
   expect(screen.getByText('Deleted Pie.')).toBeOnTheScreen();
 
-  await pressControl('Sold out: Steak', 'switch');
+  await pressControl('switch', 'Sold out: Steak');
 
   expect(screen.queryByText('Deleted Pie.')).toBeNull();
 });
@@ -105,9 +105,9 @@ test('a move action reorders the pages', async () => {
 test('a new page opens its settings, and is empty once titled', async () => {
   await renderEditor();
 
-  await pressControl('Add page');
+  await pressButton('Add page');
   typeText('Page title', 'Specials');
-  await pressControl('Done');
+  await pressButton('Done');
 
   expect(screen.getByRole('heading', { name: 'Nothing on Specials yet' })).toBeOnTheScreen();
 });
@@ -115,7 +115,7 @@ test('a new page opens its settings, and is empty once titled', async () => {
 test('the thirteenth page is refused with the limit', async () => {
   await renderEditor({ pages: Array(12).fill({ title: 'Mains', items: [] }) });
 
-  await pressControl('Add page');
+  await pressButton('Add page');
 
   expect(screen.getByText('A menu holds up to 12 pages.')).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('the thirteenth page is refused with the limit', async () => {
 test('Add item on a full page is refused with the limit', async () => {
   await renderEditor({ pages: [{ title: 'Mains', items: createItems(30) }] });
 
-  await pressControl('Add item');
+  await pressButton('Add item');
 
   expect(screen.getByText('A page holds up to 30 items.')).toBeOnTheScreen();
 });
@@ -131,10 +131,10 @@ test('Add item on a full page is refused with the limit', async () => {
 test('an empty page takes a pasted list', async () => {
   const { listItemNames } = await renderEditor({ pages: [{ title: 'Mains', items: [] }] });
 
-  await pressControl('Paste a list');
+  await pressButton('Paste a list');
   fireEvent.changeText(screen.getByLabelText('Menu text'), 'Fish 9.50\nChips 3.00');
-  await pressControl(/^Review/);
-  await pressControl('Add 2 items');
+  await pressButton(/^Review/);
+  await pressButton('Add 2 items');
 
   expect(listItemNames()).toEqual(['Fish', 'Chips']);
 });
@@ -142,7 +142,7 @@ test('an empty page takes a pasted list', async () => {
 test('Publish opens the Publish sheet for the menu', async () => {
   await renderEditor();
 
-  await pressControl('Publish');
+  await pressButton('Publish');
 
   expect(screen.getByText('Set up a TV to show Dinner on.')).toBeOnTheScreen();
 });
@@ -150,7 +150,7 @@ test('Publish opens the Publish sheet for the menu', async () => {
 for (const buttonName of ['Style', /^Page settings/]) {
   defineAndroidTest(`Android’s Back closes the panel of ${buttonName} and stays in the editor`, async () => {
     await renderEditor();
-    await pressControl(buttonName);
+    await pressButton(buttonName);
 
     await pressAndroidBack();
 

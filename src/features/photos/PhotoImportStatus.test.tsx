@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createHeicBytes, createJpeg } from '../../../test/factories/photos';
+import { pressButton, pressControl } from '../../../test/pressControl';
 import { flushUpdates } from '../../../test/renderApp';
-import { getPreviewLabel, pressControl, renderEditor, typeText } from '../../../test/renderEditor';
+import { getPreviewLabel, renderEditor, typeText } from '../../../test/renderEditor';
 
 const PICKED_PATH = '/cache/picked.jpg';
 
@@ -33,31 +34,31 @@ describe('a background photo', () => {
   beforeEach(async () => {
     app = await renderEditor();
     offerPhoto(app, await createJpeg());
-    await pressControl(/^Page settings/);
+    await pressButton(/^Page settings/);
   });
 
   test('is stored and selected', async () => {
-    await pressControl('Choose background photo');
+    await pressButton('Choose background photo');
 
     expect(app.library.getImage(getBackgroundId())).toMatchObject({ width: 400, height: 300 });
     expect(screen.getByRole('radio', { name: 'Background 1' })).toBeChecked();
   });
 
   test('can be chosen again after None', async () => {
-    await pressControl('Choose background photo');
+    await pressButton('Choose background photo');
     const imageId = getBackgroundId();
-    await pressControl('No background', 'radio');
+    await pressControl('radio', 'No background');
 
-    await pressControl('Background 1', 'radio');
+    await pressControl('radio', 'Background 1');
 
     expect(getBackgroundId()).toBe(imageId);
   });
 
   test('shows progress, and reaches its own page after the owner has moved on', async () => {
     const finishCompression = holdCompression(app);
-    await pressControl('Choose background photo');
-    await pressControl('Done');
-    await pressControl('Desserts', 'tab');
+    await pressButton('Choose background photo');
+    await pressButton('Done');
+    await pressControl('tab', 'Desserts');
     expect(screen.getByRole('progressbar', { name: 'Adding photo…' })).toBeOnTheScreen();
 
     await finishCompression();
@@ -68,8 +69,8 @@ describe('a background photo', () => {
   test('a double tap opens one picker', async () => {
     app.services.photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
 
-    await pressControl('Choose background photo');
-    await pressControl('Choose background photo');
+    await pressButton('Choose background photo');
+    await pressButton('Choose background photo');
 
     expect(app.services.photoPicker.pickPhoto).toHaveBeenCalledTimes(1);
   });
@@ -77,16 +78,16 @@ describe('a background photo', () => {
   test('cancelling changes nothing', async () => {
     app.services.photoPicker.pickPhoto.mockResolvedValue({ status: 'cancelled' });
 
-    await pressControl('Choose background photo');
+    await pressButton('Choose background photo');
 
     expect(app.getMenu().version).toBe(1);
   });
 
   test('a denied permission leads to the phone’s settings', async () => {
     app.services.photoPicker.pickPhoto.mockResolvedValue({ status: 'permissionDenied' });
-    await pressControl('Choose background photo');
+    await pressButton('Choose background photo');
 
-    await pressControl('Open phone settings');
+    await pressButton('Open phone settings');
 
     expect(app.services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
   });
@@ -94,7 +95,7 @@ describe('a background photo', () => {
   test('a full disk gets its message', async () => {
     app.services.fileSystem.getFreeByteCount = async () => 0;
 
-    await pressControl('Choose background photo');
+    await pressButton('Choose background photo');
 
     expect(screen.getByRole('heading', { name: 'Your phone is out of space' })).toBeOnTheScreen();
   });
@@ -102,10 +103,10 @@ describe('a background photo', () => {
   test('after a refused file the owner can choose another', async () => {
     const jpegBytes = await createJpeg();
     offerPhoto(app, createHeicBytes());
-    await pressControl('Choose background photo');
+    await pressButton('Choose background photo');
     offerPhoto(app, jpegBytes);
 
-    await pressControl('Choose another photo');
+    await pressButton('Choose another photo');
 
     expect(getBackgroundId()).toEqual(expect.any(String));
   });
@@ -115,15 +116,15 @@ describe('a dish photo', () => {
   async function renderWithFullScreenSteak() {
     const app = await renderEditor();
     offerPhoto(app, await createJpeg());
-    await pressControl(/^Steak/);
-    await pressControl('Add photo');
-    await pressControl('Full screen', 'switch');
+    await pressButton(/^Steak/);
+    await pressButton('Add photo');
+    await pressControl('switch', 'Full screen');
     return app;
   }
 
   test('is needed for Full screen', async () => {
     await renderEditor();
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
 
     expect(screen.getByRole('switch', { name: 'Full screen, needs a photo' })).toBeDisabled();
   });
@@ -136,9 +137,9 @@ describe('a dish photo', () => {
 
   test('Full screen on a new item takes the flag from the page’s other item', async () => {
     const { getMenu } = await renderWithFullScreenSteak();
-    await pressControl('Add next item');
-    await pressControl('Add photo');
-    await pressControl('Full screen', 'switch');
+    await pressButton('Add next item');
+    await pressButton('Add photo');
+    await pressControl('switch', 'Full screen');
 
     typeText('Item name', 'Fish');
 
@@ -148,8 +149,8 @@ describe('a dish photo', () => {
   test('removing it turns Full screen off', async () => {
     const { getItem } = await renderWithFullScreenSteak();
 
-    await pressControl('Change photo');
-    await pressControl('Remove photo');
+    await pressButton('Change photo');
+    await pressButton('Remove photo');
 
     expect(getItem()).toMatchObject({ imageId: null, fullScreen: false });
   });
@@ -158,10 +159,10 @@ describe('a dish photo', () => {
     const app = await renderEditor();
     offerPhoto(app, await createJpeg());
     const finishCompression = holdCompression(app);
-    await pressControl(/^Steak/);
-    await pressControl('Add photo');
-    await pressControl('Done');
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
+    await pressButton('Add photo');
+    await pressButton('Done');
+    await pressButton(/^Steak/);
 
     await finishCompression();
 
@@ -171,8 +172,8 @@ describe('a dish photo', () => {
   test('survives a save while its item has no name', async () => {
     const app = await renderEditor();
     offerPhoto(app, await createJpeg());
-    await pressControl('Add item');
-    await pressControl('Add photo');
+    await pressButton('Add item');
+    await pressButton('Add photo');
     await app.advanceTime(500);
 
     typeText('Item name', 'Fish');

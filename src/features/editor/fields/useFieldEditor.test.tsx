@@ -1,13 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTestLibrary } from '../../../../test/factories/library';
+import { pressButton } from '../../../../test/pressControl';
 import { flushUpdates } from '../../../../test/renderApp';
-import {
-  blurField,
-  getPreviewLabel,
-  pressControl,
-  renderEditor,
-  typeText,
-} from '../../../../test/renderEditor';
+import { blurField, getPreviewLabel, renderEditor, typeText } from '../../../../test/renderEditor';
 
 const RESTORED_MESSAGE = 'That price couldn’t be used, so it’s back to £24.50.';
 
@@ -21,7 +16,7 @@ test.each([
   'in %s and %s the price "%s" is stored as %i and shown as %s',
   async (locale, currency, text, priceCents, priceText) => {
     const { getItem } = await renderEditor({ deviceLocale: { locale, currency } });
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
 
     typeText('Price', text);
 
@@ -35,7 +30,7 @@ describe('"1.250", an ambiguous price with a valid prefix', () => {
 
   beforeEach(async () => {
     app = await renderEditor();
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
     typeText('Price', '1.250');
   });
 
@@ -73,7 +68,7 @@ describe('"1.250", an ambiguous price with a valid prefix', () => {
   });
 
   test('gives way to the earlier price on Done, and the snackbar says so', async () => {
-    await pressControl('Done');
+    await pressButton('Done');
 
     expect(screen.getByRole('button', { name: 'Steak, £24.50' })).toBeOnTheScreen();
     expect(screen.getByText(RESTORED_MESSAGE)).toBeOnTheScreen();
@@ -105,7 +100,7 @@ describe('"1.250", an ambiguous price with a valid prefix', () => {
 
 test('an emptied name is restored on blur', async () => {
   const { getItem } = await renderEditor();
-  await pressControl(/^Steak/);
+  await pressButton(/^Steak/);
   ['Stea', 'S', ''].forEach(text => fireEvent.changeText(screen.getByLabelText('Item name'), text));
 
   blurField('Item name');
@@ -116,7 +111,7 @@ test('an emptied name is restored on blur', async () => {
 
 test('a trailing space stays in the field while the stored name is trimmed', async () => {
   const { getItem } = await renderEditor();
-  await pressControl(/^Steak/);
+  await pressButton(/^Steak/);
 
   typeText('Item name', 'Rib ');
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../../test/pressControl';
 import {
   blurField,
   createItems,
@@ -7,7 +8,6 @@ import {
   getPreviewLabel,
   MAINS,
   pressAndroidBack,
-  pressControl,
   renderEditor,
   typeText,
 } from '../../../../test/renderEditor';
@@ -15,7 +15,7 @@ import {
 describe('an existing item', () => {
   test('the preview follows each keystroke', async () => {
     await renderEditor();
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
 
     typeText('Item name', 'Rump');
 
@@ -27,7 +27,7 @@ describe('an existing item', () => {
       pages: [{ title: 'Mains', items: createItems(29, 'Served with chips. '.repeat(8)) }],
     });
 
-    await pressControl('Add item');
+    await pressButton('Add item');
     typeText('Item name', 'Last');
 
     expect(getPreviewLabel()).toContain('Last');
@@ -36,31 +36,31 @@ describe('an existing item', () => {
 
   test('typing in one field is one undo step', async () => {
     const { getItem } = await renderEditor();
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
     typeText('Item name', 'Rump');
     blurField('Item name');
     typeText('Price', '19.99');
-    await pressControl('Done');
+    await pressButton('Done');
 
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     expect(getItem()).toMatchObject({ name: 'Rump', priceCents: 2450 });
   });
 
   test('tags are stored in the legend’s order', async () => {
     const { getItem } = await renderEditor();
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
 
-    await pressControl('Spicy', 'checkbox');
-    await pressControl('Vegan', 'checkbox');
+    await pressControl('checkbox', 'Spicy');
+    await pressControl('checkbox', 'Vegan');
 
     expect(getItem().tags).toEqual(['vegan', 'spicy']);
   });
 
   test('deleting offers Undo, which restores the item in its position', async () => {
     const { listItemNames } = await renderEditor();
-    await pressControl(/^Pie/);
-    await pressControl('Delete item');
+    await pressButton(/^Pie/);
+    await pressButton('Delete item');
     expect(listItemNames()).toEqual(['Steak', 'Soup']);
 
     fireEvent.press(screen.getByText('Undo'));
@@ -70,10 +70,10 @@ describe('an existing item', () => {
 
   test('it moves to the end of another page', async () => {
     const { listItemNames } = await renderEditor();
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
 
-    await pressControl('Move to another page');
-    await pressControl('Desserts, 1 item');
+    await pressButton('Move to another page');
+    await pressButton('Desserts, 1 item');
 
     expect([listItemNames(0), listItemNames(1)]).toEqual([
       ['Pie', 'Soup'],
@@ -83,9 +83,9 @@ describe('an existing item', () => {
 
   test('it cannot move to a full page', async () => {
     await renderEditor({ pages: [MAINS, { ...DESSERTS, items: createItems(30) }] });
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
 
-    await pressControl('Move to another page');
+    await pressButton('Move to another page');
 
     expect(screen.getByText('A page holds up to 30 items.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Desserts/ })).toBeNull();
@@ -93,7 +93,7 @@ describe('an existing item', () => {
 
   defineAndroidTest('Android’s Back closes the form and keeps the typed text', async () => {
     await renderEditor();
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
     typeText('Description', 'Rare');
 
     await pressAndroidBack();
@@ -105,7 +105,7 @@ describe('an existing item', () => {
 describe('a new item', () => {
   async function startNewItem(options) {
     const app = await renderEditor(options);
-    await pressControl('Add item');
+    await pressButton('Add item');
     return app;
   }
 
@@ -116,7 +116,7 @@ describe('a new item', () => {
 
     for (const name of expectedNames) {
       fireEvent.changeText(nameInput, name);
-      await pressControl('Add next item');
+      await pressButton('Add next item');
     }
 
     expect(listItemNames()).toEqual(expectedNames);
@@ -134,9 +134,9 @@ describe('a new item', () => {
 
   test('the next item follows the edited one', async () => {
     const { listItemNames } = await renderEditor();
-    await pressControl(/^Steak/);
+    await pressButton(/^Steak/);
 
-    await pressControl('Add next item');
+    await pressButton('Add next item');
     typeText('Item name', 'Fish');
 
     expect(listItemNames()).toEqual(['Steak', 'Fish', 'Pie', 'Soup']);
@@ -164,7 +164,7 @@ describe('a new item', () => {
   test('Done closes an untouched form and changes nothing', async () => {
     const { getMenu } = await startNewItem();
 
-    await pressControl('Done');
+    await pressButton('Done');
 
     expect(screen.queryByLabelText('Item name')).toBeNull();
     expect(getMenu().version).toBe(1);
@@ -176,7 +176,7 @@ describe('a new item', () => {
       await startNewItem();
       typeText('Price', '9');
 
-      await pressControl(buttonName);
+      await pressButton(buttonName);
 
       expect(screen.getByRole('alert')).toHaveTextContent('Give this item a name.');
       expect(screen.getByLabelText('Price')).toHaveDisplayValue('£9.00');
@@ -187,7 +187,7 @@ describe('a new item', () => {
     await startNewItem({ pages: [{ title: 'Mains', items: createItems(29) }] });
     typeText('Item name', 'Fish');
 
-    await pressControl('Add next item');
+    await pressButton('Add next item');
 
     expect(screen.getByText('A page holds up to 30 items.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Fish');

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlayers } from '../../../../test/fakes/createFakePlayers';
-import { pressControl, renderEditor, typeText } from '../../../../test/renderEditor';
+import { pressButton } from '../../../../test/pressControl';
+import { renderEditor, typeText } from '../../../../test/renderEditor';
 
 const SIZES = [
   { label: 'Small', priceCents: 350 },
@@ -18,8 +19,8 @@ const COFFEE = {
 test('sizes keep their order and pairs after save, duplicate and publish', async () => {
   const { library, network, services, menuId } = await renderEditor();
   const tv = createFakePlayers(services).addPlayer();
-  await pressControl(/^Steak/);
-  await pressControl('Add sizes');
+  await pressButton(/^Steak/);
+  await pressButton('Add sizes');
 
   for (const index of [2, 0, 1]) {
     typeText(`Size ${index + 1} name`, SIZES[index].label);
@@ -35,25 +36,25 @@ test('sizes keep their order and pairs after save, duplicate and publish', async
 
 test('adding sizes moves the price to the first size and stores no suggested label without a price', async () => {
   const { getItem } = await renderEditor();
-  await pressControl(/^Steak/);
+  await pressButton(/^Steak/);
 
-  await pressControl('Add sizes');
+  await pressButton('Add sizes');
 
   expect(getItem()).toMatchObject({ priceCents: null, sizes: [{ label: 'Small', priceCents: 2450 }] });
 });
 
 test('the suggested labels are those that the page already uses', async () => {
   await renderEditor({ pages: [COFFEE] });
-  await pressControl(/^Mocha/);
+  await pressButton(/^Mocha/);
 
-  await pressControl('Add sizes');
+  await pressButton('Add sizes');
 
   expect(screen.getByLabelText('Size 2 name')).toHaveDisplayValue('Medium');
 });
 
 test('clearing a label and its price removes that size, and the others stay in their fields', async () => {
   const { getItem } = await renderEditor({ pages: [COFFEE] });
-  await pressControl(/^Latte/);
+  await pressButton(/^Latte/);
 
   fireEvent.changeText(screen.getByLabelText('Size 2 name'), '');
   fireEvent.changeText(screen.getByLabelText('Size 2 price'), '');
@@ -64,16 +65,16 @@ test('clearing a label and its price removes that size, and the others stay in t
 
 test('removing sizes keeps the first price', async () => {
   const { getItem } = await renderEditor({ pages: [COFFEE] });
-  await pressControl(/^Latte/);
+  await pressButton(/^Latte/);
 
-  await pressControl('Remove sizes');
+  await pressButton('Remove sizes');
 
   expect(getItem()).toMatchObject({ priceCents: 350, sizes: [] });
 });
 
 test('an invalid size price gets its message and is not stored', async () => {
   const { getItem } = await renderEditor({ pages: [COFFEE] });
-  await pressControl(/^Latte/);
+  await pressButton(/^Latte/);
 
   typeText('Size 3 price', '4.2.0');
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../../test/pressControl';
 import {
   blurField,
   createItems,
   DESSERTS,
   getPreviewLabel,
   MAINS,
-  pressControl,
   renderEditor,
   typeText,
 } from '../../../../test/renderEditor';
@@ -15,7 +15,7 @@ const FRIDAY_LUNCH = { weekdays: [5], start: '11:00', end: '15:00' };
 
 async function openPageSettings(pages = [MAINS, DESSERTS]) {
   const app = await renderEditor({ pages });
-  await pressControl(/^Page settings/);
+  await pressButton(/^Page settings/);
   return { ...app, getPage: () => app.getMenu().pages[0] };
 }
 
@@ -72,7 +72,7 @@ describe('the time window', () => {
   test('starts on every day', async () => {
     const { getPage } = await openPageSettings();
 
-    await pressControl('Only at certain times', 'switch');
+    await pressControl('switch', 'Only at certain times');
 
     expect(getPage().timeWindow.weekdays).toEqual([1, 2, 3, 4, 5, 6, 7]);
   });
@@ -80,8 +80,8 @@ describe('the time window', () => {
   test('comes back after the switch is turned off and on', async () => {
     const { getPage } = await openPageSettings([{ ...MAINS, timeWindow: FRIDAY_LUNCH }]);
 
-    await pressControl('Only at certain times', 'switch');
-    await pressControl('Only at certain times', 'switch');
+    await pressControl('switch', 'Only at certain times');
+    await pressControl('switch', 'Only at certain times');
 
     expect(getPage().timeWindow).toEqual(FRIDAY_LUNCH);
   });
@@ -89,7 +89,7 @@ describe('the time window', () => {
   test('keeps its last day', async () => {
     const { getPage } = await openPageSettings([{ ...MAINS, timeWindow: FRIDAY_LUNCH }]);
 
-    await pressControl('Friday', 'checkbox');
+    await pressControl('checkbox', 'Friday');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Keep at least one day.');
     expect(getPage().timeWindow.weekdays).toEqual([5]);
@@ -97,17 +97,17 @@ describe('the time window', () => {
 
   test('can end on the next day', async () => {
     await openPageSettings([{ ...MAINS, timeWindow: FRIDAY_LUNCH }]);
-    await pressControl(/^Until/);
+    await pressButton(/^Until/);
 
     pickTime('01:00');
-    await pressControl('Save times');
+    await pressButton('Save times');
 
     expect(screen.getByRole('button', { name: 'Until, next day, 1:00 am' })).toBeOnTheScreen();
   });
 
   test('refuses equal times', async () => {
     await openPageSettings([{ ...MAINS, timeWindow: FRIDAY_LUNCH }]);
-    await pressControl(/^Until/);
+    await pressButton(/^Until/);
 
     pickTime('11:00');
 
@@ -120,7 +120,7 @@ describe('Delete page', () => {
   test('selects the next page', async () => {
     await openPageSettings();
 
-    await pressControl('Delete page');
+    await pressButton('Delete page');
 
     expect(screen.getByRole('tab', { name: 'Desserts' })).toBeSelected();
   });
@@ -128,14 +128,14 @@ describe('Delete page', () => {
   test('leaves an empty page in place of the only one', async () => {
     const { getMenu } = await openPageSettings([MAINS]);
 
-    await pressControl('Delete page');
+    await pressButton('Delete page');
 
     expect(getMenu().pages).toMatchObject([{ title: '', items: [] }]);
   });
 
   test.each([[[MAINS]], [[MAINS, DESSERTS]]])('is undone in one step (%#)', async pages => {
     const { getMenu } = await openPageSettings(pages);
-    await pressControl('Delete page');
+    await pressButton('Delete page');
 
     fireEvent.press(screen.getByText('Undo'));
 

@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createNewScreen } from '../../../../test/factories/library';
+import { pressButton, pressControl } from '../../../../test/pressControl';
 import { pressBackInSheet } from '../../../../test/renderApp';
-import { DESSERTS, getPreviewLabel, MAINS, pressControl, renderEditor } from '../../../../test/renderEditor';
+import { DESSERTS, getPreviewLabel, MAINS, renderEditor } from '../../../../test/renderEditor';
 
 const EMPTY_PAGE = { title: '', items: [] };
 
@@ -21,7 +22,7 @@ test('playing shows each page for its own time, then starts again', async () => 
   });
   const titles = [];
 
-  await pressControl('Play');
+  await pressButton('Play');
   for (const durationMs of [4999, 1, 19_999, 1]) {
     await advanceTime(durationMs);
     titles.push(/^Preview of (\w+)/.exec(getPreviewLabel())[1]);
@@ -33,7 +34,7 @@ test('playing shows each page for its own time, then starts again', async () => 
 test('playing skips an empty page', async () => {
   const { advanceTime } = await renderEditor({ pages: [MAINS, EMPTY_PAGE, DESSERTS] });
 
-  await pressControl('Play');
+  await pressButton('Play');
   await advanceTime(15_000);
 
   expect(getPreviewLabel()).toContain('Desserts');
@@ -47,9 +48,9 @@ test('a single slide cannot be played', async () => {
 
 test('an edit pauses the rotation', async () => {
   const { advanceTime } = await renderEditor();
-  await pressControl('Play');
+  await pressButton('Play');
 
-  await pressControl('Sold out: Pie', 'switch');
+  await pressControl('switch', 'Sold out: Pie');
   await advanceTime(15_000);
 
   expect(getPreviewLabel()).toContain('Mains');
@@ -68,9 +69,9 @@ test.each([
 
 test('the full-screen preview steps through the slides', async () => {
   await renderEditor();
-  await pressControl('Full-screen preview');
+  await pressButton('Full-screen preview');
 
-  await pressControl('Next slide');
+  await pressButton('Next slide');
 
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   expect(getPreviewLabel()).toContain('Desserts');
@@ -78,7 +79,7 @@ test('the full-screen preview steps through the slides', async () => {
 
 test('Back closes the full-screen preview and pauses it', async () => {
   await renderEditor();
-  await pressControl('Full-screen preview');
+  await pressButton('Full-screen preview');
 
   await pressBackInSheet();
 
@@ -94,7 +95,7 @@ test('the preview leaves out sold-out items when the only assigned TV is a basic
     },
   });
 
-  await pressControl('Sold out: Pie', 'switch');
+  await pressControl('switch', 'Sold out: Pie');
 
   expect(getPreviewLabel()).toBe('Preview of Mains in Woodgrain, Steak £24.50, Soup £6.00');
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getPreviewLabel, pressControl, renderEditor } from '../../../../test/renderEditor';
+import { pressButton, pressControl } from '../../../../test/pressControl';
+import { getPreviewLabel, renderEditor } from '../../../../test/renderEditor';
 
 function dragSlider(label, percents) {
   percents.forEach(percent => fireEvent(screen.getByLabelText(label), 'valueChange', percent));
@@ -10,11 +11,11 @@ let app;
 
 beforeEach(async () => {
   app = await renderEditor();
-  await pressControl('Style');
+  await pressButton('Style');
 });
 
 test('choosing a style redraws the preview in it', async () => {
-  await pressControl('Chalk', 'radio');
+  await pressControl('radio', 'Chalk');
 
   expect(getPreviewLabel()).toContain('Mains in Chalk');
 });
@@ -34,13 +35,13 @@ test('each drag of a slider is one undo step', async () => {
   dragSlider('Text size', [105, 110, 120]);
   dragSlider('Text size', [130, 140]);
 
-  await pressControl('Undo');
+  await pressButton('Undo');
 
   expect(app.getMenu().textScale).toBe(1.2);
 });
 
 test('Portrait turns the board', async () => {
-  await pressControl('Portrait', 'radio');
+  await pressControl('radio', 'Portrait');
 
   const { width, height } = screen.getByRole('img', { name: /^Preview of/ }).props.style;
   expect(width / height).toBeCloseTo(9 / 16);
