@@ -57,11 +57,18 @@ describe('startup', () => {
     expect(screen.getByRole('tab', { name: 'Menus' })).toBeOnTheScreen();
   });
 
-  test('an unreadable library is replaced by an empty one only after confirmation', async () => {
+  test('an unreadable library is not replaced before the confirmation', async () => {
     await launchApp(await createServicesWithSaveFile('{"trunc'));
 
     await pressButton('Start with an empty library');
+
     expect(screen.queryByRole('tab', { name: 'Menus' })).toBeNull();
+  });
+
+  test('a confirmed empty start opens the app without the recovery dialog', async () => {
+    await launchApp(await createServicesWithSaveFile('{"trunc'));
+
+    await pressButton('Start with an empty library');
     await pressButton('Start empty');
 
     expect(screen.getByRole('tab', { name: 'Menus' })).toBeOnTheScreen();

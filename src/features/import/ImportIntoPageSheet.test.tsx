@@ -47,11 +47,17 @@ describe('adding', () => {
     expect(listPageSizes()).toEqual([['', 0]]);
   });
 
-  test('items past the 30th go on a new page, and the review says so', async () => {
-    const { listPageSizes } = await openSheet([createPage('Mains', 29)]);
+  test('the review says how many items exceed the page', async () => {
+    await openSheet([createPage('Mains', 29)]);
 
     await reviewMenuText('Pie 9\nTart 7\nFlan 6');
     expect(screen.getByText('This page has no room for the last 2 items.')).toBeOnTheScreen();
+  });
+
+  test('items past the 30th go on a new page', async () => {
+    const { listPageSizes } = await openSheet([createPage('Mains', 29)]);
+
+    await reviewMenuText('Pie 9\nTart 7\nFlan 6');
     await pressButton('Add 3 items');
 
     expect(listPageSizes()).toEqual([

@@ -142,11 +142,18 @@ describe('an import', () => {
   });
 
   test('says what is left out without a second menu', async () => {
-    const { library } = await openSheet('import');
+    await openSheet('import');
     await reviewMenuText(createSectionsText(14));
 
     await pressControl('switch', 'Create a second menu');
     expect(screen.getByText('2 items on 2 pages will be left out.')).toBeOnTheScreen();
+  });
+
+  test('creates one menu when the second is declined', async () => {
+    const { library } = await openSheet('import');
+    await reviewMenuText(createSectionsText(14));
+
+    await pressControl('switch', 'Create a second menu');
     await pressButton('Create menu');
 
     expect(library.listMenus()).toHaveLength(1);

@@ -116,7 +116,17 @@ describe('the checklist', () => {
 });
 
 describe('when publishing is not possible', () => {
-  test('without Wi-Fi, Publish is disabled and the banner opens the settings', async () => {
+  test('without Wi-Fi, Publish is disabled', async () => {
+    const { services, addScreen, openSheet } = await createScenario();
+    addScreen('Front Bar', { isOn: false });
+    services.networkStatus.setState(CELLULAR_STATE);
+
+    await openSheet();
+
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+
+  test('without Wi-Fi, the banner opens the settings', async () => {
     const { services, addScreen, openSheet } = await createScenario();
     addScreen('Front Bar', { isOn: false });
     services.networkStatus.setState(CELLULAR_STATE);
@@ -124,7 +134,6 @@ describe('when publishing is not possible', () => {
 
     await pressButton('Open Wi-Fi settings');
 
-    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
     expect(services.systemSettings.openWifiSettings).toHaveBeenCalled();
   });
 
@@ -159,7 +168,7 @@ describe('when publishing is not possible', () => {
 
 describe('sending', () => {
   test('a lone newly found TV goes live in one tap', async () => {
-    const { services, addPlayer, openSheet } = await createScenario();
+    const { addPlayer, openSheet } = await createScenario();
     const tv = addPlayer();
     await openSheet();
 
@@ -167,6 +176,15 @@ describe('sending', () => {
 
     expect(tv.payload.menu.name).toBe('Dinner');
     expect(screen.getByRole('heading', { name: 'Dinner is live' })).toBeOnTheScreen();
+  });
+
+  test('a successful publish triggers the success haptic', async () => {
+    const { services, addPlayer, openSheet } = await createScenario();
+    addPlayer();
+    await openSheet();
+
+    await pressButton('Publish to 1 screen');
+
     expect(services.haptics.triggerFeedback).toHaveBeenLastCalledWith('success');
   });
 
@@ -254,11 +272,16 @@ describe('results', () => {
   }
 
   test('a partial result is announced with the reason for each failure', async () => {
-    const { services } = await publishWithOneTvOff();
+    await publishWithOneTvOff();
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Live on 1 of 2 screens\nBeer Garden: Unreachable. Is it on?\nNothing changed on Beer Garden.',
     );
+  });
+
+  test('a partial result triggers the error haptic', async () => {
+    const { services } = await publishWithOneTvOff();
+
     expect(services.haptics.triggerFeedback).toHaveBeenLastCalledWith('error');
   });
 

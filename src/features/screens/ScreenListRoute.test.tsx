@@ -26,13 +26,21 @@ describe('without screens', () => {
     expect(screen.getByText('Scanning…')).toBeOnTheScreen();
   });
 
-  test('a TV that starts advertising is listed as online, with a haptic', async () => {
+  test('a TV that starts advertising is listed as online', async () => {
     const app = await createEmptyApp();
     await app.renderRoute('ScreenList');
 
     await act(async () => void app.addPlayer({ name: 'Fire TV Stick' }));
 
     expect(screen.getByLabelText('New TV found, Fire TV Stick, online')).toBeOnTheScreen();
+  });
+
+  test('a TV that starts advertising triggers a haptic', async () => {
+    const app = await createEmptyApp();
+    await app.renderRoute('ScreenList');
+
+    await act(async () => void app.addPlayer({ name: 'Fire TV Stick' }));
+
     expect(app.services.haptics.triggerFeedback).toHaveBeenCalledWith('lightImpact');
   });
 
