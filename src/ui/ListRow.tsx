@@ -17,7 +17,6 @@ interface ListRowProps {
   subtitle?: string;
   value?: string;
   icon?: LucideIcon;
-  leading?: ReactNode;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -30,7 +29,6 @@ export function ListRow({
   subtitle,
   value,
   icon,
-  leading,
   trailing,
   onPress,
   isSelected,
@@ -45,7 +43,6 @@ export function ListRow({
     <>
       {isChoice && <Checkbox state={isSelected ? 'on' : 'off'} />}
       {icon && <Icon icon={icon} />}
-      {leading}
       <View style={styles.titles}>
         <Text weight="medium">{title}</Text>
         {subtitle ? (

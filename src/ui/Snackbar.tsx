@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -14,11 +14,10 @@ interface SnackbarProps {
   action?: { label: string; onPress: () => void };
   /** Called after five seconds, and after the action. */
   onDismiss: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A brief notice that the caller mounts and positions. A new `message` or `key` restarts its timer. */
-export function Snackbar({ message, action, onDismiss, style }: SnackbarProps): ReactElement {
+export function Snackbar({ message, action, onDismiss }: SnackbarProps): ReactElement {
   const styles = useStyles();
   const { clock } = useServices();
   const handleTimeout = useEffectEvent(onDismiss);
@@ -26,7 +25,7 @@ export function Snackbar({ message, action, onDismiss, style }: SnackbarProps): 
   useEffect(() => clock.startTimer(() => handleTimeout(), SNACKBAR_DURATION_MS), [clock, message]);
 
   return (
-    <View role="status" style={[styles.snackbar, style]}>
+    <View role="status" style={styles.snackbar}>
       <Text variant="callout" weight="medium" color="onPrimary" style={styles.message}>
         {message}
       </Text>

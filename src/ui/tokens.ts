@@ -37,5 +37,4 @@ export const DURATION_MS = {
   reducedMotion: 150,
   control: 160,
   scrim: 200,
-  crossFade: 220,
 } as const;

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -14,12 +14,11 @@ export const GROW_DURATION_MS = 320;
 interface GrowFromThumbnailProps {
   /** Without a frame, or with Reduce Motion, the content appears in place. */
   thumbnailFrame: WindowFrame | undefined;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Moves and scales its content from `thumbnailFrame` to its own position, once, when it is first laid out. */
-export function GrowFromThumbnail({ thumbnailFrame, style, children }: GrowFromThumbnailProps): ReactElement {
+export function GrowFromThumbnail({ thumbnailFrame, children }: GrowFromThumbnailProps): ReactElement {
   const viewRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
   const shouldGrow = thumbnailFrame !== undefined && !isMotionReduced;
@@ -52,7 +51,7 @@ export function GrowFromThumbnail({ thumbnailFrame, style, children }: GrowFromT
   });
 
   return (
-    <View ref={viewRef} collapsable={false} style={style} onLayout={startAnimation}>
+    <View ref={viewRef} collapsable={false} onLayout={startAnimation}>
       <Animated.View style={animatedStyle}>{children}</Animated.View>
     </View>
   );
