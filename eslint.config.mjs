@@ -29,9 +29,9 @@ const IMPORT_ZONES = [
   })),
   { target: './src', from: ['./dev', './test', './scripts'], message: 'Pass stand-ins in through Services.' },
   {
-    target: ['app', ...Object.keys(LAYER_DEPENDENCIES)]
-      .filter(layer => layer !== 'services')
-      .map(layer => `./src/${layer}`),
+    target: ['app', ...Object.keys(LAYER_DEPENDENCIES)].map(layer =>
+      layer === 'services' ? './src/services/*.{ts,tsx}' : `./src/${layer}`,
+    ),
     from: './src/services/native',
     message: 'Only index.js imports the native adapters. Use useServices().',
   },
@@ -48,7 +48,10 @@ const DEVICE_LIBRARIES = [
   'react-native-localize',
   'react-native-share',
   'react-native-zeroconf',
-].map(name => ({ name, message: 'Only src/services/native imports a device library. Use useServices().' }));
+].map(name => ({
+  group: [name],
+  message: 'Only src/services/native imports a device library. Use useServices().',
+}));
 
 const BUNDLE_RESTRICTIONS = [
   {
@@ -64,11 +67,14 @@ const REACT_LIBRARIES = ['react', 'react-native', '@shopify/react-native-skia'].
   message: 'This directory holds pure logic and runs without a renderer.',
 }));
 
-function restrictImports(...paths) {
+const NODE_MODULES = { group: ['node:*'], message: 'Phones have no Node modules.' };
+
+/** `paths` match a package's root alone, and `patterns` its subpaths too. */
+function restrictImports({ paths = [], patterns = [] }) {
   return {
     'no-restricted-imports': [
       'error',
-      { paths: paths.flat(), patterns: [{ group: ['node:*'], message: 'Phones have no Node modules.' }] },
+      { paths: [...BUNDLE_RESTRICTIONS, ...paths], patterns: [NODE_MODULES, ...patterns] },
     ],
   };
 }
@@ -162,15 +168,15 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       ...PHONE_RUNTIME_RULES,
-      ...restrictImports(DEVICE_LIBRARIES, BUNDLE_RESTRICTIONS),
+      ...restrictImports({ patterns: DEVICE_LIBRARIES }),
       'import-x/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     },
   },
-  { files: ['src/services/native/**'], ignores: TEST_FILES, rules: restrictImports(BUNDLE_RESTRICTIONS) },
+  { files: ['src/services/native/**'], ignores: TEST_FILES, rules: restrictImports({}) },
   {
     files: ['src/domain/**', 'src/protocol/**', 'src/board/layout/**'],
     ignores: TEST_FILES,
-    rules: restrictImports(DEVICE_LIBRARIES, BUNDLE_RESTRICTIONS, REACT_LIBRARIES),
+    rules: restrictImports({ paths: REACT_LIBRARIES, patterns: DEVICE_LIBRARIES }),
   },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
