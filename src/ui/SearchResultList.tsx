@@ -5,6 +5,9 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { RADIUS, SPACING } from './tokens';
 
+/** In viewports. Each typed character renders every mounted row again. */
+const WINDOW_SIZE = 3;
+
 interface SearchResultListProps<Item> extends FlatListProps<Item> {
   /** Shown when `data` is empty. */
   emptyMessage: string;
@@ -29,6 +32,7 @@ export function SearchResultList<Item>({
           {emptyMessage}
         </Text>
       }
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
     />

@@ -18,7 +18,9 @@ export function searchTimezones(query: string): RawTimeZone[] {
       const names = [zone.name, zone.countryName, zone.alternativeName, ...zone.mainCities, ...zone.group];
       return matchesQuery(replaceUnderscores(names.join(' ')), replaceUnderscores(query));
     })
-    .sort((a, b) => (getTimezoneCity(a.name) < getTimezoneCity(b.name) ? -1 : 1));
+    .map(zone => ({ zone, city: getTimezoneCity(zone.name) }))
+    .sort((a, b) => (a.city < b.city ? -1 : 1))
+    .map(({ zone }) => zone);
 }
 
 /**

@@ -17,6 +17,8 @@ import { MenuOption } from './MenuOption';
 const COLUMN_COUNT = 2;
 const COLUMN_GAP = 14;
 const INITIAL_ROW_COUNT = 4;
+/** In viewports. Every mounted option renders a thumbnail. */
+const WINDOW_SIZE = 3;
 
 interface AssignMenuSheetProps {
   screenId: string;
@@ -74,6 +76,7 @@ export function AssignMenuSheet({ screenId, onPublish, onClose }: AssignMenuShee
         data={[...menus, null].map(menu => ({ key: menu?.id ?? 'none', menu }))}
         numColumns={COLUMN_COUNT}
         initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
         columnWrapperStyle={styles.row}
         contentContainerStyle={styles.grid}
         alwaysBounceVertical={false}

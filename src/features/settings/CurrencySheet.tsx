@@ -12,9 +12,6 @@ import { getCurrencyName, listCurrencies, matchesCurrency } from './currencies';
 
 const SAMPLE_PRICE_CENTS = 2450;
 
-/** Each row builds its own number formatter, so the list renders only a little beyond what is visible. */
-const LIST_WINDOW_SIZE = 3;
-
 interface CurrencySheetProps {
   /** Null follows the device. */
   pinnedCurrency: string | null;
@@ -66,7 +63,6 @@ export function CurrencySheet({ pinnedCurrency, onSelect, onClose }: CurrencyShe
         keyExtractor={currency => currency ?? 'device'}
         renderItem={renderRow}
         emptyMessage="No currency matches that. Try its name or its three-letter code."
-        windowSize={LIST_WINDOW_SIZE}
         keyboardDismissMode="on-drag"
       />
     </BottomSheet>
