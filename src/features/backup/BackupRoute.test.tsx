@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { changeManifest, createBackupBytes, openPublishedLibrary } from '../../../test/factories/backups';
 import { addTestImage } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
+import { createFakePlayers } from '../../../test/fakes/fakePlayers';
 import { pressButton } from '../../../test/pressControl';
 import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/renderApp';
 import { provideDocument } from '../../../test/support/provideDocument';
@@ -133,6 +134,18 @@ describe('restoring', () => {
 
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
     expect(listMenuNames()).toEqual(['Dinner']);
+  });
+
+  test('a publish that is still running cannot change the restored screen', async () => {
+    const { services, library, network } = await chooseBackup();
+    const tv = createFakePlayers(services).addPlayer({ id: 'tv-1', isAdvertised: false });
+    const releaseRequests = tv.holdRequests('/menu');
+    await act(async () => void network.publishMenu(library.listMenus()[0].id, [tv.saveTo(library).id]));
+
+    await pressButton('Replace and restore');
+    await act(async () => releaseRequests());
+
+    expect(library.getSnapshot('tv-1').payload.menu.name).toBe('Dinner');
   });
 
   test.each([

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
 import { deleteTemporaryPath } from '../../services/deleteTemporaryPath';
 import { useServices } from '../../services/ServicesContext';
 import { useLibrary } from '../../store/LibraryContext';
@@ -49,6 +50,7 @@ function getFailureState(task: BackupTask, error: unknown): BackupState {
 export function useBackupFlow(): BackupFlow {
   const services = useServices();
   const library = useLibrary();
+  const network = usePlayerNetwork();
   const triggerHaptic = useHaptics();
   const [state, setState] = useState<BackupState>(IDLE_STATE);
   const controllerRef = useRef<AbortController | null>(null);
@@ -89,6 +91,8 @@ export function useBackupFlow(): BackupFlow {
       })),
     confirmRestore: backup =>
       void runTask('restoring', async options => {
+        // A publish that ended after the restore would record a replaced menu as the screen's snapshot.
+        network.stopPublishing(library.listScreens().map(screen => screen.id));
         await restoreBackup(services.fileSystem, library, backup, options);
         return { status: 'succeeded', message: 'Backup restored' };
       }),
