@@ -73,7 +73,7 @@ export function createPlayerNetwork(
       return queue.enqueueRequests(
         screenIds.map(screenId => {
           const payload = buildMenuPayload(menu, priceFormat, repository.getDisplaySettings(screenId));
-          return { screenId, payload, priceFormat, shouldAssign: true };
+          return { screenId, payload, priceFormat, content: 'menu' };
         }),
       );
     },
@@ -83,7 +83,7 @@ export function createPlayerNetwork(
       if (!snapshot) throw new RangeError(`screenId must name a published screen, received ${screenId}`);
       const payload = { ...snapshot.payload, ...buildDisplayFields(repository.getDisplaySettings(screenId)) };
       return queue.enqueueRequests([
-        { screenId, payload, priceFormat: snapshot.priceFormat, shouldAssign: false },
+        { screenId, payload, priceFormat: snapshot.priceFormat, content: 'displaySettings' },
       ]);
     },
 

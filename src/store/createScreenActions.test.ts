@@ -9,7 +9,15 @@ async function openLibraryWithScreen() {
   const fixture = await openLibraryWithMenu();
   const { library, menuId } = fixture;
   library.addScreen(createNewScreen());
-  const job = { id: 'job-1', screenId: 'tv-1', menuId, menuVersion: 1, state: 'sending', error: null };
+  const job = {
+    id: 'job-1',
+    screenId: 'tv-1',
+    menuId,
+    menuVersion: 1,
+    content: 'menu',
+    state: 'sending',
+    error: null,
+  };
   return { ...fixture, job, snapshot: createSnapshot(library.getMenu(menuId)) };
 }
 

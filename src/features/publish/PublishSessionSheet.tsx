@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { PublishContent } from '../../domain/publishJob';
 import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -15,7 +16,7 @@ import { PublishFooter } from './PublishFooter';
 import { PublishHeader } from './PublishHeader';
 import { PublishScreenList } from './PublishScreenList';
 import { usePublishFeedback } from './usePublishFeedback';
-import { usePublishSession, type PublishContent } from './usePublishSession';
+import { usePublishSession } from './usePublishSession';
 
 /** The board's greatest share of the window's height, which leaves the screens in view on a short phone. */
 const BOARD_HEIGHT_FRACTION = { regular: 0.235, compact: 0.16 };

@@ -1,5 +1,6 @@
+import type { PublishContent } from '../../domain/publishJob';
 import { formatCount, formatList } from '../../ui/wording';
-import type { PublishContent, PublishEntry, PublishSession } from './usePublishSession';
+import type { PublishEntry, PublishSession } from './usePublishSession';
 
 const COUNT_WORDS: Record<number, string> = { 2: 'two', 3: 'three', 4: 'four' };
 

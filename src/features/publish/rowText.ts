@@ -14,7 +14,7 @@ const FAILURE_MESSAGES: Record<PublishFailure, string> = {
   unreachable: 'Unreachable. Is it on?',
   protocolMismatch: 'Update the TV app first',
   timeout: 'Took too long. Check the Wi-Fi.',
-  connectionFailed: 'Failed to send',
+  connectionFailed: 'Failed to send. Check the Wi-Fi.',
   rejected: 'The TV refused it. Restart the TV app.',
   invalidReply: 'Unexpected answer. Restart the TV app.',
   imageMissing: 'A photo is missing. Add it again.',

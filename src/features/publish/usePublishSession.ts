@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import type { PublishContent } from '../../domain/publishJob';
 import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
 import { isRunActive, type PublishState } from '../../network/publish/publishRun';
 import { useServices } from '../../services/ServicesContext';
@@ -10,9 +11,6 @@ import { useStableOrder } from './useStableOrder';
 
 /** Stop takes the position of Publish, so the second tap of a double tap must not reach it. */
 export const STOP_DELAY_MS = 500;
-
-/** `displaySettings` sends the screen's hours with its published snapshot. */
-export type PublishContent = 'menu' | 'displaySettings';
 
 export type PublishPhase = 'choosing' | 'sending' | 'published' | 'failed';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Cast from 'lucide-react-native/icons/cast';
 import { useState, type ReactElement } from 'react';
+import type { PublishJob } from '../../domain/publishJob';
 import { useLibraryQuery } from '../../store/useLibraryQuery';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
@@ -21,11 +22,13 @@ export function ScreenDetail({ screen }: { screen: ScreenStatus }): ReactElement
   const { id: screenId, assignedMenu } = screen;
   const { isIdentifying, message, identifyScreen, clearMessage } = useIdentify(screen);
   const [isAssigning, setIsAssigning] = useState(false);
-  const [publishingMenuId, setPublishingMenuId] = useState<string | null>(null);
+  const [publishRequest, setPublishRequest] = useState<Pick<PublishJob, 'menuId' | 'content'> | null>(null);
   const hasMenus = useLibraryQuery(queries => queries.listMenus().length > 0);
   const isPortrait = useLibraryQuery(
     queries => assignedMenu !== null && queries.getMenu(assignedMenu.id)?.orientation === 'portrait',
   );
+
+  const publishMenu = (menuId: string): void => setPublishRequest({ menuId, content: 'menu' });
 
   function chooseMenu(): void {
     if (hasMenus) setIsAssigning(true);
@@ -38,7 +41,7 @@ export function ScreenDetail({ screen }: { screen: ScreenStatus }): ReactElement
       variant="accent"
       icon={Cast}
       isDisabled={screen.connection === 'unknown' || !screen.isCompatible}
-      onPress={() => setPublishingMenuId(assignedMenu.id)}
+      onPress={() => publishMenu(assignedMenu.id)}
     />
   ) : (
     <Button label={hasMenus ? 'Choose a menu' : 'Create a menu'} onPress={chooseMenu} />
@@ -50,7 +53,7 @@ export function ScreenDetail({ screen }: { screen: ScreenStatus }): ReactElement
       footer={footer}
       snackbar={message && <Snackbar message={message} onDismiss={clearMessage} />}
     >
-      <ScreenNotices screen={screen} onRetryPublish={setPublishingMenuId} />
+      <ScreenNotices screen={screen} onRetryPublish={setPublishRequest} />
       <ListGroup>
         <AssignedMenuRow screen={screen} onPress={chooseMenu} />
         <OpeningHoursRow screenId={screenId} onPress={() => navigation.navigate('Schedule', { screenId })} />
@@ -58,18 +61,14 @@ export function ScreenDetail({ screen }: { screen: ScreenStatus }): ReactElement
       </ListGroup>
       <ScreenActions screen={screen} isIdentifying={isIdentifying} onIdentify={identifyScreen} />
       {isAssigning && (
-        <AssignMenuSheet
-          screenId={screenId}
-          onPublish={setPublishingMenuId}
-          onClose={() => setIsAssigning(false)}
-        />
+        <AssignMenuSheet screenId={screenId} onPublish={publishMenu} onClose={() => setIsAssigning(false)} />
       )}
-      {publishingMenuId !== null && (
+      {publishRequest && (
         <PublishSheet
-          menuId={publishingMenuId}
+          menuId={publishRequest.menuId}
           screenId={screenId}
-          autoStart="menu"
-          onClose={() => setPublishingMenuId(null)}
+          autoStart={publishRequest.content}
+          onClose={() => setPublishRequest(null)}
         />
       )}
     </ScreenDetailLayout>

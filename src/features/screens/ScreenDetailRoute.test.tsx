@@ -135,6 +135,23 @@ test('a failed publish can be retried', async () => {
   expect(tv.payload.menu.pages[0].items[0].name).toBe('Ribeye');
 });
 
+test('retrying hours that were sent alone does not send the menu’s unpublished edits', async () => {
+  const { tv } = await renderDetail(async app => {
+    app.editMenu();
+    app.library.updateScreen(app.tv.id, { closedMode: 'blank' });
+    app.tv.isOn = false;
+    await app.network.publishDisplaySettings(app.tv.id);
+    app.tv.isOn = true;
+  });
+
+  await pressControl('button', 'Try again');
+
+  expect(tv.payload).toMatchObject({
+    closedMode: 'blank',
+    menu: { pages: [{ items: [{ name: 'Steak' }] }] },
+  });
+});
+
 describe('Forget', () => {
   test('lists a TV that still advertises as newly found', async () => {
     await renderDetail();

@@ -92,6 +92,16 @@ describe('a saved screen', () => {
     expect(getFrontBarLabel()).toMatch(/just now, Update the TV app$/);
   });
 
+  test('shows a publish that failed while no sheet was open', async () => {
+    const app = await createScreenTestApp();
+    await app.renderRoute('ScreenList');
+    app.tv.isOn = false;
+
+    await act(() => app.network.publishMenu(app.menuId, [app.tv.id]));
+
+    expect(getFrontBarLabel()).toMatch(/Publish failed$/);
+  });
+
   test('is offline two minutes after its TV last answered', async () => {
     const app = await createScreenTestApp();
     await app.renderRoute('ScreenList');

@@ -3,21 +3,19 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { formatAddress } from '../../network/client/playerAddress';
-import { useLibraryQuery } from '../../store/useLibraryQuery';
 import { Banner } from '../../ui/Banner';
 import { NetworkBanner } from '../publish/NetworkBanner';
-import type { ScreenStatus } from '../status/ScreenStatus';
+import type { FailedJob, ScreenStatus } from '../status/ScreenStatus';
 import { describeClockOffset } from './screenText';
 
 interface ScreenNoticesProps {
   screen: ScreenStatus;
-  onRetryPublish: (menuId: string) => void;
+  onRetryPublish: (job: FailedJob) => void;
 }
 
 /** One banner for each problem of the screen. */
 export function ScreenNotices({ screen, onRetryPublish }: ScreenNoticesProps): ReactElement {
   const { name, address, connection, isCompatible, duplicateAddress, clockOffsetMinutes, failedJob } = screen;
-  const failedMenuName = useLibraryQuery(queries => failedJob && queries.getMenu(failedJob.menuId)?.name);
   return (
     <>
       <NetworkBanner wifiMessage={`${name} keeps playing. Join its Wi-Fi to check on it or publish.`} />
@@ -42,12 +40,14 @@ export function ScreenNotices({ screen, onRetryPublish }: ScreenNoticesProps): R
           message={`It’s ${describeClockOffset(clockOffsetMinutes)}, so it may open and close at the wrong times. Set the date and time in the TV’s settings.`}
         />
       )}
-      {failedJob && failedMenuName && isCompatible && connection !== 'unknown' && (
+      {failedJob && isCompatible && connection !== 'unknown' && (
         <Banner
           icon={CircleAlert}
-          title={`${failedMenuName} wasn’t sent`}
+          title={
+            failedJob.content === 'menu' ? `${failedJob.menuName} wasn’t sent` : 'The new hours weren’t sent'
+          }
           message="The last publish didn’t finish. Check that the TV is on."
-          action={{ label: 'Try again', onPress: () => onRetryPublish(failedJob.menuId) }}
+          action={{ label: 'Try again', onPress: () => onRetryPublish(failedJob) }}
         />
       )}
     </>

@@ -25,6 +25,7 @@ export function describeLastPublish({ lastPublishedAt }: ScreenStatus, currentTi
 export function getScreenBadge(screen: ScreenStatus): { label: string; tone: 'warning' | 'error' } | null {
   if (!screen.isCompatible) return { label: 'Update the TV app', tone: 'error' };
   if (screen.duplicateAddress) return { label: 'Two TVs answer', tone: 'error' };
+  if (screen.failedJob) return { label: 'Publish failed', tone: 'error' };
   if (screen.isOutOfDate) return { label: 'Out of date', tone: 'warning' };
   return null;
 }

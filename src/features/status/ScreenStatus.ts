@@ -1,9 +1,16 @@
 import type { Menu } from '../../domain/menu';
+import type { PublishContent } from '../../domain/publishJob';
 import type { ScheduleState } from '../../domain/schedule';
 import type { PlayerAddress } from '../../network/client/playerAddress';
 import type { PayloadForm } from '../../protocol/publishedSnapshot';
 
 export type MenuReference = Pick<Menu, 'id' | 'name'>;
+
+export interface FailedJob {
+  menuId: string;
+  menuName: string;
+  content: PublishContent;
+}
 
 /** A saved screen or a newly found TV, with everything that the store and the network know about it. */
 export interface ScreenStatus {
@@ -32,6 +39,6 @@ export interface ScreenStatus {
   hasUnpublishedEdits: boolean;
   /** Whether the TV reports that it holds no menu, as after a reset. */
   isPlayerEmpty: boolean;
-  /** The last publish if it failed. `error` is a `PublishFailure` or `INTERRUPTED_JOB_ERROR`. */
-  failedJob: { menuId: string; error: string } | null;
+  /** The last publish if it failed, the owner did not stop it, and it can be retried. */
+  failedJob: FailedJob | null;
 }

@@ -98,6 +98,26 @@ test.each([
   expect(listScreenSummaries(getSources())).toMatchObject(expectedSummaries);
 });
 
+test('a publish that the owner stopped is not a failed job', async () => {
+  const { network, tv, lunchId, getSummary } = await startWithLiveMenu();
+  const pendingOutcomes = network.publishMenu(lunchId, [tv.id]);
+
+  network.stopPublishing([tv.id]);
+  await pendingOutcomes;
+
+  expect(getSummary().failedJob).toBeNull();
+});
+
+test('a failed job is not reported once its menu is deleted', async () => {
+  const { library, network, tv, lunchId, getSummary } = await startWithLiveMenu();
+  tv.isOn = false;
+  await network.publishMenu(lunchId, [tv.id]);
+
+  library.deleteMenu(lunchId);
+
+  expect(getSummary().failedJob).toBeNull();
+});
+
 test('a menu stays live on a screen until the newly assigned one is published', async () => {
   const { library, tv, menuId, lunchId, getSources } = await startWithLiveMenu();
 

@@ -5,7 +5,7 @@ import type { PayloadForm } from '../../protocol/publishedSnapshot';
 import type { DeviceLocale } from '../../services/Localization';
 import type { Queries } from '../../store/createQueries';
 import { getPriceFormat } from '../../store/getPriceFormat';
-import type { MenuReference, ScreenStatus } from './ScreenStatus';
+import type { FailedJob, MenuReference, ScreenStatus } from './ScreenStatus';
 
 export interface StatusSources {
   queries: Queries;
@@ -40,6 +40,14 @@ function createMenuReference(menu: MenuReference | undefined): MenuReference | n
   return menu ? { id: menu.id, name: menu.name } : null;
 }
 
+function findFailedJob(queries: Queries, screenId: string): FailedJob | null {
+  const job = queries.listPublishJobs().findLast(candidate => candidate.screenId === screenId);
+  if (job?.state !== 'failed' || job.error === 'stopped') return null;
+  const menu =
+    job.content === 'menu' ? queries.getMenu(job.menuId) : queries.getSnapshot(screenId)?.payload.menu;
+  return menu ? { menuId: menu.id, menuName: menu.name, content: job.content } : null;
+}
+
 function summarizePlayer(
   player: Player | undefined,
 ): Pick<ScreenSummary, 'isCompatible' | 'duplicateAddress' | 'clockOffsetMinutes' | 'isPlayerEmpty'> {
@@ -55,7 +63,6 @@ function summarizeSavedScreen(sources: StatusSources, screen: Screen): ScreenSum
   const { queries, players } = sources;
   const assignedMenu = screen.assignedMenuId === null ? undefined : queries.getMenu(screen.assignedMenuId);
   const snapshot = queries.getSnapshot(screen.id);
-  const lastJob = queries.listPublishJobs().findLast(job => job.screenId === screen.id);
   return {
     ...summarizePlayer(players.get(screen.id)),
     id: screen.id,
@@ -71,7 +78,7 @@ function summarizeSavedScreen(sources: StatusSources, screen: Screen): ScreenSum
     lastPublishedAt: screen.lastPublishedAt,
     isOutOfDate: isScreenOutOfDate(sources, screen),
     hasUnpublishedEdits: assignedMenu !== undefined && (!snapshot || hasMenuChanged(assignedMenu, snapshot)),
-    failedJob: lastJob?.error ? { menuId: lastJob.menuId, error: lastJob.error } : null,
+    failedJob: findFailedJob(queries, screen.id),
   };
 }
 

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { listImageIds } from '../../domain/menuDocument';
 import type { PriceFormat } from '../../domain/priceFormat';
+import type { PublishContent } from '../../domain/publishJob';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import type { FileSystem } from '../../services/FileSystem';
 import type { PlayerClient } from '../client/createPlayerClient';
@@ -15,8 +16,8 @@ export interface PublishRequest {
   screenId: string;
   payload: MenuPayload;
   priceFormat: PriceFormat;
-  /** Whether success assigns the menu to the screen. */
-  shouldAssign: boolean;
+  /** Only a successful `menu` job assigns the menu to the screen. */
+  content: PublishContent;
 }
 
 export type AbortReason = 'stopped' | 'networkLost';
@@ -66,6 +67,7 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
       screenId: job.screenId,
       menuId,
       menuVersion,
+      content: job.content,
       state: state.status,
       error,
     });
@@ -99,7 +101,7 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
     prober.invalidateReport(screenId);
     const assignedMenuId = repository.getScreen(screenId)?.assignedMenuId ?? null;
     repository.recordPublish(screenId, { payload, form: result.form, priceFormat });
-    if (!job.shouldAssign) repository.updateScreen(screenId, { assignedMenuId });
+    if (job.content === 'displaySettings') repository.updateScreen(screenId, { assignedMenuId });
     return { status: 'done' };
   }
 
