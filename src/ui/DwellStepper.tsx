@@ -10,6 +10,7 @@ interface DwellStepperProps {
   onChange: (dwellSeconds: number) => void;
   onChangeEnd?: () => void;
   onValidityChange: (isValid: boolean) => void;
+  onFallbackChange?: (fallbackSeconds: number | null) => void;
 }
 
 /** The message for a typed value that was refused, after the field has gone back to `dwellSeconds`. */

@@ -26,6 +26,8 @@ interface StepperProps {
   onChangeEnd?: () => void;
   /** Reports typed text that is not an integer in range, which is never passed to `onChange`. */
   onValidityChange: (isValid: boolean) => void;
+  /** Called with each change: with the value that replaces the typed text if that is invalid, else with null. */
+  onFallbackChange?: (fallbackValue: number | null) => void;
 }
 
 interface Typing {
@@ -45,6 +47,7 @@ export function Stepper({
   onChange,
   onChangeEnd = () => {},
   onValidityChange,
+  onFallbackChange,
 }: StepperProps): ReactElement {
   const styles = useStyles();
   const triggerHaptic = useHaptics();
@@ -57,6 +60,7 @@ export function Stepper({
     announceMessage(`${clampedValue} ${unit}`);
     if (typing) setTyping({ text: String(clampedValue), valueOnFocus: clampedValue });
     onValidityChange(true);
+    onFallbackChange?.(null);
     onChange(clampedValue);
   }
 
@@ -75,6 +79,7 @@ export function Stepper({
     const typedValue = parseValue(text);
     setTyping({ text, valueOnFocus });
     if (typedValue !== null) onValidityChange(true);
+    onFallbackChange?.(typedValue === null ? valueOnFocus : null);
     onChange(typedValue ?? valueOnFocus);
   }
 

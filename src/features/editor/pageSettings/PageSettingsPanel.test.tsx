@@ -62,6 +62,30 @@ test('a time over the limit is restored, with the range', async () => {
   expect(getPage().dwellSeconds).toBe(15);
 });
 
+describe.each(['Done', 'Back'])('leaving by %s', buttonName => {
+  test.each([
+    ['Page title', 'a'.repeat(41), 'That title couldn’t be used, so it’s back to Mains.'],
+    ['Show for', '301', 'Show each page for 5 to 300 seconds. It’s back to 15.'],
+  ])('says that an invalid "%s" was restored', async (label, text, expectedMessage) => {
+    await openPageSettings();
+    fireEvent(screen.getByLabelText(label), 'focus');
+    fireEvent.changeText(screen.getByLabelText(label), text);
+
+    await pressControl(buttonName);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+});
+
+test('Back leaves the editor once an invalid time is corrected', async () => {
+  await openPageSettings();
+  typeText('Show for', '30');
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('button', { name: 'Edit Dinner' })).toBeOnTheScreen();
+});
+
 test('a long page says how many slides it runs to', async () => {
   await openPageSettings([{ title: 'Mains', items: createItems(30, 'Served with chips. '.repeat(8)) }]);
 

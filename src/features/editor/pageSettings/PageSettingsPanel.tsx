@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, type ReactElement } from 'react';
@@ -33,6 +34,8 @@ export function PageSettingsPanel({ pageId, shouldFocusTitle }: PageSettingsPane
     (changes, options) => library.updatePage(menuId, pageId, changes, options),
     [library, menuId, pageId],
   );
+  // Leaving the editor would restore an invalid value with no message. Closing the panel shows one.
+  usePreventRemove(form.message !== null, session.closePanel);
   if (!page) return null;
 
   function deletePage(pageName: string): void {
@@ -60,14 +63,14 @@ export function PageSettingsPanel({ pageId, shouldFocusTitle }: PageSettingsPane
         value: page.title,
         writeValue: (title, undoGroup) => updatePage({ title }, { undoGroup }),
       })}
-      error={form.message?.text}
+      error={form.message?.fieldKey === 'title' ? form.message.text : null}
       trailing={<Icon icon={Pencil} size={ICON_SIZE.small} color="textSecondary" />}
     />
   );
   return (
     <SettingsPanel heading={titleField}>
       <BackgroundPicker imageId={page.backgroundImageId} updatePage={updatePage} />
-      <DwellSetting dwellSeconds={page.dwellSeconds} updatePage={updatePage} />
+      <DwellSetting dwellSeconds={page.dwellSeconds} updatePage={updatePage} fieldEditor={form.editor} />
       <Divider />
       <TimeWindowSetting timeWindow={page.timeWindow} updatePage={updatePage} />
       <Button
