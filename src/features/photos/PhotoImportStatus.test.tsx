@@ -135,6 +135,15 @@ describe('a dish photo', () => {
     expect(getPreviewLabel()).toBe('Preview of Mains in Woodgrain, Steak £24.50');
   });
 
+  test('the page settings show the page’s list in place of the full-screen slide', async () => {
+    await renderWithFullScreenSteak();
+    await pressControl('Done');
+
+    await pressControl(/^Page settings/);
+
+    expect(getPreviewLabel()).toContain('Pie £14.00');
+  });
+
   test('Full screen on a new item takes the flag from the page’s other item', async () => {
     const { getMenu } = await renderWithFullScreenSteak();
     await pressButton('Add next item');

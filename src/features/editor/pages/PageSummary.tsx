@@ -13,11 +13,17 @@ import { listPageSlides } from '../preview/previewSlides';
 
 /** The row that opens the page's settings, with the heading of the sold-out column. */
 export function PageSummary({ pageId }: { pageId: string }): ReactElement | null {
-  const { openPanel } = useEditorSession();
+  const { openPanel, showSlide } = useEditorSession();
   const { isLargeText, isNarrow } = useLayout();
   const slideCount = useEditorState(state => listPageSlides(state).length);
   const page = usePageQuery(pageId, ({ items, dwellSeconds }) => ({ itemCount: items.length, dwellSeconds }));
   if (!page) return null;
+
+  function openSettings(): void {
+    // A full-screen photo slide would hide the title and the background.
+    showSlide(pageId);
+    openPanel({ kind: 'pageSettings', shouldFocusTitle: false });
+  }
 
   const facts = [
     page.itemCount > 0 && !isNarrow && formatCount(page.itemCount, 'item'),
@@ -29,7 +35,7 @@ export function PageSummary({ pageId }: { pageId: string }): ReactElement | null
         role="button"
         aria-label={`Page settings, ${facts.join(', ')}`}
         feedback="dim"
-        onPress={() => openPanel({ kind: 'pageSettings', shouldFocusTitle: false })}
+        onPress={openSettings}
         style={styles.button}
       >
         <View style={styles.icon}>
