@@ -50,6 +50,8 @@ interface SortableListProps {
   /** The list scrolls to this row when the value changes. */
   visibleId?: string | null;
   initialRowCount: number;
+  /** Follows the last row, and cannot be dragged. */
+  footer?: ReactElement;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -61,6 +63,7 @@ export function SortableList({
   direction = 'vertical',
   visibleId,
   initialRowCount,
+  footer,
   contentStyle,
 }: SortableListProps): ReactElement {
   const triggerHaptic = useHaptics();
@@ -121,6 +124,7 @@ export function SortableList({
       renderItem={renderItem}
       horizontal={direction === 'horizontal'}
       showsHorizontalScrollIndicator={false}
+      ListFooterComponent={footer}
       initialNumToRender={initialRowCount}
       updateCellsBatchingPeriod={ROW_BATCH_DELAY_MS}
       activationDistance={DRAG_ACTIVATION_DISTANCE}

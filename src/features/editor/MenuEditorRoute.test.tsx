@@ -139,6 +139,17 @@ test('an empty page takes a pasted list', async () => {
   expect(listItemNames()).toEqual(['Fish', 'Chips']);
 });
 
+test('a pasted list follows the items that a page already has', async () => {
+  const { listItemNames } = await renderEditor();
+
+  await pressControl('Paste a list');
+  fireEvent.changeText(screen.getByLabelText('Menu text'), 'Fish 9.50\nChips 3.00');
+  await pressControl(/^Review/);
+  await pressControl('Add 2 items');
+
+  expect(listItemNames()).toEqual(['Steak', 'Pie', 'Soup', 'Fish', 'Chips']);
+});
+
 test('Publish opens the Publish sheet for the menu', async () => {
   await renderEditor();
 

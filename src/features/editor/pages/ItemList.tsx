@@ -1,6 +1,8 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLibrary } from '../../../store/LibraryContext';
+import { Button } from '../../../ui/Button';
 import { SortableList, type SortableRow } from '../../../ui/SortableList';
 import { SPACING } from '../../../ui/tokens';
 import { useEditorSession, useEditorState } from '../EditorSessionContext';
@@ -12,10 +14,11 @@ const INITIAL_ROW_COUNT = 7;
 interface ItemListProps {
   pageId: string;
   itemIds: string[];
+  onImport: () => void;
 }
 
 /** Each row reads its own item, so an edit of one item re-renders neither the list nor another row. */
-export function ItemList({ pageId, itemIds }: ItemListProps): ReactElement {
+export function ItemList({ pageId, itemIds, onImport }: ItemListProps): ReactElement {
   const library = useLibrary();
   const { menuId } = useEditorSession();
   const visibleItemId = useEditorState(state => (state.panel.kind === 'pages' ? state.activeItemId : null));
@@ -31,9 +34,22 @@ export function ItemList({ pageId, itemIds }: ItemListProps): ReactElement {
       initialRowCount={INITIAL_ROW_COUNT}
       renderRow={renderRow}
       onMove={moveItem}
+      footer={
+        <Button
+          variant="plain"
+          size="small"
+          icon={ClipboardPaste}
+          label="Paste a list"
+          onPress={onImport}
+          style={styles.importButton}
+        />
+      }
       contentStyle={styles.rows}
     />
   );
 }
 
-const styles = StyleSheet.create({ rows: { paddingBottom: SPACING.control } });
+const styles = StyleSheet.create({
+  rows: { paddingBottom: SPACING.control },
+  importButton: { alignSelf: 'center', marginTop: SPACING.small },
+});

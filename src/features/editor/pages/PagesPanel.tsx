@@ -31,7 +31,7 @@ export const PagesPanel = memo(function PagesPanel(): ReactElement {
       <PageStrip />
       <PageSummary pageId={pageId} />
       {itemIds.length > 0 ? (
-        <ItemList key={pageId} pageId={pageId} itemIds={itemIds} />
+        <ItemList key={pageId} pageId={pageId} itemIds={itemIds} onImport={() => showSheet('import')} />
       ) : (
         <EmptyPage pageId={pageId} onAddItem={startNewItem} onImport={() => showSheet('import')} />
       )}
