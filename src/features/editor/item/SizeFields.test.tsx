@@ -63,6 +63,16 @@ test('clearing a label and its price removes that size, and the others stay in t
   expect(screen.getByLabelText('Size 3 name')).toHaveDisplayValue('Large');
 });
 
+test('a suggested label that is restored after invalid text is not stored without a price', async () => {
+  const { getItem } = await renderEditor();
+  await pressControl(/^Steak/);
+  await pressControl('Add sizes');
+
+  typeText('Size 3 name', 'Extra large plate');
+
+  expect(getItem().sizes).toEqual([{ label: 'Small', priceCents: 2450 }]);
+});
+
 test('removing sizes keeps the first price', async () => {
   const { getItem } = await renderEditor({ pages: [COFFEE] });
   await pressButton(/^Latte/);

@@ -70,7 +70,11 @@ export function SizeFields({
       rule: SIZE_LABEL_RULE,
       value: slot.label,
       writeValue: (label, undoGroup) =>
-        model.updateSize(index, { label, isLabelSuggested: false }, { undoGroup }),
+        model.updateSize(
+          index,
+          { label, isLabelSuggested: slot.isLabelSuggested && label === slot.label },
+          { undoGroup },
+        ),
     });
     const priceProps = form.getFieldProps({
       key: `${SIZE_KEY_PREFIX}Price${index}`,
