@@ -9,6 +9,7 @@ import { createPreviewServices } from './services/createPreviewServices';
 import { emulateFontScale } from './shell/emulateFontScale';
 import { keepCanvasesInSrgb } from './shell/keepCanvasesInSrgb';
 import { loadInterfaceFonts } from './shell/loadInterfaceFonts';
+import { measureLayoutsWithoutScroll } from './shell/measureLayoutsWithoutScroll';
 import { SystemOverlay } from './shell/SystemOverlay';
 
 const INTERACTION_DEADLINE_MS = 50;
@@ -17,6 +18,7 @@ const INTERACTION_DEADLINE_MS = 50;
 InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
 
 keepCanvasesInSrgb();
+measureLayoutsWithoutScroll();
 
 const services = createPreviewServices();
 

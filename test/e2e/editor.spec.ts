@@ -131,6 +131,18 @@ test('the return key alone enters ten items', async ({ page, phone }) => {
     .toMatchObject(names.map(name => ({ name, priceCents: 500, description: 'Hot' })));
 });
 
+test('the return key keeps an invalid price in its field', async ({ page, phone }) => {
+  await launchEditor({ page, phone });
+  await getButton(page, /^Steak/).click();
+  await getField(page, 'Price').fill('1.250');
+
+  await page.keyboard.press('Enter');
+  // A blur would follow in the next task.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve)));
+
+  await expect(getField(page, 'Price')).toHaveValue('1.250');
+});
+
 test('the autosave drops a valid prefix while the field still holds the invalid price', async ({
   page,
   phone,
@@ -167,6 +179,24 @@ test('a tap on a handle after a swipe leaves the list usable', async ({ page, ph
 
   await getButton(page, /^Soup/).click();
   await expect(getField(page, 'Item name')).toHaveValue('Soup');
+});
+
+test('an item that was added to a scrolled list is dropped where it is dragged', async ({ page, phone }) => {
+  const items = Array.from({ length: 10 }, (_, index) => ({ name: `Dish ${index + 1}` }));
+  await phone.launchApp({
+    seed: ({ library }) => library.createMenu(createMenuDraft({ pages: [{ title: 'Mains', items }] })),
+  });
+  await openEditor(page, 'Dinner');
+  await getButton(page, 'Dish 10').click();
+  await getButton(page, 'Add next item').click();
+  await getField(page, 'Item name').fill('Fish');
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, 'Paste a list')).toBeInViewport({ ratio: 1 });
+
+  await startDrag(page, page.getByTestId('drag-handle-Fish'), { x: 0, y: -70 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await readSavedItemNames(phone)).slice(-2)).toEqual(['Fish', 'Dish 10']);
 });
 
 test('dragging a page chip reorders the menu', async ({ page, phone }) => {

@@ -4,6 +4,8 @@ import type { TextInputProps } from 'react-native';
 export const TEXT_INPUT_PROPS = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
+  // The older name of the same setting, and the only one that react-native-web reads.
+  blurOnSubmit: false,
   autoComplete: 'off',
 } as const satisfies TextInputProps;
 
