@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createSamplePhoto } from '../../dev/preview/driver/createSamplePhoto';
+import { chooseFile } from '../../test/e2e/support/controls';
 import { expect, scene } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
 
@@ -11,9 +12,7 @@ async function openBackupPage(page: Page): Promise<void> {
 }
 
 async function chooseBackupFile(page: Page, path: string): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Restore from a backup' }).click();
-  await (await chooser).setFiles(path);
+  await chooseFile(page, 'Restore from a backup', path);
 }
 
 /** Stops the restore at the copy of its last photo. */

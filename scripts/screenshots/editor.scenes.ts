@@ -4,14 +4,8 @@ import type { PhoneDriver } from '../../dev/preview/driver/PhoneDriver';
 import type { MenuDraft } from '../../src/domain/createMenuDocument';
 import { MAX_DESCRIPTION_LENGTH, MAX_ITEM_NAME_LENGTH, MAX_PRICE_CENTS } from '../../src/domain/menuItem';
 import { MAX_ITEMS_PER_PAGE, MAX_PAGE_TITLE_LENGTH } from '../../src/domain/page';
-import {
-  chooseFile,
-  getButton,
-  getField,
-  openEditor,
-  startDrag,
-  waitForPreview,
-} from '../../test/e2e/support/editor';
+import { getButton, getField, startDrag } from '../../test/e2e/support/controls';
+import { choosePhotoFile, openEditor, waitForPreview } from '../../test/e2e/support/editor';
 import { expect, scene } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
 import { suspendNoticeTimers } from './suspendNoticeTimers';
@@ -29,7 +23,7 @@ function getItemRow(page: Page, index: number): ReturnType<Page['locator']> {
 }
 
 async function choosePhoto(page: Page, buttonName: string, seed = 0): Promise<void> {
-  await chooseFile(page, buttonName, await createSamplePhoto(seed));
+  await choosePhotoFile(page, buttonName, await createSamplePhoto(seed));
 }
 
 scene('list', async ({ page, phone, capture }) => {
@@ -140,7 +134,7 @@ scene('empty page', async ({ page, phone, capture }) => {
 scene('photo problems', async ({ page, phone, capture }) => {
   await openSampleMenu(page, phone);
   await getButton(page, /^Page settings/).click();
-  await chooseFile(page, 'Choose background photo', Buffer.from('Not a photo'));
+  await choosePhotoFile(page, 'Choose background photo', Buffer.from('Not a photo'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('photo-unreadable');
 

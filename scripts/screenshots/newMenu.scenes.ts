@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createStarterDraft } from '../../src/domain/starters/createStarterDraft';
+import { chooseFile, clickButton } from '../../test/e2e/support/controls';
 import { expect, scene } from './scene';
 
 const TYPED_MENU = `ROASTS
@@ -23,18 +24,12 @@ T3,Cheese scone,Regular,201,,Bakes,3.20,0.55,N
 T4,Hot cross bun,Regular,202,,Bakes,2.40,0.40,Y
 T5,Celebration cake,Regular,203,,Bakes,ask us,,N`;
 
-async function pressControl(
-  page: Page,
-  name: string | RegExp,
-  role: 'button' | 'radio' = 'button',
-): Promise<void> {
-  await page.getByRole(role, { name, exact: true }).click();
-}
-
-async function chooseFile(page: Page, name: string, text: string): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await pressControl(page, 'Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
+async function chooseTextFile(page: Page, name: string, text: string): Promise<void> {
+  await chooseFile(page, 'Choose a file', {
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(text),
+  });
 }
 
 async function enterText(page: Page, label: string, text: string): Promise<void> {
@@ -51,13 +46,13 @@ async function waitForBoards(page: Page): Promise<void> {
 
 scene('blank and starter', async ({ page, phone, capture }) => {
   await phone.launchApp();
-  await pressControl(page, 'Create a menu');
-  await pressControl(page, 'Starter menu', 'radio');
+  await clickButton(page, 'Create a menu');
+  await page.getByRole('radio', { name: 'Starter menu', exact: true }).click();
   await waitForBoards(page);
   await capture('starter');
 
-  await pressControl(page, 'Blank', 'radio');
-  await pressControl(page, 'Create menu');
+  await page.getByRole('radio', { name: 'Blank', exact: true }).click();
+  await clickButton(page, 'Create menu');
   await waitForBoards(page);
   await capture('name-missing');
   await page.getByLabel('Name', { exact: true }).fill('Specials');
@@ -67,61 +62,61 @@ scene('blank and starter', async ({ page, phone, capture }) => {
   await page.getByRole('radio', { name: 'Linen style' }).dispatchEvent('click');
   await waitForBoards(page);
   await capture('blank');
-  await pressControl(page, 'Close');
+  await clickButton(page, 'Close');
   await capture('discard');
 });
 
 scene('pasted text', async ({ page, phone, capture }) => {
   await phone.launchApp();
-  await pressControl(page, 'Paste or import one');
+  await clickButton(page, 'Paste or import one');
   await waitForBoards(page);
   await capture('import-empty');
   await enterText(page, 'Name', 'Sunday lunch');
   await enterText(page, 'Menu text', TYPED_MENU);
   await waitForBoards(page);
   await capture('import-text');
-  await pressControl(page, /^Review/);
+  await clickButton(page, /^Review/);
   await capture('review');
-  await pressControl(page, /^Fix line 4/);
+  await clickButton(page, /^Fix line 4/);
   await capture('fix');
 });
 
 scene('files', async ({ page, phone, capture }) => {
   await phone.launchApp();
-  await pressControl(page, 'Paste or import one');
-  await chooseFile(page, 'menu.pdf', '%PDF-1.7');
+  await clickButton(page, 'Paste or import one');
+  await chooseTextFile(page, 'menu.pdf', '%PDF-1.7');
   await waitForBoards(page);
   await capture('refused');
-  await chooseFile(page, 'Till export.csv', TILL_EXPORT);
-  await pressControl(page, /^Review \d/);
+  await chooseTextFile(page, 'Till export.csv', TILL_EXPORT);
+  await clickButton(page, /^Review \d/);
   await capture('review-table');
   await page.getByRole('heading', { name: 'Bakes' }).scrollIntoViewIfNeeded();
   await capture('review-columns');
-  await pressControl(page, /^Price, /);
+  await clickButton(page, /^Price, /);
   await capture('column-role');
 });
 
 scene('limits', async ({ page, phone, capture }) => {
   await phone.launchApp();
-  await pressControl(page, 'Paste or import one');
+  await clickButton(page, 'Paste or import one');
   await enterText(page, 'Menu text', 'Open every day, 9 to 5.');
-  await pressControl(page, 'Review');
+  await clickButton(page, 'Review');
   await capture('review-empty');
-  await pressControl(page, 'Edit text');
+  await clickButton(page, 'Edit text');
   const row = 'Wine,Old-vine Garnacha from the high slopes above the river,Plum and pepper,1250.00\n';
   await enterText(page, 'Menu text', `Category,Name,Description,Price\n${row.repeat(420)}`);
-  await pressControl(page, /^Review \d/);
+  await clickButton(page, /^Review \d/);
   await capture('second-menu');
 });
 
 scene('import into a page', async ({ page, phone, capture }) => {
   const draft = { ...createStarterDraft('pub', 'GBP'), pages: [{ title: 'Sunday', items: [] }] };
   await phone.launchApp({ seed: ({ library }) => library.createMenu(draft) });
-  await pressControl(page, 'Edit Pub');
-  await pressControl(page, 'Paste a list');
+  await clickButton(page, 'Edit Pub');
+  await clickButton(page, 'Paste a list');
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('into-page');
   await enterText(page, 'Menu text', TYPED_MENU);
-  await pressControl(page, /^Review \d/);
+  await clickButton(page, /^Review \d/);
   await capture('into-page-review');
 });

@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 import { createSamplePhoto } from '../../dev/preview/driver/createSamplePhoto';
 import type { StandInTv } from '../../dev/preview/server/StandInTv';
+import { clickButton } from '../../test/e2e/support/controls';
 import { expect, scene } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
 
 const THUMBNAIL_TIMEOUT_MS = 60_000;
 const LONG_SCREEN_NAME = 'Upstairs function room balcony';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Thumbnails render one at a time, after those of the library behind the sheet. */
 async function waitForThumbnails(page: Page): Promise<void> {
@@ -52,7 +49,7 @@ scene('several screens', async ({ page, phone, venue, capture }) => {
     },
   });
 
-  await pressButton(page, 'Publish Dinner');
+  await clickButton(page, 'Publish Dinner');
   await page.getByRole('checkbox', { name: 'Window' }).click();
   await page.getByRole('checkbox', { name: 'Beer Garden' }).click();
   await expect(page.getByText('Update the TV app first')).toBeVisible();
@@ -64,7 +61,7 @@ scene('several screens', async ({ page, phone, venue, capture }) => {
   for (const matcher of [matchRequest(window, `/images/${imageIds[1]}`), matchRequest(garden, '/info')]) {
     await page.route(matcher, route => failure.then(() => route.abort()));
   }
-  await pressButton(page, 'Publish to 3 screens');
+  await clickButton(page, 'Publish to 3 screens');
   await expect(page.getByText('Live now')).toBeVisible();
   await waitForThumbnails(page);
   await capture('sending');
@@ -77,7 +74,7 @@ scene('several screens', async ({ page, phone, venue, capture }) => {
 
 scene('first TV', async ({ page, phone, venue, capture }) => {
   await phone.launchApp({ seed: seedSampleLibrary });
-  await pressButton(page, 'Publish Dinner');
+  await clickButton(page, 'Publish Dinner');
   await waitForThumbnails(page);
   await capture('no-screens');
 
@@ -86,7 +83,7 @@ scene('first TV', async ({ page, phone, venue, capture }) => {
   await waitForThumbnails(page);
   await capture('new-tv');
 
-  await pressButton(page, 'Publish to 1 screen');
+  await clickButton(page, 'Publish to 1 screen');
   await expect(page.getByText('Dinner is live')).toBeVisible();
   await waitForThumbnails(page);
   await capture('published');
@@ -101,14 +98,14 @@ scene('no Wi-Fi', async ({ page, phone, venue, capture }) => {
     device: { connectionType: 'cellular' },
     seed: seeder => seedSampleLibrary(seeder, tvs),
   });
-  await pressButton(page, 'Publish Dinner');
+  await clickButton(page, 'Publish Dinner');
   await waitForThumbnails(page);
   await capture('no-wifi');
 });
 
 scene('local network denied', async ({ page, phone, capture }) => {
   await phone.launchApp({ device: { isLocalNetworkAllowed: false }, seed: seedSampleLibrary });
-  await pressButton(page, 'Publish Dinner');
+  await clickButton(page, 'Publish Dinner');
   await waitForThumbnails(page);
   await capture('permission-denied');
 });
@@ -123,18 +120,18 @@ scene('long names and a basic player', async ({ page, phone, venue, capture }) =
       seeder.library.updateAppearance(dinner, { orientation: 'portrait' });
     },
   });
-  await pressButton(page, `Publish ${name}`);
+  await clickButton(page, `Publish ${name}`);
   await waitForThumbnails(page);
   await capture('basic-player');
 
   await tv.powerOff();
-  await pressButton(page, 'Publish to 1 screen');
+  await clickButton(page, 'Publish to 1 screen');
   await capture('unreachable');
 });
 
 scene('empty menu', async ({ page, phone, capture }) => {
   const draft = { name: 'Dinner', styleId: 'woodgrain' as const, pages: [{ title: '', items: [] }] };
   await phone.launchApp({ seed: ({ library }) => library.createMenu(draft) });
-  await pressButton(page, 'Publish Dinner');
+  await clickButton(page, 'Publish Dinner');
   await capture('empty-menu');
 });

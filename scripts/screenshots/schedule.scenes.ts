@@ -1,11 +1,7 @@
-import type { Page } from '@playwright/test';
+import { clickButton } from '../../test/e2e/support/controls';
 import { scene } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
 import { seedWeekHours } from './seedWeekHours';
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 scene.beforeEach(async ({ page, phone, venue }) => {
   const frontBar = await venue.startTv({ name: 'Front Bar' });

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createSamplePhoto } from '../../dev/preview/driver/createSamplePhoto';
 import { createMenuDraft } from '../factories/menus';
+import { chooseFile } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function openBackupPage(page) {
@@ -27,9 +28,11 @@ async function saveBackupOfPublishedMenu({ page, phone, venue }) {
 }
 
 async function chooseBackupFile(page, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Restore from a backup' }).click();
-  await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
+  await chooseFile(page, 'Restore from a backup', {
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer,
+  });
 }
 
 function deleteAppData(page) {

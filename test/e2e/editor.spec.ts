@@ -1,15 +1,8 @@
 import sharp from 'sharp';
 import { createMenuDraft } from '../factories/menus';
 import { createRotatedJpeg, createTransparentPng, readPixel } from '../factories/photos';
-import {
-  chooseFile,
-  getButton,
-  getField,
-  getPreview,
-  openEditor,
-  startDrag,
-  waitForPreview,
-} from './support/editor';
+import { getButton, getField, startDrag } from './support/controls';
+import { choosePhotoFile, getPreview, openEditor, waitForPreview } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 const PAGES = [
@@ -223,7 +216,7 @@ test('a rotated camera photo is stored upright, scaled down and without EXIF', a
   await launchEditor({ page, phone });
   await getButton(page, /^Steak/).click();
 
-  await chooseFile(page, 'Add photo', await createRotatedJpeg());
+  await choosePhotoFile(page, 'Add photo', await createRotatedJpeg());
 
   const { format, width, height, exif } = await sharp(await readStoredPhoto({ page, phone })).metadata();
   expect({ format, width, height, exif }).toEqual({
@@ -238,7 +231,7 @@ test('a transparent background is stored on white', async ({ page, phone }) => {
   await launchEditor({ page, phone });
   await getButton(page, /^Page settings/).click();
 
-  await chooseFile(page, 'Choose background photo', await createTransparentPng());
+  await choosePhotoFile(page, 'Choose background photo', await createTransparentPng());
 
   expect(await readPixel(await readStoredPhoto({ page, phone }), 10, 10)).toEqual([255, 255, 255]);
 });

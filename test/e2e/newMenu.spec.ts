@@ -1,5 +1,6 @@
 import { createMenuDraft } from '../factories/menus';
-import { getButton, getField, getPreview, openEditor, startDrag } from './support/editor';
+import { chooseFile, getButton, getField, startDrag } from './support/controls';
+import { getPreview, openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 async function readSavedItems(phone) {
@@ -68,9 +69,7 @@ test('a UTF-16 file is imported with a column that the owner chooses', async ({ 
   await getButton(page, 'Paste or import one').click();
   const buffer = Buffer.from('\uFEFFCategory\tDish\tCost\r\nPuddings\tCrème brûlée\t7.50\r\n', 'utf16le');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file').click();
-  await (await fileChooser).setFiles({ name: 'Autumn.txt', mimeType: 'text/plain', buffer });
+  await chooseFile(page, 'Choose a file', { name: 'Autumn.txt', mimeType: 'text/plain', buffer });
   await getButton(page, 'Review 1 item').click();
   await getButton(page, 'Cost, 7.50, Not used').click();
   await page.getByRole('radio', { name: 'Price' }).click();
