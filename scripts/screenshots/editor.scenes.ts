@@ -8,7 +8,7 @@ import { getButton, getField, startDrag } from '../../test/e2e/support/controls'
 import { choosePhotoFile, openEditor, waitForPreview } from '../../test/e2e/support/editor';
 import { expect, scene } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
-import { suspendNoticeTimers } from './suspendNoticeTimers';
+import { suspendLongTimers } from './suspendLongTimers';
 
 async function openSampleMenu(page: Page, phone: PhoneDriver, name = 'Dinner'): Promise<void> {
   await phone.launchApp({ seed: seeder => seedSampleLibrary(seeder) });
@@ -37,6 +37,7 @@ scene('list', async ({ page, phone, capture }) => {
 
 scene('full screen', async ({ page, phone, capture }) => {
   await openSampleMenu(page, phone);
+  await suspendLongTimers(page);
   await getButton(page, 'Full-screen preview').click();
   await capture('full-screen');
 });
@@ -62,7 +63,7 @@ scene('item actions', async ({ page, phone, capture }) => {
   await capture('move-item');
 
   await getButton(page, 'Close').click();
-  await suspendNoticeTimers(page);
+  await suspendLongTimers(page);
   await getButton(page, 'Delete item').click();
   await capture('deleted');
 });
@@ -174,7 +175,7 @@ scene('limits', async ({ page, phone, capture }) => {
   };
   await phone.launchApp({ seed: ({ library }) => library.createMenu(draft) });
   await openEditor(page, title);
-  await suspendNoticeTimers(page);
+  await suspendLongTimers(page);
   await getButton(page, 'Add item').click();
   await capture('limits-list');
 

@@ -3,7 +3,7 @@ import { createStarterDraft } from '../../src/domain/starters/createStarterDraft
 import { expect, scene, SCENE_TIME_MS } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
 import { seedWeekHours } from './seedWeekHours';
-import { suspendNoticeTimers } from './suspendNoticeTimers';
+import { suspendLongTimers } from './suspendLongTimers';
 
 const DAY_MS = 86_400_000;
 
@@ -76,7 +76,7 @@ scene('detail', async ({ page, phone, venue, capture }) => {
   await page.getByRole('button', { name: /^Front Bar/ }).click();
   await capture('detail');
 
-  await suspendNoticeTimers(page);
+  await suspendLongTimers(page);
   await page.getByRole('button', { name: 'Identify' }).click();
   await capture('identify');
   await page.getByRole('button', { name: 'Forget' }).click();
