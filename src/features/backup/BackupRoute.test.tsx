@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { changeManifest, createBackupBytes, openPublishedLibrary } from '../../../test/factories/backups';
 import { addTestImage } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
-import { createFakePlayers } from '../../../test/fakes/fakePlayers';
+import { createFakePlayers } from '../../../test/fakes/createFakePlayers';
 import { pressButton } from '../../../test/pressControl';
 import { createTestApp, flushUpdates, pressBackInSheet } from '../../../test/renderApp';
 import { provideDocument } from '../../../test/support/provideDocument';

@@ -142,10 +142,10 @@ test('an empty page takes a pasted list', async () => {
 test('a pasted list follows the items that a page already has', async () => {
   const { listItemNames } = await renderEditor();
 
-  await pressControl('Paste a list');
+  await pressButton('Paste a list');
   fireEvent.changeText(screen.getByLabelText('Menu text'), 'Fish 9.50\nChips 3.00');
-  await pressControl(/^Review/);
-  await pressControl('Add 2 items');
+  await pressButton(/^Review/);
+  await pressButton('Add 2 items');
 
   expect(listItemNames()).toEqual(['Steak', 'Pie', 'Soup', 'Fish', 'Chips']);
 });

@@ -137,9 +137,9 @@ describe('a dish photo', () => {
 
   test('the page settings show the page’s list in place of the full-screen slide', async () => {
     await renderWithFullScreenSteak();
-    await pressControl('Done');
+    await pressButton('Done');
 
-    await pressControl(/^Page settings/);
+    await pressButton(/^Page settings/);
 
     expect(getPreviewLabel()).toContain('Pie £14.00');
   });

@@ -144,7 +144,7 @@ test('retrying hours that were sent alone does not send the menu’s unpublished
     app.tv.isOn = true;
   });
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(tv.payload).toMatchObject({
     closedMode: 'blank',

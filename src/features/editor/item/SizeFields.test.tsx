@@ -65,8 +65,8 @@ test('clearing a label and its price removes that size, and the others stay in t
 
 test('a suggested label that is restored after invalid text is not stored without a price', async () => {
   const { getItem } = await renderEditor();
-  await pressControl(/^Steak/);
-  await pressControl('Add sizes');
+  await pressButton(/^Steak/);
+  await pressButton('Add sizes');
 
   typeText('Size 3 name', 'Extra large plate');
 

@@ -71,7 +71,7 @@ describe.each(['Done', 'Back'])('leaving by %s', buttonName => {
     fireEvent(screen.getByLabelText(label), 'focus');
     fireEvent.changeText(screen.getByLabelText(label), text);
 
-    await pressControl(buttonName);
+    await pressButton(buttonName);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ test('Back leaves the editor once an invalid time is corrected', async () => {
   await openPageSettings();
   typeText('Show for', '30');
 
-  await pressControl('Back');
+  await pressButton('Back');
 
   expect(screen.getByRole('button', { name: 'Edit Dinner' })).toBeOnTheScreen();
 });
