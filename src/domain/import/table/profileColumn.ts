@@ -27,7 +27,7 @@ const MIN_PRICE_SHARE = 0.5;
 const CODE = /^(?:[A-Z]{0,5}[-_ ]?\d[\d\-_A-Z]*|https?:.*|[yn]|yes|no|true|false)$/i;
 
 /** Returns whether the integers have leading zeros or count up by one, as item numbers do. */
-function areSerialNumbers(values: string[]): boolean {
+function isSerialSequence(values: string[]): boolean {
   const isConsecutive = (value: string, index: number): boolean =>
     Number(value) === Number(values[index]) + 1;
   return (
@@ -40,7 +40,7 @@ function classifyContent(values: string[], priceFormat: PriceFormat): ColumnCont
   const prices = values.filter(value => isPriceCell(value, priceFormat));
   if (prices.length >= values.length * MIN_PRICE_SHARE) {
     if (prices.some(value => /\D/.test(value))) return 'money';
-    return areSerialNumbers(prices) ? 'codes' : 'integers';
+    return isSerialSequence(prices) ? 'codes' : 'integers';
   }
   if (isMajority(values, isSizeLabel)) return 'sizes';
   if (isMajority(values, value => CODE.test(value) || !hasLetter(value))) return 'codes';

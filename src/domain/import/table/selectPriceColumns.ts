@@ -33,11 +33,11 @@ function selectByContent(columns: ColumnProfile[], nameIndex: number): ColumnPro
   );
   const candidates = moneyColumns.length > 0 ? moneyColumns : integerColumns;
 
-  const areSizes = candidates.slice(1).every((column, index) => {
+  const isEachColumnSize = candidates.slice(1).every((column, index) => {
     const ratio = column.medianCents / (candidates[index]?.medianCents ?? 0);
     return ratio >= 1 && ratio <= MAX_SIZE_PRICE_RATIO;
   });
-  if (areSizes) return candidates;
+  if (isEachColumnSize) return candidates;
   return [...candidates].sort((first, second) => second.medianCents - first.medianCents).slice(0, 1);
 }
 

@@ -23,7 +23,7 @@ export function isKnownHeader(row: TableRow, priceFormat: PriceFormat): boolean 
 }
 
 /** Rules out what an item has in place of a price: "MP", "n/a", "ask us", "about 4.50". */
-function couldHeadPrices(cell: string): boolean {
+function isPossiblePriceHeader(cell: string): boolean {
   return isSizeLabel(cell) || (cell !== '' && !/\d/.test(cell) && !PRICE_PLACEHOLDER.test(cell));
 }
 
@@ -45,7 +45,7 @@ function findHeaderIndex(rows: TableRow[], priceFormat: PriceFormat): number {
       row =>
         countValues(row) > 1 &&
         pricedCells.some(
-          (cell, index) => isPriceCell(cell, priceFormat) && couldHeadPrices(row.cells[index] ?? ''),
+          (cell, index) => isPriceCell(cell, priceFormat) && isPossiblePriceHeader(row.cells[index] ?? ''),
         ),
     );
 }

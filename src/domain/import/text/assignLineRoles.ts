@@ -39,9 +39,9 @@ function isPlainHeading(line: TextLine, context: LineContext): boolean {
   const isSetApart = line.isAfterBlankLine && !(isBelowItem && style.hasBlankLinesBeforeDescriptions);
   if (isSetApart || previousLine === undefined) return isTitleLike(capitalizeText(line.text));
   if (itemLine === null) return isTitleLike(line.text) && !isEvidentHeading(previousLine);
-  const couldBeDescription =
+  const isPossibleDescription =
     isBelowItem && style.hasDescriptionsBelow && (style.hasTitleCaseDescriptions || !isTitleCase(line.text));
-  return isTitleLike(line.text) && style.hasUnmarkedHeadings && !couldBeDescription;
+  return isTitleLike(line.text) && style.hasUnmarkedHeadings && !isPossibleDescription;
 }
 
 function isDescription(line: TextLine, { style, itemLine, previousLine }: LineContext): boolean {

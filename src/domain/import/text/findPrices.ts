@@ -26,7 +26,7 @@ function isBarePrice(text: string, amount: Amount): boolean {
 }
 
 /** Returns whether two consecutive amounts are prices of one list, as in "3 / 4.50" or "small 3 large 4". */
-function areListedTogether(text: string, first: Amount, second: Amount): boolean {
+function isListedPair(text: string, first: Amount, second: Amount): boolean {
   const [firstCents, secondCents] = [getAmountCents(first), getAmountCents(second)];
   if (firstCents > secondCents * MAX_SIZE_PRICE_RATIO && secondCents > 0) return false;
 
@@ -46,7 +46,7 @@ function groupAmounts(text: string, amounts: Amount[]): Amount[][] {
   const groups: Amount[][] = [];
   amounts.forEach((amount, index) => {
     const previousAmount = amounts[index - 1];
-    if (previousAmount && areListedTogether(text, previousAmount, amount)) groups.at(-1)?.push(amount);
+    if (previousAmount && isListedPair(text, previousAmount, amount)) groups.at(-1)?.push(amount);
     else groups.push([amount]);
   });
   return groups;

@@ -24,11 +24,11 @@ export function readLeadingPrices(lines: TextLine[], priceFormat: PriceFormat): 
     numbers.slice(1),
     (number, index) => Number(number) === Number(numbers[index]) + 1,
   );
-  const arePricesFirst =
+  const hasLeadingPrices =
     pricedLines.length > 0
       ? isMajority(pricedLines, line => line.kind === 'item' && startsWithPrice(line))
       : numbers.length > 1 && numbers.length * 2 > lines.length && !isCountingUp;
-  if (!arePricesFirst) return lines;
+  if (!hasLeadingPrices) return lines;
 
   return lines.map(line => {
     const number = findLeadingNumber(line);

@@ -29,8 +29,8 @@ function splitSinglePrice(head: string, tail: string, prices: Amount[]): LineEnt
 
 function splitSizes(head: string, gaps: string[], tail: string, prices: Amount[]): LineEntry {
   const [name, firstLabel] = splitTrailingLabel(head);
-  const areLabelsAfterPrices = isSizeLabel(tail);
-  return areLabelsAfterPrices
+  const hasTrailingLabels = isSizeLabel(tail);
+  return hasTrailingLabels
     ? createEntry([head], prices, [...gaps, tail])
     : createEntry([name, tail], prices, [firstLabel, ...gaps]);
 }
@@ -59,8 +59,8 @@ export function splitPricedLine(text: string, prices: Amount[]): LineEntry[] {
     return [createEntry([head, ...gaps, tail], prices)];
   if (gaps.every(isSizeLabel)) return [splitSizes(head, gaps, tail, prices)];
 
-  const areGapsNames = gaps.every(gap => gap === '' || startsInLowerCase(gap) === startsInLowerCase(head));
-  if (areGapsNames && head !== '' && tail === '') return splitItems([head, ...gaps], prices);
+  const hasNamesInGaps = gaps.every(gap => gap === '' || startsInLowerCase(gap) === startsInLowerCase(head));
+  if (hasNamesInGaps && head !== '' && tail === '') return splitItems([head, ...gaps], prices);
   if (head === '' && tail !== '' && !gaps.includes('')) return splitItems([...gaps, tail], prices);
   return [createEntry([head, text.slice(prices[0]?.end)], prices.slice(0, 1))];
 }
