@@ -17,7 +17,7 @@ const BOARDS: { starterId: StarterId; pageIndex: number; priceFormat: PriceForma
   { starterId: 'bar', pageIndex: 0, priceFormat: DOLLARS },
 ];
 
-export interface StarterBoard {
+interface StarterBoard {
   styleId: string;
   pngBytes: Uint8Array;
 }

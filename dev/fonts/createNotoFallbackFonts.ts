@@ -12,7 +12,7 @@ export const NOTO_FONT_PATHS = {
   chinese: 'noto-sans-sc/500Medium/NotoSansSC_500Medium.ttf',
 };
 
-export type NotoFontName = keyof typeof NOTO_FONT_PATHS;
+type NotoFontName = keyof typeof NOTO_FONT_PATHS;
 
 /** The characters that call for each font, in fallback order. */
 const COVERAGE: [NotoFontName, RegExp][] = [

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { request as createHttpRequest, type IncomingMessage } from 'node:http';
 import type { PlayerRequest, PlayerResponse, PlayerTransport } from '../../src/services/PlayerTransport';
 
-export interface HttpExchange extends Pick<
+interface HttpExchange extends Pick<
   PlayerRequest,
   'method' | 'url' | 'maxResponseBytes' | 'signal' | 'onUploadProgress'
 > {

@@ -14,7 +14,7 @@ import { openImageStore, type ImageStore } from './openImageStore';
 import { RequestError } from './RequestError';
 import { readStateFile, writeStateFile, type AppliedMenu, type StoredState } from './stateFile';
 
-export interface DeviceOptions {
+interface DeviceOptions {
   dataDirectory: string;
   /** Defaults to the stored id, or to a random one at the first start. */
   id?: string;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { PROJECT_DIRECTORY } from '../../dev/preview/vite/directories';
 import { findForbiddenSources } from './findForbiddenSources';
 
-export type PhonePlatform = 'ios' | 'android';
+type PhonePlatform = 'ios' | 'android';
 
 const BYTES_PER_MEGABYTE = 1e6;
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {

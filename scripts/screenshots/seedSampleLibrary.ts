@@ -3,9 +3,9 @@ import type { LibrarySeeder } from '../../dev/preview/driver/LibrarySeeder';
 import type { StandInTv } from '../../dev/preview/server/StandInTv';
 import { createStarterDraft, type StarterId } from '../../src/domain/starters/createStarterDraft';
 
-export type SampleMenuIds = Record<'dinner' | 'brunch' | 'coffee' | 'cocktails' | 'bakery' | 'tacos', string>;
+type SampleMenuIds = Record<'dinner' | 'brunch' | 'coffee' | 'cocktails' | 'bakery' | 'tacos', string>;
 
-export interface SampleTvs {
+interface SampleTvs {
   /** Shows Dinner, and is out of date. */
   frontBar?: StandInTv;
   /** Shows Brunch, and is current. */

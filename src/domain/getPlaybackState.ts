@@ -7,14 +7,14 @@ import { findNextWindowStart, isInTimeWindow, type TimeWindow } from './timeWind
 import { MS_PER_MINUTE } from './weekTime';
 
 /** The fields of a menu payload that decide what a TV shows. */
-export interface PlaybackPayload {
+interface PlaybackPayload {
   menu: { pages: Pick<Page, 'dwellSeconds' | 'timeWindow'>[] };
   schedule: ScheduleDay[];
   timezone: string;
   closedMode: ClosedMode;
 }
 
-export interface Playlist {
+interface Playlist {
   payload: PlaybackPayload;
   /** The laid-out slides of all pages, in order. Every page has at least one. */
   slides: readonly { pageIndex: number }[];

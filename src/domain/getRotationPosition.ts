@@ -1,6 +1,6 @@
 import { MS_PER_SECOND } from './weekTime';
 
-export interface RotationPosition {
+interface RotationPosition {
   slideIndex: number;
   /** The time until the next slide. Infinite when there is no other slide. */
   remainingMs: number;

@@ -17,7 +17,7 @@ export function createItemListSchema<Input, Item extends { fullScreen: boolean }
   );
 }
 
-export const pageDocumentSchema = v.object({
+const pageDocumentSchema = v.object({
   ...pageSchema.entries,
   items: createItemListSchema(menuItemSchema),
 });

@@ -1,7 +1,7 @@
 import { MAX_MENU_NAME_LENGTH } from './menu';
 import { isWithinLength, normalizeText } from './text';
 
-export type MenuNameError = 'empty' | 'tooLong' | 'duplicate';
+type MenuNameError = 'empty' | 'tooLong' | 'duplicate';
 
 /** Upper case first, so that "Straße" equals "STRASSE". */
 function toComparisonKey(name: string): string {

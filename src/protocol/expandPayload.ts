@@ -36,7 +36,7 @@ export const partialPayloadSchema = v.object({
   }),
 });
 
-export type PartialPayload = v.InferOutput<typeof partialPayloadSchema>;
+type PartialPayload = v.InferOutput<typeof partialPayloadSchema>;
 
 function getPriceText(
   { priceCents, priceText }: { priceCents: number | null; priceText?: string | null },

@@ -7,7 +7,7 @@ import type { PlayerInfo } from './playerInfo';
 import type { PayloadForm, PublishedSnapshot } from './publishedSnapshot';
 
 /** What a publish to a screen would send now. */
-export interface PublishInputs {
+interface PublishInputs {
   menu: Pick<Menu, 'id' | 'version'>;
   displaySettings: DisplaySettings;
   priceFormat: PriceFormat;
@@ -22,10 +22,7 @@ export function hasMenuChanged(menu: PublishInputs['menu'], { payload }: Publish
 }
 
 /** A basic player reports no `menuId`, so its version alone decides. */
-export function isSnapshotOnPlayer(
-  { payload }: PublishedSnapshot,
-  { menuId, menuVersion }: ReportedMenu,
-): boolean {
+function isSnapshotOnPlayer({ payload }: PublishedSnapshot, { menuId, menuVersion }: ReportedMenu): boolean {
   return menuVersion === payload.menu.version && (menuId === undefined || menuId === payload.menu.id);
 }
 

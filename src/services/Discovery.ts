@@ -17,7 +17,7 @@ export interface ScanListener {
 export type ScanEngine = 'system' | 'embedded';
 
 /** `denied` is also the answer while the system prompt is open, so never store it. */
-export type LocalNetworkAccess = 'granted' | 'denied' | 'unknown';
+type LocalNetworkAccess = 'granted' | 'denied' | 'unknown';
 
 export interface Discovery {
   /** Browses for players until the returned function is called. One scan runs at a time. */

@@ -1,4 +1,4 @@
-export interface FallbackFont {
+interface FallbackFont {
   family: string;
   loadBytes(): Promise<Uint8Array>;
 }

@@ -1,4 +1,4 @@
-export interface Emitter {
+interface Emitter {
   /** Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
   notifyListeners(): void;

@@ -7,7 +7,7 @@ export interface Observable<Value> {
   subscribe(listener: () => void): () => void;
 }
 
-export interface WritableObservable<Value> extends Observable<Value> {
+interface WritableObservable<Value> extends Observable<Value> {
   setValue(value: Value): void;
 }
 

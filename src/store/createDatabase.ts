@@ -5,7 +5,7 @@ import { createTable, type Table } from './createTable';
 import type { LibraryData } from './libraryData';
 
 type TableId = Exclude<keyof LibraryData, 'settings'>;
-export type Tables = { [Id in TableId]: Table<LibraryData[Id][number]> };
+type Tables = { [Id in TableId]: Table<LibraryData[Id][number]> };
 
 /** The tinybase store. A menu is one row, with its pages and items in one cell, as it is edited and sent whole. */
 export interface Database {

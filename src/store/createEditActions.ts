@@ -15,7 +15,7 @@ export interface EditOptions {
   undoGroup?: string;
 }
 
-export interface InsertOptions extends EditOptions {
+interface InsertOptions extends EditOptions {
   /** Defaults to the end of the list. */
   index?: number;
 }

@@ -8,7 +8,7 @@ import type { ActionDependencies } from './ActionDependencies';
 import { assertImagesExist } from './menuAssertions';
 import { writeMenuChange } from './writeMenuChange';
 
-export type DeleteMenuResult = { status: 'deleted' } | { status: 'assigned'; screens: Screen[] };
+type DeleteMenuResult = { status: 'deleted' } | { status: 'assigned'; screens: Screen[] };
 
 export interface MenuActions {
   /** Returns the names that a new name for `menuId`, or for a new menu, must differ from. */

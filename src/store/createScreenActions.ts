@@ -7,8 +7,8 @@ import type { PublishedSnapshot } from '../protocol/publishedSnapshot';
 import type { ActionDependencies } from './ActionDependencies';
 import { scheduleRowSchema, snapshotRowSchema } from './libraryData';
 
-export type NewScreen = Pick<Screen, 'id' | 'name' | 'host' | 'port' | 'lastSeenAt' | 'hasExtendedMenu'>;
-export type ScreenChanges = Partial<Omit<Screen, 'id' | 'publishedVersion' | 'lastPublishedAt'>>;
+type NewScreen = Pick<Screen, 'id' | 'name' | 'host' | 'port' | 'lastSeenAt' | 'hasExtendedMenu'>;
+type ScreenChanges = Partial<Omit<Screen, 'id' | 'publishedVersion' | 'lastPublishedAt'>>;
 
 /** An invalid value throws and changes nothing. An action on a forgotten screen is ignored. */
 export interface ScreenActions {

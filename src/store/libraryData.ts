@@ -8,7 +8,7 @@ import { screenSchema } from '../domain/screen';
 import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
 import { publishedSnapshotSchema } from '../protocol/publishedSnapshot';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** `id` is the screen's id, here and in `snapshotRowSchema`. */
 export const scheduleRowSchema = v.object({

@@ -20,8 +20,8 @@ import { createFilePersister } from './persistence/createFilePersister';
 import { createSaveArchive } from './persistence/createSaveArchive';
 import { loadLibraryData, type LoadFailure, type LoadOptions } from './persistence/loadLibraryData';
 
-export type LibraryServices = Pick<Services, 'fileSystem' | 'clock' | 'appLifecycle'>;
-export type OpenLibraryResult = { status: 'ready'; library: Library; isRecovered: boolean } | LoadFailure;
+type LibraryServices = Pick<Services, 'fileSystem' | 'clock' | 'appLifecycle'>;
+type OpenLibraryResult = { status: 'ready'; library: Library; isRecovered: boolean } | LoadFailure;
 
 function failInterruptedJobs(data: LibraryData): LibraryData {
   const publishJobs = data.publishJobs.map(job =>

@@ -19,7 +19,7 @@ const VARIANT_COLORS = {
 
 const DISABLED_COLORS = { background: 'transparent', content: 'textSecondary' } as const;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
+type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 export interface ButtonProps {
   label: string;

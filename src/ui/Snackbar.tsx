@@ -7,7 +7,7 @@ import { createThemedStyles } from './theme';
 import { CONTROL_HEIGHT, RADIUS, SHADOW, SPACING } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
 
-export const SNACKBAR_DURATION_MS = 5000;
+const SNACKBAR_DURATION_MS = 5000;
 
 interface SnackbarProps {
   message: string;

@@ -1,4 +1,4 @@
-export const START_TIME = Date.parse('2027-01-10T09:41:00Z');
+const START_TIME = Date.parse('2027-01-10T09:41:00Z');
 
 /** Resolves after every pending promise callback has run. */
 export function flushPromises() {

@@ -22,7 +22,7 @@ export interface PlaybackInput extends Omit<PictureState, 'currentTimeMs'> {
   scale: number;
 }
 
-export interface PlaybackDependencies {
+interface PlaybackDependencies {
   clock: Clock;
   loadSlides(payload: MenuPayload): Promise<BoardSlide[]>;
   renderScene: RenderScene;

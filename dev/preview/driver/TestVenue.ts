@@ -6,7 +6,7 @@ import type { PlayerOptions } from '../../player/startPlayer';
 import { StandInTv } from '../server/StandInTv';
 import { startPreviewServer } from '../server/startPreviewServer';
 
-export type TvOptions = Omit<PlayerOptions, 'dataDirectory' | 'host' | 'port'>;
+type TvOptions = Omit<PlayerOptions, 'dataDirectory' | 'host' | 'port'>;
 
 /** A production build of the preview on a free port. Its app can reach only the TVs started here. */
 export interface TestVenue {

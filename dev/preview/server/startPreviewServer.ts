@@ -11,7 +11,7 @@ import type { StandInTv } from './StandInTv';
 
 const MAX_RELAY_BODY_SIZE = '20mb';
 
-export interface PreviewServerOptions {
+interface PreviewServerOptions {
   /** 0 selects a free port. */
   port: number;
   /** Returns the handler that serves the pages: Vite's, or a production build's. */
@@ -22,7 +22,7 @@ export interface PreviewServerOptions {
   isPortVisible(port: number): boolean;
 }
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -33,7 +33,7 @@ export async function readBlob(path: string): Promise<Blob> {
 }
 
 /** Writes from `position` and keeps the bytes before it. */
-export async function writeBlob(path: string, content: Blob, position = 0): Promise<void> {
+async function writeBlob(path: string, content: Blob, position = 0): Promise<void> {
   if (device.getState().isStorageFull) throw new Error(`ENOSPC: ${path}`);
   const stream = await (await openFile(path, true)).createWritable({ keepExistingData: position > 0 });
   await stream.write({ type: 'write', position, data: content });

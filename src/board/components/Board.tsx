@@ -8,7 +8,7 @@ import { useFrameDisposal } from './useFrameDisposal';
 import { useOutgoingFrame } from './useOutgoingFrame';
 import { useSceneFrame } from './useSceneFrame';
 
-export interface BoardProps {
+interface BoardProps {
   /** Compared by its keys, so it need not be memoized. */
   scene: Scene;
   /** The height follows from the scene's orientation. */

@@ -10,7 +10,7 @@ const FRAME = BOARD_BOUNDS.landscape;
 const RENDER_SCALES = [0.2, 0.3, 0.4];
 const MAX_RENDER_SCALE = 0.55;
 
-export interface BoardThumbnailProps {
+interface BoardThumbnailProps {
   scene: Scene;
   /** The thumbnail is 16:9. A portrait board is centered in it. */
   width: number;

@@ -21,7 +21,7 @@ const DARK_PHOTO_GLOW_FACTOR = 0.6;
 /** How far accents and outlines may reach past a text area. */
 const INK_MARGIN = 40;
 
-export interface SlideAppearance {
+interface SlideAppearance {
   style: BoardStyle;
   orientation: Orientation;
   glow: number;

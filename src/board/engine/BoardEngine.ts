@@ -22,7 +22,7 @@ import { rasterizeInBands } from './rasterizeInBands';
 const JPEG_QUALITY = 90;
 
 /** What differs between the phone, a browser and Node. */
-export interface BoardPlatform {
+interface BoardPlatform {
   skia: SkiaApi;
   fallbackFonts: FallbackFonts;
   loadAsset(asset: AssetName): Promise<SkData>;

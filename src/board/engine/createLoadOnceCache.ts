@@ -1,5 +1,5 @@
 /** Holds values that load asynchronously and are never evicted. */
-export interface LoadOnceCache<Value> {
+interface LoadOnceCache<Value> {
   get(key: string): Value | undefined;
   /** Concurrent calls for one key share a load. A load that fails is tried again by the next call. */
   load(key: string, loadValue: () => Promise<Value>): Promise<void>;

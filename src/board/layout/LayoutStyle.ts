@@ -9,7 +9,7 @@ export interface RoleFont extends FontSpec {
   sizeRatio?: number;
 }
 
-export interface StyleFonts {
+interface StyleFonts {
   name: RoleFont;
   description: RoleFont;
   price: RoleFont;

@@ -43,7 +43,7 @@ export interface DotRun extends Point {
   radius: number;
 }
 
-export interface PhotoBox extends Rect {
+interface PhotoBox extends Rect {
   imageId: string;
 }
 

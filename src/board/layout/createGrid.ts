@@ -24,7 +24,7 @@ const MAX_PHOTO_SHARE = 0.34;
 const PRICE_BELOW_PHOTO = { minPhotoSize: 170, maxColumnWidth: 1000 };
 
 /** One way to set a list, which the fit accepts or rejects. */
-export interface GridChoice {
+interface GridChoice {
   titleScale: number;
   /** The minimum gap between rows, in name sizes. */
   gapRatio: number;

@@ -10,7 +10,7 @@ export interface Size {
 
 export interface Rect extends Point, Size {}
 
-export interface Insets {
+interface Insets {
   left?: number;
   top?: number;
   right?: number;

@@ -12,7 +12,7 @@ import type { ListLayout } from './SlideLayout';
 
 const MIN_PANEL_NAME_SIZE = 36;
 
-export interface ItemsLayout {
+interface ItemsLayout {
   box: Rect;
   isOnPanel: boolean;
   titleScale: number;

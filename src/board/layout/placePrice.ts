@@ -19,7 +19,7 @@ export interface PlacedPrice {
   soldOutBadge: SoldOutBadge | null;
 }
 
-export interface PricePosition extends Point {
+interface PricePosition extends Point {
   /** The line on which a badge or a dash is centered. */
   middleY: number;
 }

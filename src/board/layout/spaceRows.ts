@@ -7,7 +7,7 @@ const MAX_STRETCH_PER_GAP = 0.9;
 /** The share of the unused height that goes above the rows. */
 const TOP_SPACE_SHARE = 0.45;
 
-export interface SpacingLimits {
+interface SpacingLimits {
   columnHeight: number;
   minGap: number;
   nameSize: number;

@@ -6,7 +6,7 @@ interface Split<Row> {
   cost: number;
 }
 
-export interface ColumnLimits {
+interface ColumnLimits {
   columnCount: number;
   columnHeight: number;
   gap: number;

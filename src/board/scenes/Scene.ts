@@ -6,7 +6,7 @@ import type { SlideLayout, TextBox } from '../layout/SlideLayout';
 import type { TextMeasurer } from '../layout/TextMeasurer';
 import type { FontRequest } from '../text/createFontLibrary';
 
-export interface SceneTools {
+interface SceneTools {
   measurer: TextMeasurer;
   /** Returns a page's slides, from a cache if the page is unchanged. */
   layoutPage(input: PageInput): SlideLayout[];

@@ -25,7 +25,7 @@ const DETAIL = { fontSize: 84, offset: 226, maxHeight: 116 };
 type Appearance = Omit<MenuAppearance, 'textScale'>;
 
 /** A large title over up to two lines. An empty line is left out. */
-export interface BoardMessage {
+interface BoardMessage {
   title: string;
   caption: string;
   detail: string;

@@ -11,7 +11,7 @@ import type { Scene } from './Scene';
 const EMPTY_PAGE: PageContent = { title: '', backgroundImageId: null, items: [] };
 
 /** Selects a slide. A `BoardSlide` is one. */
-export interface SlideSelection {
+interface SlideSelection {
   pageId: string;
   /** An index past the page's last slide selects the last. */
   indexInPage: number;

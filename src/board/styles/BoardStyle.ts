@@ -5,7 +5,7 @@ import type { Point, Rect } from '../layout/geometry';
 import type { LayoutStyle } from '../layout/LayoutStyle';
 import type { FooterLayout, ListLayout, TextBox, TitleLayout } from '../layout/SlideLayout';
 
-export interface StyleColors {
+interface StyleColors {
   name: string;
   description: string;
   price: string;
@@ -36,7 +36,7 @@ export interface ColoredText {
   color: string;
 }
 
-export interface GlowInput {
+interface GlowInput {
   /** The names, descriptions and prices of the items that are not sold out. */
   texts: ColoredText[];
   /** Encloses `texts`. */

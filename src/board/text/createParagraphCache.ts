@@ -13,7 +13,7 @@ import { createTextStyle, getDisplayText, REFERENCE_SIZE } from './createTextSty
 const MAX_PARAGRAPH_COUNT = 800;
 
 /** Skia fixes all of these when it builds a paragraph. */
-export interface ParagraphSpec {
+interface ParagraphSpec {
   text: string;
   font: FontSpec;
   locale: string;
@@ -24,7 +24,7 @@ export interface ParagraphSpec {
 }
 
 /** Returns a paragraph that stays valid until the next call, which may evict it. */
-export type GetParagraph = (spec: ParagraphSpec) => SkParagraph;
+type GetParagraph = (spec: ParagraphSpec) => SkParagraph;
 
 export function createParagraphCache(skia: SkiaApi, fontLibrary: FontLibrary): GetParagraph {
   const paragraphs = new LRUCache<string, SkParagraph>({

@@ -4,7 +4,7 @@ export const MAX_IMPORT_BYTE_COUNT = 2 * 1024 * 1024;
 
 export type FileRefusal = 'tooLarge' | 'workbook' | 'pdf' | 'richText' | 'picture' | 'undecodable';
 
-export type DecodeResult = { isValid: true; text: string } | { isValid: false; refusal: FileRefusal };
+type DecodeResult = { isValid: true; text: string } | { isValid: false; refusal: FileRefusal };
 
 /** Each signature holds a file's first bytes as Latin-1 characters. */
 const FILE_SIGNATURES: [string, FileRefusal][] = [

@@ -2,7 +2,7 @@ import { MAX_PAGES_PER_MENU } from '../menu';
 import { MAX_ITEMS_PER_PAGE } from '../page';
 import type { ImportedItem, ImportedPage } from './importResult';
 
-export interface ImportTarget {
+interface ImportTarget {
   pageTitle: string;
   itemCount: number;
   /** The number of pages in the target page's menu. */

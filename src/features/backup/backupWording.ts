@@ -12,7 +12,7 @@ export interface Notice {
 }
 
 /** `unexpected` is a failed file operation. */
-export type ReportedFailure = Exclude<BackupFailure, 'cancelled'> | 'unexpected';
+type ReportedFailure = Exclude<BackupFailure, 'cancelled'> | 'unexpected';
 
 const SIZE_LIMIT_TEXT = `${MAX_BACKUP_BYTES / BYTES_PER_GIGABYTE} GB`;
 

@@ -3,7 +3,7 @@ import { Zip, ZipPassThrough } from 'fflate';
 import type { FileSystem } from '../../services/FileSystem';
 
 /** Calls must not overlap. */
-export interface ZipWriter {
+interface ZipWriter {
   /** Stores `bytes` without compression, and resolves once they are on disk. */
   addEntry(name: string, bytes: Uint8Array): Promise<void>;
   /** Writes the central directory, without which the file is not a zip. */

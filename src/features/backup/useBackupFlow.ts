@@ -22,7 +22,7 @@ export interface RunningState {
   totalCount: number;
 }
 
-export type BackupState =
+type BackupState =
   | { status: 'idle' }
   | RunningState
   | { status: 'confirming'; backup: StagedBackup }

@@ -7,7 +7,7 @@ export type EditorPanel =
   /** `itemId` is null for a new item. */
   | { kind: 'item'; itemId: string | null };
 
-export interface EditorNotice {
+interface EditorNotice {
   id: number;
   message: string;
   /** Whether the notice describes the latest undo step, and offers to undo it. */

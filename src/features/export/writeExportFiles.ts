@@ -12,7 +12,7 @@ const MIN_SLIDE_NUMBER_DIGITS = 2;
 
 export type ExportFormat = 'pictures' | 'csv';
 
-export interface ExportJob {
+interface ExportJob {
   menu: MenuDocument;
   priceFormat: PriceFormat;
   fileSystem: FileSystem;
@@ -22,7 +22,7 @@ export interface ExportJob {
   onProgress(completedCount: number, totalCount: number): void;
 }
 
-export interface ExportFiles {
+interface ExportFiles {
   paths: string[];
   mimeType: string;
 }

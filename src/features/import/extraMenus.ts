@@ -5,7 +5,7 @@ import { createUniqueMenuName } from '../../domain/menuName';
 import type { Library } from '../../store/Library';
 
 /** Keeps a product catalog with thousands of rows from filling the library. */
-export const MAX_EXTRA_MENU_COUNT = 4;
+const MAX_EXTRA_MENU_COUNT = 4;
 
 /** Groups the pages that exceed a menu's limit into the page lists of further menus. */
 export function groupExtraPages(extraPages: ImportedPage[]): ImportedPage[][] {

@@ -2,7 +2,7 @@ import { decodeImportFile, MAX_IMPORT_BYTE_COUNT } from '../../domain/import/dec
 import type { Services } from '../../services/Services';
 import type { ImportRefusal } from './refusalMessages';
 
-export type ImportFileResult =
+type ImportFileResult =
   | { status: 'read'; text: string; fileName: string }
   | { status: 'refused'; refusal: ImportRefusal }
   | { status: 'cancelled' };

@@ -3,7 +3,7 @@ import type { Library } from '../../store/Library';
 import { importPhoto, type PhotoServices } from './importPhoto';
 import type { PhotoFailureReason } from './PhotoError';
 
-export type PhotoImportState =
+type PhotoImportState =
   | { status: 'idle' | 'picking' | 'permissionDenied' }
   | { status: 'processing'; progress: number }
   | { status: 'failed'; reason: PhotoFailureReason; retryImport: () => void };

@@ -15,10 +15,10 @@ const FLATTEN_OPTIONS = { maxDimension: MAX_PHOTO_DIMENSION, quality: 0.95 };
 
 export type PhotoServices = Pick<Services, 'fileSystem' | 'imageCompressor' | 'photoPicker'>;
 
-export type PhotoImportResult =
+type PhotoImportResult =
   { status: 'stored' | 'cancelled' | 'permissionDenied' } | { status: 'failed'; reason: PhotoFailureReason };
 
-export interface PhotoImportCallbacks {
+interface PhotoImportCallbacks {
   /** Copies the finished JPEG, a temporary file, into permanent storage. */
   storeJpeg: (file: JpegFile) => Promise<void>;
   /** Receives 0 to 1. The first call follows the owner's choice. */

@@ -12,7 +12,7 @@ import { useStableOrder } from './useStableOrder';
 /** Stop takes the position of Publish, so the second tap of a double tap must not reach it. */
 export const STOP_DELAY_MS = 500;
 
-export type PublishPhase = 'choosing' | 'sending' | 'published' | 'failed';
+type PublishPhase = 'choosing' | 'sending' | 'published' | 'failed';
 
 export interface PublishEntry {
   screen: ScreenStatus;

@@ -1,7 +1,7 @@
 import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
 import { useObservable } from '../../services/useObservable';
 
-export interface LocalNetworkStatus {
+interface LocalNetworkStatus {
   /** False disables publishing and shows the Wi-Fi banner. */
   isAvailable: boolean;
   /** True shows the local network permission banner. */

@@ -11,7 +11,7 @@ export interface PlayerAddress {
   port: number;
 }
 
-export type AddressInputError = 'invalidHost' | 'publicHost' | 'invalidPort';
+type AddressInputError = 'invalidHost' | 'publicHost' | 'invalidPort';
 
 /** Accepts dotted-decimal IPv4 alone: a host name or an octal form could resolve to any address. */
 export function isLocalHost(host: string): boolean {

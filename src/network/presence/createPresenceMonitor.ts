@@ -20,7 +20,7 @@ export interface PresenceMonitor {
   startMonitoring(): () => void;
 }
 
-export interface PresenceMonitorDependencies extends Pick<Services, 'appLifecycle' | 'clock'> {
+interface PresenceMonitorDependencies extends Pick<Services, 'appLifecycle' | 'clock'> {
   advertisements: AdvertisementList;
   connectivity: Connectivity;
   prober: Prober;

@@ -5,7 +5,7 @@ import type { ProbeTarget } from './createAdvertisementList';
 import type { PlayerRegistry } from './createPlayerRegistry';
 
 /** How long a TV's previous address has to answer before the TV counts as moved. */
-export const MOVE_CHECK_TIMEOUT_MS = 2000;
+const MOVE_CHECK_TIMEOUT_MS = 2000;
 
 /** Requests `/info` and applies the replies to the registry. */
 export interface Prober {
@@ -21,7 +21,7 @@ export interface Prober {
   invalidateReport(playerId: string): void;
 }
 
-export interface ProberDependencies {
+interface ProberDependencies {
   client: PlayerClient;
   registry: PlayerRegistry;
   repository: ScreenRepository;

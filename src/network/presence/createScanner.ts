@@ -18,7 +18,7 @@ export interface Scanner {
   recordAccess(): void;
 }
 
-export interface PlayerServiceListener {
+interface PlayerServiceListener {
   onResolved(service: DiscoveredService, record: TxtRecord): void;
   onRemoved(instanceName: string): void;
 }

@@ -7,11 +7,11 @@ import type { Connectivity } from './createConnectivity';
 import type { PlayerRegistry } from './createPlayerRegistry';
 import type { Prober } from './createProber';
 
-export type AddScreenResult =
+type AddScreenResult =
   | { status: 'added' | 'alreadySaved' | 'duplicateId'; screenId: string }
   | { status: 'unreachable' | 'protocolMismatch' };
 
-export type IdentifyResult = 'done' | 'unreachable' | 'protocolMismatch';
+type IdentifyResult = 'done' | 'unreachable' | 'protocolMismatch';
 
 /** The owner's commands for one TV. None rejects on a network fault. */
 export interface ScreenCommands {
@@ -23,7 +23,7 @@ export interface ScreenCommands {
   identifyScreen(screenId: string): Promise<IdentifyResult>;
 }
 
-export interface ScreenCommandDependencies {
+interface ScreenCommandDependencies {
   client: PlayerClient;
   connectivity: Connectivity;
   prober: Prober;

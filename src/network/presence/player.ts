@@ -10,7 +10,7 @@ const MAX_CLOCK_OFFSET_MS = 2 * MS_PER_MINUTE;
 const DEFAULT_PLAYER_NAME = 'TV';
 
 /** What a TV said about itself in its last `/info` reply. */
-export interface PlayerReport {
+interface PlayerReport {
   state: ScheduleState;
   menuVersion: number | null;
   /** Undefined if the player does not report it. */

@@ -2,7 +2,7 @@ import { getImageLocalPath } from '../../domain/image';
 import { createTaskQueue } from '../../services/createTaskQueue';
 import type { FileSystem } from '../../services/FileSystem';
 
-export interface VerifiedImage {
+interface VerifiedImage {
   path: string;
   byteCount: number;
 }

@@ -12,7 +12,7 @@ import { createImageVerifier, type ImageVerifier } from './createImageVerifier';
 import type { PublishOutcome, PublishRun, PublishState } from './publishRun';
 import { CONNECTING_PROGRESS, sendMenu } from './sendMenu';
 
-export interface PublishRequest {
+interface PublishRequest {
   screenId: string;
   payload: MenuPayload;
   priceFormat: PriceFormat;
@@ -20,10 +20,10 @@ export interface PublishRequest {
   content: PublishContent;
 }
 
-export type AbortReason = 'stopped' | 'networkLost';
+type AbortReason = 'stopped' | 'networkLost';
 
 /** Runs the jobs of different screens in parallel, and those of one screen in order. */
-export interface PublishQueue {
+interface PublishQueue {
   /** The most recent job of each screen, by screen id. */
   runs: Observable<ReadonlyMap<string, PublishRun>>;
   /** Resolves to the outcomes, in order. A request equal to its screen's last unfinished one joins that job. */
@@ -32,7 +32,7 @@ export interface PublishQueue {
   abortJobs(reason: AbortReason, screenIds?: string[]): void;
 }
 
-export interface PublishQueueDependencies {
+interface PublishQueueDependencies {
   client: PlayerClient;
   fileSystem: FileSystem;
   prober: Prober;

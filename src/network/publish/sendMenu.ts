@@ -16,7 +16,7 @@ const STEP_START_FRACTIONS = { image: 0.1, menu: 0.95 };
 
 export const CONNECTING_PROGRESS: PublishProgress = { step: 'connecting', fraction: 0.05 };
 
-export interface MenuTransfer {
+interface MenuTransfer {
   client: PlayerClient;
   prober: Prober;
   verifyImage: ImageVerifier;
@@ -26,7 +26,7 @@ export interface MenuTransfer {
   onProgress(progress: PublishProgress): void;
 }
 
-export type TransferResult = { status: 'done'; form: PayloadForm } | FailedOutcome;
+type TransferResult = { status: 'done'; form: PayloadForm } | FailedOutcome;
 
 function getFailureReason(result: Exclude<WriteResult, 'done'>): PublishFailure {
   return result === 'aborted' ? 'stopped' : result;

@@ -13,7 +13,7 @@ const MAX_AUTOSAVE_DELAY_MS = 5000;
 /** `saving` covers the delay before the write too. `failed` lasts until a save succeeds. */
 export type SaveStatus = 'saved' | 'saving' | 'failed';
 
-export interface Autosave {
+interface Autosave {
   getStatus(): SaveStatus;
   subscribe(listener: () => void): () => void;
   /** Saves at once. Resolves with whether every change made before the call is on disk. */
@@ -21,7 +21,7 @@ export interface Autosave {
   stopAutosave(): void;
 }
 
-export interface AutosaveOptions {
+interface AutosaveOptions {
   database: Database;
   clock: Clock;
   appLifecycle: AppLifecycle;

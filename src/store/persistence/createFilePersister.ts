@@ -2,7 +2,7 @@ import { createCustomPersister } from 'tinybase/persisters';
 import { toStoreContent, type Database } from '../createDatabase';
 import type { LibraryData } from '../libraryData';
 
-export interface FilePersister {
+interface FilePersister {
   /** Resolves with whether the write succeeded. Calls must not overlap. */
   saveDatabase(): Promise<boolean>;
 }

@@ -6,7 +6,7 @@ const RETAINED_SAVE_COUNT = 3;
 const SHA256_PATTERN = /[0-9a-f]{64}/g;
 
 /** The save files on disk, and the images that they refer to. Calls must not overlap. */
-export interface SaveArchive {
+interface SaveArchive {
   writeData(data: LibraryData): Promise<void>;
   /** Deletes the oldest saves, and returns the image ids that the remaining files refer to. */
   pruneSaves(): Promise<Set<string>>;

@@ -10,7 +10,7 @@ import { getSaveDirectory, listSaveFiles, quarantineSaveFile } from './saveFiles
 export type LoadFailure = { status: 'unreadable' } | { status: 'newerVersion' };
 
 /** `isRecovered` means that the newest save was unreadable, so `data` lacks its changes. */
-export type LoadResult = { status: 'loaded'; data: LibraryData; isRecovered: boolean } | LoadFailure;
+type LoadResult = { status: 'loaded'; data: LibraryData; isRecovered: boolean } | LoadFailure;
 
 export interface LoadOptions {
   /** When no save file is readable, quarantines them all and starts empty. Requires the owner's consent. */

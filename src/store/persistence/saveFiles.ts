@@ -4,7 +4,7 @@ import type { FileSystem } from '../../services/FileSystem';
 const SAVE_FILE_NAME = /^library-(\d+)\.json(\.unreadable)?$/;
 const UNREADABLE_SUFFIX = '.unreadable';
 
-export interface SaveFile {
+interface SaveFile {
   path: string;
   generation: number;
   /** A quarantined file failed to load. It is kept, and never loaded, changed or deleted. */

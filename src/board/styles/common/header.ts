@@ -9,7 +9,7 @@ const TILT_TIMES_WIDTH = 2200;
 /** An accented capital, or a letter of a script without case, such as Arabic or Thai. */
 const TALL_LETTER = /\p{Lu}\p{M}|\p{Lo}/u;
 
-export interface HeaderSize {
+interface HeaderSize {
   /** The height at title scale 1. */
   scaledHeight: number;
   margin: number;

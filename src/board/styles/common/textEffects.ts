@@ -6,7 +6,7 @@ import type { ColoredText } from '../BoardStyle';
 
 export const DUST_ASSET = 'textures/chalk-dust.png';
 
-export interface Stripes {
+interface Stripes {
   /** Clockwise degrees from vertical. */
   angle: number;
   width: number;

@@ -2,7 +2,7 @@ import type { Painter } from '../../drawing/Painter';
 import type { TextBox } from '../../layout/SlideLayout';
 import { drawTextHalo } from '../common/textEffects';
 
-export interface Gas {
+interface Gas {
   color: string;
   glassColor: string;
   coreColor: string;

@@ -8,7 +8,7 @@ import { hasLetter, toWordKey } from '../vocabulary/wordKey';
 import { parseHeader, type HeaderMeaning } from './parseHeader';
 import { isPriceCell, parsePriceCell } from './parsePriceCell';
 
-export type ColumnContent = 'empty' | 'money' | 'integers' | 'codes' | 'sizes' | 'tags' | 'text';
+type ColumnContent = 'empty' | 'money' | 'integers' | 'codes' | 'sizes' | 'tags' | 'text';
 
 export interface ColumnProfile {
   index: number;

@@ -5,7 +5,7 @@ import { parsePriceCell } from './parsePriceCell';
 import type { TableRow } from './table';
 
 /** Where one price of a row is, and what labels it. */
-export interface PriceSlot {
+interface PriceSlot {
   priceIndex: number;
   labelIndexes: number[];
   /** The label that the column's header gives. */

@@ -5,7 +5,7 @@ import { splitNameAndDescription } from './splitNameAndDescription';
 import { listLinePrices, type TextLine } from './textLine';
 import { isDescriptionLike, isEvidentHeading, isTitleLike } from './textShape';
 
-export type LineRole = 'heading' | 'item' | 'description' | 'sizeHeader' | 'skipped';
+type LineRole = 'heading' | 'item' | 'description' | 'sizeHeader' | 'skipped';
 
 interface LineContext {
   style: TextStyle;

@@ -4,7 +4,7 @@ import type { TextLine } from './textLine';
 import { isDescriptionLike, isEvidentHeading } from './textShape';
 
 /** How a text lays out the items whose price is on a line of its own. */
-export interface BlockLayout {
+interface BlockLayout {
   hasDescriptionsAbovePrices: boolean;
   hasBlankLinesBetweenItems: boolean;
 }

@@ -4,7 +4,7 @@ import type { CleanLine } from './cleanLine';
 import type { SizeHeader } from './parseSizeHeader';
 import type { LineEntry } from './splitPricedLine';
 
-export type LineKind =
+type LineKind =
   /** Text without a price: a heading, a name, a description or a note. */
   | 'text'
   /** Prices without a name. */

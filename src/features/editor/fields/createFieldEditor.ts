@@ -18,7 +18,7 @@ export interface FieldMessage {
   text: string;
 }
 
-export interface FieldEditorState {
+interface FieldEditorState {
   /** The typed text of the field being edited. Every other field shows its formatted value. */
   input: { fieldKey: string; text: string } | null;
   message: FieldMessage | null;

@@ -12,7 +12,7 @@ import { getPriceConventions, type PriceFormat } from '../../../domain/priceForm
 import { countCodePoints, normalizeText } from '../../../domain/text';
 import { formatLengthLimit } from '../../limitWording';
 
-export type FieldResult<Value> = { isValid: true; value: Value } | { isValid: false; message: string };
+type FieldResult<Value> = { isValid: true; value: Value } | { isValid: false; message: string };
 
 /** Converts between a field's text and its stored value. */
 export interface FieldRule<Value> {

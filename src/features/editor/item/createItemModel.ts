@@ -23,7 +23,7 @@ export interface ItemModel extends Observable<ItemModelState> {
   observePhoto(): () => void;
 }
 
-export interface ItemTarget {
+interface ItemTarget {
   menuId: string;
   pageId: string;
   /** Null for a new item. */
