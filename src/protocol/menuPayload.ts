@@ -47,7 +47,6 @@ export const menuPayloadSchema = v.object({
   portraitRotation: portraitRotationSchema,
 });
 
-export type PayloadSize = v.InferOutput<typeof payloadSizeSchema>;
 export type PayloadItem = v.InferOutput<typeof payloadItemSchema>;
 export type PayloadPage = v.InferOutput<typeof payloadPageSchema>;
 export type PayloadMenu = v.InferOutput<typeof payloadMenuSchema>;
