@@ -15,12 +15,13 @@ interface EmptyPageProps {
 }
 
 export function EmptyPage({ pageId, onAddItem, onImport }: EmptyPageProps): ReactElement {
-  const { isShort } = useLayout();
+  const { isShort, isLargeText } = useLayout();
+  const isCompact = isShort || isLargeText;
   const pageTitle = usePageQuery(pageId, page => page.title);
   const title = `Nothing on ${pageTitle || 'this page'} yet`;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {isShort ? (
+      {isCompact ? (
         <Text role="heading" variant="title3" align="center" numberOfLines={1}>
           {title}
         </Text>
@@ -29,7 +30,7 @@ export function EmptyPage({ pageId, onAddItem, onImport }: EmptyPageProps): Reac
       )}
       <Button
         icon={Plus}
-        size={isShort ? 'small' : 'regular'}
+        size={isCompact ? 'small' : 'regular'}
         label="Add the first item"
         onPress={onAddItem}
         style={styles.button}
