@@ -10,6 +10,7 @@ import { emulateFontScale } from './shell/emulateFontScale';
 import { keepCanvasesInSrgb } from './shell/keepCanvasesInSrgb';
 import { loadInterfaceFonts } from './shell/loadInterfaceFonts';
 import { measureLayoutsWithoutScroll } from './shell/measureLayoutsWithoutScroll';
+import { skipSelectAfterTyping } from './shell/skipSelectAfterTyping';
 import { SystemOverlay } from './shell/SystemOverlay';
 
 const INTERACTION_DEADLINE_MS = 50;
@@ -19,6 +20,7 @@ InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
 
 keepCanvasesInSrgb();
 measureLayoutsWithoutScroll();
+skipSelectAfterTyping();
 
 const services = createPreviewServices();
 
