@@ -1,10 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import NativeSlider from '@react-native-community/slider';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../../../../test/pressControl';
 import { getPreviewLabel, renderEditor } from '../../../../test/renderEditor';
 
 function dragSlider(label, percents) {
-  percents.forEach(percent => fireEvent(screen.getByLabelText(label), 'valueChange', percent));
-  fireEvent(screen.getByLabelText(label), 'slidingComplete', percents.at(-1));
+  // The labelled view is for screen readers. The native slider inside it receives the touches.
+  const slider = within(screen.getByLabelText(label)).UNSAFE_getByType(NativeSlider);
+  percents.forEach(percent => fireEvent(slider, 'valueChange', percent));
+  fireEvent(slider, 'slidingComplete', percents.at(-1));
 }
 
 let app;
