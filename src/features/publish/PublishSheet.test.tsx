@@ -1,40 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { addTestImage } from '../../../test/factories/library';
+import { createPublishSheetScenario } from '../../../test/createPublishSheetScenario';
 import { createMenuDraft } from '../../../test/factories/menus';
-import { createFakePlayers } from '../../../test/fakes/createFakePlayers';
-import { CELLULAR_STATE, createFakeServices } from '../../../test/fakes/fakeServices';
+import { CELLULAR_STATE } from '../../../test/fakes/fakeServices';
 import { pressButton, pressControl } from '../../../test/pressControl';
-import { createTestApp, flushUpdates } from '../../../test/renderApp';
-import { PublishSheet } from './PublishSheet';
+import { flushUpdates } from '../../../test/renderApp';
 import { STOP_DELAY_MS } from './usePublishSession';
-
-async function createScenario(draftOverrides = {}) {
-  const services = createFakeServices();
-  const { addPlayer } = createFakePlayers(services);
-  const app = await createTestApp(services);
-  const { library } = app;
-  const menuId = library.createMenu(createMenuDraft(draftOverrides));
-  const itemId = library.getMenu(menuId).pages[0].items[0]?.id;
-  return {
-    ...app,
-    menuId,
-    addPlayer,
-    addScreen: (name, overrides = {}) => addPlayer({ name, ...overrides }).saveTo(library),
-    addPhoto: () =>
-      addTestImage(library, services.fileSystem, 1, imageId =>
-        library.updateItem(menuId, itemId, { imageId }),
-      ),
-    openSheet: (props = {}) =>
-      app.renderElement(<PublishSheet menuId={menuId} onClose={jest.fn()} {...props} />),
-  };
-}
 
 const getRow = name => screen.getByRole('checkbox', { name: new RegExp(`^${name},`) });
 
 describe('the checklist', () => {
   test('preselects the screen that the owner came from', async () => {
-    const { library, menuId, addScreen, openSheet } = await createScenario();
+    const { library, menuId, addScreen, openSheet } = await createPublishSheetScenario();
     library.updateScreen(addScreen('Front Bar').id, { assignedMenuId: menuId });
 
     await openSheet({ screenId: addScreen('Window').id });
@@ -44,7 +21,7 @@ describe('the checklist', () => {
   });
 
   test('otherwise preselects the screens assigned to the menu', async () => {
-    const { library, menuId, addScreen, openSheet } = await createScenario();
+    const { library, menuId, addScreen, openSheet } = await createPublishSheetScenario();
     library.updateScreen(addScreen('Front Bar').id, { assignedMenuId: menuId });
     addScreen('Window');
 
@@ -55,7 +32,7 @@ describe('the checklist', () => {
   });
 
   test('disables Publish until a screen is selected', async () => {
-    const { addScreen, openSheet } = await createScenario();
+    const { addScreen, openSheet } = await createPublishSheetScenario();
     ['Front Bar', 'Window'].forEach(name => addScreen(name));
 
     await openSheet();
@@ -64,7 +41,7 @@ describe('the checklist', () => {
   });
 
   test('names the menu that a selected screen would lose', async () => {
-    const { library, network, addScreen, openSheet } = await createScenario();
+    const { library, network, addScreen, openSheet } = await createPublishSheetScenario();
     const tv = addScreen('Window');
     await network.publishMenu(library.createMenu(createMenuDraft({ name: 'Brunch' })), [tv.id]);
 
@@ -74,7 +51,7 @@ describe('the checklist', () => {
   });
 
   test('does not offer a TV of another protocol', async () => {
-    const { addScreen, openSheet } = await createScenario();
+    const { addScreen, openSheet } = await createPublishSheetScenario();
     addScreen('Back Bar', { proto: 2 });
 
     await openSheet();
@@ -84,7 +61,7 @@ describe('the checklist', () => {
   });
 
   test('names what a basic player cannot show', async () => {
-    const { addScreen, openSheet } = await createScenario({ orientation: 'portrait' });
+    const { addScreen, openSheet } = await createPublishSheetScenario({ orientation: 'portrait' });
     addScreen('Front Bar', { hasExtendedMenu: false });
 
     await openSheet();
@@ -93,7 +70,7 @@ describe('the checklist', () => {
   });
 
   test('preselects a screen whose last publish of the menu failed', async () => {
-    const { network, menuId, addScreen, openSheet } = await createScenario();
+    const { network, menuId, addScreen, openSheet } = await createPublishSheetScenario();
     addScreen('Front Bar');
     await network.publishMenu(menuId, [addScreen('Window', { isOn: false }).id]);
 
@@ -103,7 +80,7 @@ describe('the checklist', () => {
   });
 
   test('keeps a newly found TV in its position when publishing saves it', async () => {
-    const { addPlayer, openSheet } = await createScenario();
+    const { addPlayer, openSheet } = await createPublishSheetScenario();
     addPlayer({ name: 'First TV' });
     addPlayer({ name: 'Second TV' }).holdRequests('/menu');
     await openSheet();
@@ -117,7 +94,7 @@ describe('the checklist', () => {
 
 describe('when publishing is not possible', () => {
   test('without Wi-Fi, Publish is disabled', async () => {
-    const { services, addScreen, openSheet } = await createScenario();
+    const { services, addScreen, openSheet } = await createPublishSheetScenario();
     addScreen('Front Bar', { isOn: false });
     services.networkStatus.setState(CELLULAR_STATE);
 
@@ -127,7 +104,7 @@ describe('when publishing is not possible', () => {
   });
 
   test('without Wi-Fi, the banner opens the settings', async () => {
-    const { services, addScreen, openSheet } = await createScenario();
+    const { services, addScreen, openSheet } = await createPublishSheetScenario();
     addScreen('Front Bar', { isOn: false });
     services.networkStatus.setState(CELLULAR_STATE);
     await openSheet();
@@ -138,7 +115,7 @@ describe('when publishing is not possible', () => {
   });
 
   test('a denied local network permission links to the app’s settings', async () => {
-    const { services, openSheet } = await createScenario();
+    const { services, openSheet } = await createPublishSheetScenario();
     services.discovery.checkLocalNetworkAccess.mockResolvedValue('denied');
     await openSheet();
 
@@ -148,7 +125,7 @@ describe('when publishing is not possible', () => {
   });
 
   test('without screens, the sheet offers to find a TV', async () => {
-    const { openSheet } = await createScenario();
+    const { openSheet } = await createPublishSheetScenario();
 
     await openSheet();
 
@@ -157,7 +134,7 @@ describe('when publishing is not possible', () => {
   });
 
   test('an empty menu says what to add', async () => {
-    const { addScreen, openSheet } = await createScenario({ pages: [{ title: '', items: [] }] });
+    const { addScreen, openSheet } = await createPublishSheetScenario({ pages: [{ title: '', items: [] }] });
     addScreen('Front Bar');
 
     await openSheet();
@@ -168,7 +145,7 @@ describe('when publishing is not possible', () => {
 
 describe('sending', () => {
   test('a lone newly found TV goes live in one tap', async () => {
-    const { addPlayer, openSheet } = await createScenario();
+    const { addPlayer, openSheet } = await createPublishSheetScenario();
     const tv = addPlayer();
     await openSheet();
 
@@ -179,7 +156,7 @@ describe('sending', () => {
   });
 
   test('a successful publish triggers the success haptic', async () => {
-    const { services, addPlayer, openSheet } = await createScenario();
+    const { services, addPlayer, openSheet } = await createPublishSheetScenario();
     addPlayer();
     await openSheet();
 
@@ -189,7 +166,7 @@ describe('sending', () => {
   });
 
   test('a TV on the phone’s hotspot can be published to', async () => {
-    const { services, addScreen, openSheet } = await createScenario();
+    const { services, addScreen, openSheet } = await createPublishSheetScenario();
     const tv = addScreen('Truck', { isAdvertised: false });
     services.networkStatus.setState(CELLULAR_STATE);
 
@@ -199,7 +176,7 @@ describe('sending', () => {
   });
 
   test('new hours can be sent without the menu’s later edits', async () => {
-    const { library, network, menuId, addScreen, openSheet } = await createScenario();
+    const { library, network, menuId, addScreen, openSheet } = await createPublishSheetScenario();
     const tv = addScreen('Front Bar');
     await network.publishMenu(menuId, [tv.id]);
     library.renameMenu(menuId, 'Supper');
@@ -212,7 +189,7 @@ describe('sending', () => {
   });
 
   async function startStalledPublish() {
-    const scenario = await createScenario();
+    const scenario = await createPublishSheetScenario();
     await scenario.addPhoto();
     const tv = scenario.addScreen('Front Bar');
     const releaseRequests = tv.holdRequests('/images');
@@ -262,7 +239,7 @@ describe('sending', () => {
 
 describe('results', () => {
   async function publishWithOneTvOff() {
-    const scenario = await createScenario();
+    const scenario = await createPublishSheetScenario();
     const frontBar = scenario.addScreen('Front Bar');
     const garden = scenario.addScreen('Beer Garden', { isOn: false });
     await scenario.openSheet({ screenId: frontBar.id });
@@ -296,7 +273,7 @@ describe('results', () => {
   });
 
   test('a missing photo is named by its item', async () => {
-    const { library, services, addPhoto, addScreen, openSheet } = await createScenario();
+    const { library, services, addPhoto, addScreen, openSheet } = await createPublishSheetScenario();
     await services.fileSystem.deletePath(library.getImagePath(await addPhoto()));
 
     await openSheet({ screenId: addScreen('Front Bar').id, autoStart: 'menu' });
@@ -305,7 +282,7 @@ describe('results', () => {
   });
 
   test('a lost reply does not claim that the TV kept its menu', async () => {
-    const { addScreen, openSheet } = await createScenario();
+    const { addScreen, openSheet } = await createPublishSheetScenario();
     const intercept = ({ path }) => (path === '/menu' ? Promise.reject(new Error('ECONNRESET')) : undefined);
 
     await openSheet({ screenId: addScreen('Front Bar', { intercept }).id, autoStart: 'menu' });
