@@ -11,11 +11,11 @@ const MAX_GLASS_BLUR = 0.04;
 
 /** Returns `scene`, drawn with the painter that `wrapPainter` returns. */
 function wrapScene(scene, wrapPainter) {
-  function compose(tools) {
+  function composeScene(tools) {
     const composition = scene.compose(tools);
     return { ...composition, draw: painter => composition.draw(wrapPainter(painter)) };
   }
-  return { ...scene, compose };
+  return { ...scene, compose: composeScene };
 }
 
 /** Draws everything but the letters, so what lies behind them shows: texture, photo, scrim and glow. */

@@ -15,7 +15,7 @@ export function createPlaybackScene(
   state: PlaybackState,
   timeMs: number,
 ): Scene {
-  const words = getBoardWords(locale);
+  const boardWords = getBoardWords(locale);
   switch (state.kind) {
     case 'menu': {
       const slide = slides[state.slideIndex];
@@ -26,13 +26,13 @@ export function createPlaybackScene(
     case 'closed': {
       const detail = state.nextOpening ? formatDayAndTime(state.nextOpening, timeMs, locale) : '';
       return createMessageScene(
-        { title: words.closed, caption: detail && words.openAgain, detail },
+        { title: boardWords.closed, caption: detail && boardWords.openAgain, detail },
         menu,
         locale,
       );
     }
     case 'upcoming': {
-      const title = menu.pages[state.pageIndex]?.title || words.menu;
+      const title = menu.pages[state.pageIndex]?.title || boardWords.menu;
       const detail = formatStartTime(state.startTime, timeMs, locale);
       return createMessageScene({ title, caption: '', detail }, menu, locale);
     }

@@ -15,7 +15,7 @@ interface ReviewItemRowProps {
 
 export function ReviewItemRow({ item, priceFormat }: ReviewItemRowProps): ReactElement {
   const styles = useStyles();
-  const words = getBoardWords('en');
+  const boardWords = getBoardWords('en');
   const priceText = (item.sizes.length > 0 ? item.sizes : [item])
     .map(({ priceCents }) => (priceCents === null ? 'No price' : formatPrice(priceCents, priceFormat)))
     .join(' / ');
@@ -24,8 +24,8 @@ export function ReviewItemRow({ item, priceFormat }: ReviewItemRowProps): ReactE
     : '';
   const details = [
     item.description,
-    ...item.tags.map(tag => words.tags[tag]),
-    item.soldOut ? words.soldOut : '',
+    ...item.tags.map(tag => boardWords.tags[tag]),
+    item.soldOut ? boardWords.soldOut : '',
   ]
     .filter(text => text !== '')
     .join(' · ');
