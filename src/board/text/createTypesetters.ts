@@ -11,7 +11,7 @@ import { getDisplayText, REFERENCE_SIZE } from './createTextStyle';
 import { getFontKey } from './getFontKey';
 
 /** The strings of the largest menu in two styles. */
-const MAX_SHAPED_TEXT_COUNT = 2500;
+export const MAX_SHAPED_TEXT_COUNT = 2500;
 
 const ALIGNED_SHARE = { left: 0, center: 0.5, right: 1 };
 
