@@ -38,7 +38,9 @@ function createComponentProject(platform) {
 
 module.exports = {
   // The first test of a file also pays for loading React Native's lazily required modules.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
+  // Each test file loads its own CanvasKit, and one process that runs them all would exhaust its heap.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       displayName: 'logic',

@@ -1,6 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/react-native-skia/jestSetup';
 
+/** react-native-draggable-flatlist causes these on every render of a row. Other warnings are printed. */
+const LIBRARY_WARNINGS = /Dependencies should only be used on the web|InteractionManager has been deprecated/;
+const printWarning = console.warn;
+console.warn = (message, ...args) => LIBRARY_WARNINGS.test(message) || printWarning(message, ...args);
+
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
 jest.mock(
