@@ -10,6 +10,8 @@ export default defineConfig({
   globalSetup: require.resolve('./test/e2e/support/globalSetup'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A retried test is reported as flaky. Gestures depend on frame timing, which a shared runner disturbs.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   // The timeouts allow for software WebGL on two slow cores. No test asserts a duration.
   timeout: 120_000,

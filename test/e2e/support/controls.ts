@@ -2,6 +2,7 @@ import type { FileChooser, Locator, Page } from '@playwright/test';
 
 const LONG_PRESS_MS = 700;
 const DRAG_STEP_COUNT = 12;
+const SETTLE_FRAME_COUNT = 3;
 
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -39,4 +40,8 @@ export async function startDrag(
   await page.waitForTimeout(LONG_PRESS_MS);
   const [x, y] = [box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y];
   await page.mouse.move(x, y, { steps: DRAG_STEP_COUNT });
+  // A list computes the drop index in animation frames. A person releases after seeing the result.
+  for (let frameIndex = 0; frameIndex < SETTLE_FRAME_COUNT; frameIndex++) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
 }
