@@ -4,11 +4,17 @@
  */
 export function skipSelectAfterTyping(): void {
   const { select } = HTMLInputElement.prototype;
-  let editedInput: EventTarget | null = null;
+  let selectState: 'pending' | 'overtaken' | 'done' = 'done';
 
-  document.addEventListener('focusin', () => (editedInput = null), { capture: true });
-  document.addEventListener('input', event => (editedInput = event.target), { capture: true });
+  function handleInput(): void {
+    if (selectState === 'pending') selectState = 'overtaken';
+  }
+
+  document.addEventListener('focusin', () => (selectState = 'pending'), { capture: true });
+  document.addEventListener('input', handleInput, { capture: true });
+  // Only the first call after a focus can be the timer's.
   HTMLInputElement.prototype.select = function (this: HTMLInputElement) {
-    if (this !== editedInput) select.call(this);
+    if (selectState !== 'overtaken') select.call(this);
+    selectState = 'done';
   };
 }
