@@ -1,7 +1,6 @@
 import type { StoredImage } from '../domain/image';
 import type { MenuDocument } from '../domain/menuDocument';
 import type { PublishJob } from '../domain/publishJob';
-import type { Schedule } from '../domain/schedule';
 import { createDefaultDisplaySettings, type DisplaySettings, type Screen } from '../domain/screen';
 import type { Settings } from '../domain/settings';
 import type { PublishedSnapshot } from '../protocol/publishedSnapshot';
@@ -15,8 +14,6 @@ export interface Queries {
   getImage(imageId: string): StoredImage | undefined;
   getScreen(screenId: string): Screen | undefined;
   listScreens(): Screen[];
-  /** Undefined until the owner sets opening hours or a time zone. */
-  getSchedule(screenId: string): Schedule | undefined;
   /** Returns a new object on each call. A screen without a schedule is always open in `defaultTimezone`. */
   getDisplaySettings(screenId: string, defaultTimezone: string): DisplaySettings;
   getSnapshot(screenId: string): PublishedSnapshot | undefined;
@@ -34,7 +31,6 @@ export function createQueries({ database, history }: ActionDependencies): Querie
     getImage: images.getRow,
     getScreen: screens.getRow,
     listScreens: screens.listRows,
-    getSchedule: schedules.getRow,
     getDisplaySettings(screenId, defaultTimezone) {
       const defaults = createDefaultDisplaySettings(defaultTimezone);
       const { days, timezone } = schedules.getRow(screenId) ?? defaults.schedule;

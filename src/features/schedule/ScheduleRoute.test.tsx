@@ -11,7 +11,7 @@ async function renderSchedule(arrange = _app => {}) {
   app.library.setSchedule(app.tv.id, { days: WEEK, timezone: 'Europe/London' });
   arrange(app);
   await app.renderRoute('Schedule', { screenId: app.tv.id });
-  return { ...app, getSchedule: () => app.library.getSchedule(app.tv.id) };
+  return { ...app, getSchedule: () => app.library.exportData().schedules.find(row => row.id === app.tv.id) };
 }
 
 function adjustWheel(name, stepCount) {
