@@ -1,6 +1,7 @@
-/** Writes the licence list of Settings from the packages in the release bundles. Run `npm run bundle` first. */
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+/** Writes the licence list of Settings from the bundled packages and the native libraries. Run `npm run bundle` first. */
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dependencies } from '../package.json';
+import { NATIVE_LIBRARIES, type NativeLibrary } from './licenses/nativeLibraries';
 
 const OUTPUT_PATH = 'src/features/settings/licenses.json';
 const SOURCE_MAP_PATHS = ['ios', 'android'].map(platform => `output/bundles/${platform}/index.js.map`);
@@ -10,8 +11,8 @@ const FONT_SCOPE = '@expo-google-fonts';
 /** The sources of assets/fonts, which the native projects link and Metro never sees. */
 const LINKED_FONT_PACKAGES = [`${FONT_SCOPE}/figtree`, `${FONT_SCOPE}/young-serif`];
 
-/** The packages of Skia's native binaries have no licence file. CanvasKit, which is built from Skia, has it. */
-const SKIA_LICENSE_PATH = 'node_modules/canvaskit-wasm/LICENSE';
+/** Holds `<spdxId>.txt` for each licence that requires its terms to ship with a binary. */
+const TERMS_DIRECTORY = 'scripts/licenses/terms';
 
 interface License {
   name: string;
@@ -31,7 +32,17 @@ function listShippedDirectories(): string[] {
   return [...new Set([...bundledDirectories, ...namedDirectories])];
 }
 
-function readLicense(directory: string): License {
+function readTerms(spdxId: string): string {
+  const path = `${TERMS_DIRECTORY}/${spdxId}.txt`;
+  return existsSync(path) ? readText(path) : '';
+}
+
+function createNativeLicense({ name, spdxId, notice }: NativeLibrary): License {
+  const text = `${notice}\n\nUsed under the ${spdxId} licence.\n\n${readTerms(spdxId)}`;
+  return { name, kind: 'library', spdxId, text };
+}
+
+function readPackageLicense(directory: string): License {
   const { name, license }: { name: string; license: string } = JSON.parse(
     readText(`${directory}/package.json`),
   );
@@ -44,7 +55,7 @@ function readLicense(directory: string): License {
     .map(fileName => readText(`${directory}/${fileName}`))
     .join('\n\n');
   const statement = `The authors of ${name} publish it under the ${license} licence, with no licence file.`;
-  return { name, kind: 'library', spdxId: license, text: text || statement };
+  return { name, kind: 'library', spdxId: license, text: text || `${statement}\n\n${readTerms(license)}` };
 }
 
 /** Joins hard-wrapped lines and drops rules and comment markers, so that the text wraps on a phone. */
@@ -57,15 +68,11 @@ function splitParagraphs(text: string): string[] {
     .filter(Boolean);
 }
 
-const skiaLicense: License = {
-  name: 'Skia',
-  kind: 'library',
-  spdxId: 'BSD-3-Clause',
-  text: readText(SKIA_LICENSE_PATH),
-};
-const licensesByName = new Map(
-  [skiaLicense, ...listShippedDirectories().map(readLicense)].map(license => [license.name, license]),
-);
+const shippedLicenses = [
+  ...NATIVE_LIBRARIES.map(createNativeLicense),
+  ...listShippedDirectories().map(readPackageLicense),
+];
+const licensesByName = new Map(shippedLicenses.map(license => [license.name, license]));
 const licenses = [...licensesByName.values()].sort((first, second) =>
   first.name.localeCompare(second.name, 'en'),
 );

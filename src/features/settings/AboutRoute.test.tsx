@@ -31,6 +31,7 @@ test('the TV set-up page leads to the Screens tab', async () => {
 test.each([
   ['Young Serif, OFL-1.1', /The Young Serif Project Authors/],
   ['luxon, MIT', /Permission is hereby granted/],
+  ['Folly, Apache-2.0', /Grant of Copyright License/],
 ])('the licence of "%s" shows its text', async (name, expectedText) => {
   await pressButton('Open-source licences');
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { dependencies } from '../../../package.json';
+import { NATIVE_LIBRARIES } from '../../../scripts/licenses/nativeLibraries';
 import licenses from './licenses.json';
 
 const names = licenses.entries.map(entry => entry.name);
@@ -16,6 +17,10 @@ test('every dependency is listed; if not, run scripts/writeLicenses.ts', () => {
     .filter(name => !names.includes(name));
 
   expect(missingNames).toEqual([]);
+});
+
+test('every native library is listed; if not, run scripts/writeLicenses.ts', () => {
+  expect(names).toEqual(expect.arrayContaining(NATIVE_LIBRARIES.map(library => library.name)));
 });
 
 test.each(['Figtree', 'Young Serif'])('the interface font %s is listed', name => {
