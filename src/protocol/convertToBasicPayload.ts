@@ -1,4 +1,4 @@
-import { getBoardWords } from '../domain/boardWords/getBoardWords';
+import { getBoardStrings } from '../domain/boardStrings/getBoardStrings';
 import { isPageEmpty } from '../domain/menuDocument';
 import { MAX_DESCRIPTION_LENGTH } from '../domain/menuItem';
 import { countCodePoints, isWithinLength } from '../domain/text';
@@ -18,7 +18,7 @@ function joinParts(parts: (string | null)[], separator: string): string {
 /** Returns the item's sizes and tags as text: "Small $3 · Large $4 · Contains nuts". */
 function formatSizesAndTags(item: PayloadItem, locale: string): string {
   const sizes = item.sizes.map(size => joinParts([size.label, size.priceText], ' '));
-  const tags = item.tags.map(tag => getBoardWords(locale).tags[tag]);
+  const tags = item.tags.map(tag => getBoardStrings(locale).tags[tag]);
   return joinParts([...sizes, ...tags], SEPARATOR);
 }
 

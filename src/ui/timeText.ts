@@ -1,10 +1,10 @@
 import { DateTime } from 'luxon';
-import { getBoardWords } from '../domain/boardWords/getBoardWords';
+import { getBoardStrings } from '../domain/boardStrings/getBoardStrings';
 import { MINUTES_PER_HOUR, parseTimeOfDay } from '../domain/weekTime';
 
 // Hermes lacks Intl.RelativeTimeFormat, and returns wrong month and weekday names on iOS.
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
-const WEEKDAY_NAMES = getBoardWords('en').weekdays;
+const WEEKDAY_NAMES = getBoardStrings('en').weekdays;
 
 export const HOURS_PER_HALF_DAY = 12;
 

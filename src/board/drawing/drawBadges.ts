@@ -1,7 +1,7 @@
 import { getCenter, insetRect, type Rect } from '../layout/geometry';
 import type { SoldOutBadge, TagBadge } from '../layout/SlideLayout';
 import { TAG_LETTERS } from '../layout/tagBadges';
-import { placeTextByMiddle, wrapText } from '../layout/textBlock';
+import { positionTextByMiddle, wrapText } from '../layout/textBlock';
 import type { FontSpec } from '../layout/TextMeasurer';
 import type { BoardStyle } from '../styles/BoardStyle';
 import { BASE_FONT_ASSET } from '../text/createFontLibrary';
@@ -42,7 +42,7 @@ export function drawTagBadge(painter: Painter, badge: TagBadge, style: BoardStyl
     TAG_LETTER_SIZE * badge.height,
   );
   drawOutline(painter, badge, style.colors.tag, style.tagRadius);
-  painter.drawText(placeTextByMiddle(letters, 'caption', getCenter(badge), 'center'), {
+  painter.drawText(positionTextByMiddle(letters, 'caption', getCenter(badge), 'center'), {
     color: style.colors.tag,
   });
 }

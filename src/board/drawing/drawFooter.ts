@@ -1,6 +1,6 @@
 import { FOOTER_FONT_SIZE } from '../layout/layoutFooter';
 import type { FooterLayout } from '../layout/SlideLayout';
-import { placeTextByMiddle, wrapText } from '../layout/textBlock';
+import { positionTextByMiddle, wrapText } from '../layout/textBlock';
 import type { BoardStyle } from '../styles/BoardStyle';
 import { drawTagBadge } from './drawBadges';
 import type { Painter } from './Painter';
@@ -27,7 +27,7 @@ function drawPageMarks(
       painter.measurer.shapeText(`${index + 1} / ${count}`, style.fonts.legend),
       FOOTER_FONT_SIZE,
     );
-    painter.drawText(placeTextByMiddle(counter, 'caption', anchor, 'right'), {
+    painter.drawText(positionTextByMiddle(counter, 'caption', anchor, 'right'), {
       color: style.colors.description,
     });
     return;

@@ -10,7 +10,7 @@ const STRIKE_THICKNESS = 0.045;
 const STRIKE_OVERHANG = 0.08;
 const STRIKE_DROP = 0.06;
 
-function colorItemTexts(item: ItemLayout, { colors }: BoardStyle): ColoredText[] {
+function listColoredTexts(item: ItemLayout, { colors }: BoardStyle): ColoredText[] {
   return item.texts.map(text => {
     if (text.role === 'price') return { text, color: colors.price };
     return { text, color: text.role === 'name' && !item.soldOutBadge ? colors.name : colors.description };
@@ -19,7 +19,7 @@ function colorItemTexts(item: ItemLayout, { colors }: BoardStyle): ColoredText[]
 
 /** Returns the texts that glow. A sold-out item does not. */
 export function listGlowingTexts(items: ItemLayout[], style: BoardStyle): ColoredText[] {
-  return items.filter(item => !item.soldOutBadge).flatMap(item => colorItemTexts(item, style));
+  return items.filter(item => !item.soldOutBadge).flatMap(item => listColoredTexts(item, style));
 }
 
 /** Draws the dots as one dashed line whose dashes are all round caps. */
@@ -28,7 +28,7 @@ function drawDots(painter: Painter, { x, y, width, pitch, radius }: DotRun, colo
   painter.drawLine({ x, y }, end, { color, strokeWidth: 2 * radius, hasRoundCaps: true, dash: [0, pitch] });
 }
 
-function strikeThrough(painter: Painter, name: TextBox, color: string): void {
+function drawStrikethrough(painter: Painter, name: TextBox, color: string): void {
   const { fontSize } = name;
   name.breaks.lines.forEach((_line, lineIndex) => {
     const line = getLineBounds(name, lineIndex);
@@ -41,9 +41,9 @@ function strikeThrough(painter: Painter, name: TextBox, color: string): void {
 /** Draws an item's sharp text, badges, dots and rules. */
 export function drawItem(painter: Painter, item: ItemLayout, style: BoardStyle): void {
   const { colors } = style;
-  for (const { text, color } of colorItemTexts(item, style)) {
+  for (const { text, color } of listColoredTexts(item, style)) {
     painter.drawText(text, { color });
-    if (item.soldOutBadge && text.role === 'name') strikeThrough(painter, text, colors.alert);
+    if (item.soldOutBadge && text.role === 'name') drawStrikethrough(painter, text, colors.alert);
   }
   for (const badge of item.tags) drawTagBadge(painter, badge, style);
   for (const rule of item.rules) painter.drawRect(rule, { color: colors.leader });

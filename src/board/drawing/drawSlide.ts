@@ -9,7 +9,7 @@ import type {
   ListSlideLayout,
   SlideLayout,
 } from '../layout/SlideLayout';
-import type { BoardStyle, Stage } from '../styles/BoardStyle';
+import type { BoardStyle, StyleContext } from '../styles/BoardStyle';
 import { drawBackdrop, drawPanelShadow, drawTextureCenter } from './drawBackdrop';
 import { drawFooter, type SlidePosition } from './drawFooter';
 import { drawItem, listGlowingTexts } from './drawItems';
@@ -83,12 +83,12 @@ function drawListSlide(painter: Painter, slide: ListSlideLayout, appearance: Sli
   const glow =
     appearance.glow * (backdrop.kind !== 'texture' && style.tone === 'dark' ? DARK_PHOTO_GLOW_FACTOR : 1);
   const surface = backdrop.kind === 'panel' ? backdrop.panel : board;
-  const stage: Stage = { board, surface, box, backdrop: backdrop.kind, glow, titleScale, title };
+  const context: StyleContext = { board, surface, box, backdrop: backdrop.kind, glow, titleScale, title };
   const items = listSlideItems(slide);
-  style.drawFrame(painter, stage);
-  if (title) style.drawTitle(painter, title, stage);
+  style.drawFrame(painter, context);
+  if (title) style.drawTitle(painter, title, context);
   if (list) {
-    style.drawDividers(painter, list, footer, stage);
+    style.drawDividers(painter, list, footer, context);
     drawDishPhotos(painter, items, list, style);
     drawItemGlow(painter, items, list.area, list.nameSize, { ...appearance, glow });
     style.drawTextLayer(painter, insetRect(list.area, -INK_MARGIN), () => {

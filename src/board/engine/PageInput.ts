@@ -1,4 +1,4 @@
-import { getBoardWords } from '../../domain/boardWords/getBoardWords';
+import { getBoardStrings } from '../../domain/boardStrings/getBoardStrings';
 import type { MenuAppearance } from '../../domain/menu';
 import { getPageContent, type PageContent } from '../layout/PageContent';
 import { listStyleFonts } from '../styles/listStyleFonts';
@@ -25,7 +25,7 @@ export function createPageInput(
   const { styleId, textScale, orientation } = appearance;
   const serializedPage = serializedPages.get(page) ?? JSON.stringify(getPageContent(page));
   serializedPages.set(page, serializedPage);
-  const { soldOut, tags } = getBoardWords(locale);
+  const { soldOut, tags } = getBoardStrings(locale);
   const text = [serializedPage, soldOut, ...Object.values(tags)].join(' ');
   return {
     content: page,

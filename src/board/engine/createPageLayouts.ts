@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { getBoardWords } from '../../domain/boardWords/getBoardWords';
+import { getBoardStrings } from '../../domain/boardStrings/getBoardStrings';
 import { layoutPage } from '../layout/layoutPage';
 import type { SlideLayout } from '../layout/SlideLayout';
 import type { TextMeasurer } from '../layout/TextMeasurer';
@@ -25,7 +25,7 @@ export function createPageLayouts(getMeasurer: (locale: string) => TextMeasurer)
         style: getBoardStyle(styleId),
         orientation,
         textScale,
-        words: getBoardWords(locale),
+        strings: getBoardStrings(locale),
         measurer: getMeasurer(locale),
       };
       const slides = layouts.get(key) ?? layoutPage(content, context);

@@ -1,4 +1,4 @@
-import type { BoardWords } from '../../domain/boardWords/BoardWords';
+import type { BoardStrings } from '../../domain/boardStrings/BoardStrings';
 import type { Orientation } from '../../domain/menu';
 import type { LayoutStyle } from './LayoutStyle';
 import type { TextMeasurer } from './TextMeasurer';
@@ -8,6 +8,6 @@ export interface LayoutContext {
   style: LayoutStyle;
   orientation: Orientation;
   textScale: number;
-  words: BoardWords;
+  strings: BoardStrings;
   measurer: TextMeasurer;
 }

@@ -1,7 +1,7 @@
 import type { Rect } from './geometry';
 import type { FontSpec } from './TextMeasurer';
 
-/** Where an item's price stands: after the name, before it, or centered together with it. */
+/** The position of an item's price: after the name, before it, or centered together with it. */
 export type ItemArrangement = 'priceLast' | 'priceFirst' | 'centered';
 
 /** A font whose size is `sizeRatio` (default 1) times the size that the layout chooses for its role. */

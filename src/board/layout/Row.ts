@@ -1,10 +1,10 @@
 import type { Rect } from './geometry';
-import type { ItemPlan } from './planItem';
+import type { MeasuredItem } from './measureItem';
 import type { RowSpec } from './RowSpec';
 
-/** An item's plan with the rectangle that its text fills. */
+/** A measured item with the rectangle that its text fills. */
 export interface Row {
-  plan: ItemPlan;
+  measuredItem: MeasuredItem;
   spec: RowSpec;
   frame: Rect;
 }

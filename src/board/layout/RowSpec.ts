@@ -38,7 +38,11 @@ export interface RowSpec {
 }
 
 /** Returns the spec of an item that stands alone, with no photo beside it and no columns to align to. */
-export function createLoneRowSpec(arrangement: ItemArrangement, sizes: TextSizes, width: number): RowSpec {
+export function createStandaloneRowSpec(
+  arrangement: ItemArrangement,
+  sizes: TextSizes,
+  width: number,
+): RowSpec {
   return {
     arrangement,
     sizes,

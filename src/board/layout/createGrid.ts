@@ -135,7 +135,7 @@ export function createGrid(list: ShapedList, choice: GridChoice): Grid {
 }
 
 /** True if the photos and price columns leave the names a usable width. */
-export function hasRoomForNames({ row, nameSize }: Grid): boolean {
+export function hasSpaceForNames({ row, nameSize }: Grid): boolean {
   const photoWidth = row.photoSize > 0 ? row.photoSize + PHOTO_GAP * nameSize : 0;
   const pricesWidth = row.priceColumns ? row.priceColumns.width + NAME_TO_PRICE_GAP * nameSize : 0;
   return row.width - photoWidth - pricesWidth >= MIN_NAME_WIDTH * nameSize;

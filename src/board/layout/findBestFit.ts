@@ -1,13 +1,13 @@
 import { isNarrowBox } from './boardGeometry';
-import { createGrid, hasRoomForNames, type Grid } from './createGrid';
-import { planItem, type ItemPlan } from './planItem';
-import { scoreGrid, scoreTidiness } from './scoreFit';
+import { createGrid, hasSpaceForNames, type Grid } from './createGrid';
+import { measureItem, type MeasuredItem } from './measureItem';
+import { scoreGrid, scoreMeasuredItems } from './scoreFit';
 import type { ShapedList } from './shapeList';
 
 const MIN_MULTI_COLUMN_ITEM_COUNT = 4;
 
 /** A range of name sizes that goes with one header size. */
-export interface Tier {
+export interface SizeTier {
   titleScale: number;
   minNameSize: number;
   maxNameSize: number;
@@ -23,7 +23,7 @@ export interface FitLimits {
 export interface ListFit {
   list: ShapedList;
   grid: Grid;
-  plans: ItemPlan[];
+  measuredItems: MeasuredItem[];
 }
 
 interface ScoredFit extends ListFit {
@@ -31,7 +31,7 @@ interface ScoredFit extends ListFit {
 }
 
 /** A quick test that rejects most grids without wrapping any text. */
-function hasRoomWithoutWrapping(list: ShapedList, grid: Grid): boolean {
+function hasSpaceWithoutWrapping(list: ShapedList, grid: Grid): boolean {
   const { name, description } = grid.row.sizes;
   const totalColumnCount = grid.columnCount * grid.slideCount;
   const textHeight = list.unwrappedNamesHeight * name + list.unwrappedDescriptionsHeight * description;
@@ -40,23 +40,23 @@ function hasRoomWithoutWrapping(list: ShapedList, grid: Grid): boolean {
   );
 }
 
-/** Fills the columns in order. Returns null as soon as an item finds no room. */
-function tryGrid(list: ShapedList, grid: Grid): ListFit | null {
-  if (!hasRoomForNames(grid) || !hasRoomWithoutWrapping(list, grid)) return null;
-  const plans: ItemPlan[] = [];
+/** Fills the columns in order. Returns null as soon as an item does not fit. */
+function fillGrid(list: ShapedList, grid: Grid): ListFit | null {
+  if (!hasSpaceForNames(grid) || !hasSpaceWithoutWrapping(list, grid)) return null;
+  const measuredItems: MeasuredItem[] = [];
   let emptyColumnCount = grid.columnCount * grid.slideCount - 1;
   let top = 0;
   for (const item of list.items) {
-    const plan = planItem(item, grid.row);
-    if (top + plan.height > grid.columnHeight) {
-      if (emptyColumnCount === 0 || plan.height > grid.columnHeight) return null;
+    const measuredItem = measureItem(item, grid.row);
+    if (top + measuredItem.height > grid.columnHeight) {
+      if (emptyColumnCount === 0 || measuredItem.height > grid.columnHeight) return null;
       emptyColumnCount--;
       top = 0;
     }
-    top += plan.height + grid.minGap;
-    plans.push(plan);
+    top += measuredItem.height + grid.minGap;
+    measuredItems.push(measuredItem);
   }
-  return { list, grid, plans };
+  return { list, grid, measuredItems };
 }
 
 /** Returns the column counts that leave no column empty, and no slide with a few items spread thin. */
@@ -82,32 +82,32 @@ function findLargestSize(min: number, max: number, isFitting: (size: number) => 
   return fittingSize;
 }
 
-/** Returns the best fit of one tier and column count, if it scores above `scoreToBeat`. */
-function searchSizes(
+/** Returns the best fit of one tier and column count, if it scores above `minScore`. */
+function findBestNameSize(
   list: ShapedList,
-  tier: Tier,
+  tier: SizeTier,
   { columnCount, slideCount }: Pick<Grid, 'columnCount' | 'slideCount'>,
-  scoreToBeat: number,
+  minScore: number,
 ): ScoredFit | null {
   const { titleScale, gapRatio, weight } = tier;
   const getGrid = (nameSize: number): Grid =>
     createGrid(list, { titleScale, gapRatio, nameSize, columnCount, slideCount });
   const scorePerPixel = (weight * scoreGrid(list, getGrid(tier.maxNameSize))) / tier.maxNameSize;
-  const minSize = Math.max(tier.minNameSize, Math.ceil(scoreToBeat / scorePerPixel));
+  const minSize = Math.max(tier.minNameSize, Math.ceil(minScore / scorePerPixel));
   if (minSize > tier.maxNameSize) return null;
   const largestSize = findLargestSize(
     minSize,
     tier.maxNameSize,
-    size => tryGrid(list, getGrid(size)) !== null,
+    size => fillGrid(list, getGrid(size)) !== null,
   );
   if (largestSize === null) return null;
 
-  // A smaller size can score higher because fewer lines wrap, until even a perfectly tidy one cannot.
+  // A smaller size can score higher because fewer lines wrap, until even one without wrapping cannot.
   let best: ScoredFit | null = null;
-  let bestScore = scoreToBeat;
+  let bestScore = minScore;
   for (let size = largestSize; size >= minSize && size * scorePerPixel > bestScore; size--) {
-    const fit = tryGrid(list, getGrid(size));
-    const score = fit ? size * scorePerPixel * scoreTidiness(fit.plans, fit.grid) : 0;
+    const fit = fillGrid(list, getGrid(size));
+    const score = fit ? size * scorePerPixel * scoreMeasuredItems(fit.measuredItems, fit.grid) : 0;
     if (fit && score > bestScore) {
       best = { ...fit, score };
       bestScore = score;
@@ -119,7 +119,7 @@ function searchSizes(
 /** Returns the highest-scoring fit on the fewest slides, up to `maxSlideCount`. */
 export function findBestFit(
   list: ShapedList,
-  tiers: Tier[],
+  tiers: SizeTier[],
   { maxSlideCount, maxColumnCount = Infinity }: FitLimits,
 ): ListFit | null {
   for (let slideCount = 1; slideCount <= maxSlideCount; slideCount++) {
@@ -128,7 +128,7 @@ export function findBestFit(
     let bestScore = 0;
     for (const tier of tiers) {
       for (const columnCount of columnCounts) {
-        const fit = searchSizes(list, tier, { columnCount, slideCount }, bestScore);
+        const fit = findBestNameSize(list, tier, { columnCount, slideCount }, bestScore);
         if (!fit) continue;
         best = fit;
         bestScore = fit.score;

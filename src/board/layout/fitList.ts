@@ -1,10 +1,10 @@
 import { createGrid } from './createGrid';
-import { findBestFit, type FitLimits, type ListFit, type Tier } from './findBestFit';
+import { findBestFit, type FitLimits, type ListFit, type SizeTier } from './findBestFit';
 import { MIN_NAME_SIZE } from './getTextSizes';
-import { planItem } from './planItem';
+import { measureItem } from './measureItem';
 import { shapeList, type ShapedList } from './shapeList';
 
-const DENSE_TIER: Tier = {
+const DENSE_TIER: SizeTier = {
   titleScale: 0.62,
   minNameSize: MIN_NAME_SIZE,
   maxNameSize: 40,
@@ -12,7 +12,7 @@ const DENSE_TIER: Tier = {
   weight: 0.8,
 };
 
-const TIERS: Tier[] = [
+const TIERS: SizeTier[] = [
   { titleScale: 1, minNameSize: 38, maxNameSize: 84, gapRatio: 0.7, weight: 1 },
   { titleScale: 0.8, minNameSize: 33, maxNameSize: 58, gapRatio: 0.55, weight: 0.93 },
   DENSE_TIER,
@@ -32,8 +32,8 @@ function removePriceColumns({ page, box, context }: ShapedList): ShapedList {
   return shapeList(page, box, context, { shouldTryPriceColumns: false });
 }
 
-/** Writes the sizes out on a line if their columns leave the names no room. */
-function findFit(list: ShapedList, tiers: Tier[], limits: FitLimits): ListFit | null {
+/** Writes the sizes out on a line if their columns leave the names no space. */
+function findFit(list: ShapedList, tiers: SizeTier[], limits: FitLimits): ListFit | null {
   const fit = findBestFit(list, tiers, limits);
   return fit || list.priceLabels.length === 0 ? fit : findBestFit(removePriceColumns(list), tiers, limits);
 }
@@ -51,7 +51,7 @@ function enlargeText(list: ShapedList, { grid }: ListFit, maxSlideCount: number)
   const tier = { titleScale: grid.titleScale, gapRatio: DENSE_TIER.gapRatio, maxNameSize: target, weight: 1 };
   const minGrowth = MIN_GROWTH_SHARE * (target - grid.nameSize);
   let minNameSize = Math.round(Math.max(MIN_NAME_SIZE * textScale, grid.nameSize + minGrowth));
-  // A caller that limits the slides, such as the panel, would rather fail than get text that has not grown.
+  // A caller that limits the slides, such as the panel, gets null instead of text that has not grown.
   const isFallbackAllowed = maxSlideCount === list.items.length;
   do {
     const fit = findFit(list, [{ ...tier, minNameSize }], { maxSlideCount });
@@ -79,7 +79,8 @@ export function fitOversizedList(oversizedList: ShapedList): ListFit {
   const choice = { ...DENSE_TIER, columnCount: 1, slideCount: list.items.length };
   for (let nameSize = MIN_NAME_SIZE; ; nameSize--) {
     const grid = createGrid(setTextScale(list, nameSize / MIN_NAME_SIZE), { ...choice, nameSize });
-    const plans = list.items.map(item => planItem(item, grid.row));
-    if (nameSize === 1 || plans.every(plan => plan.height <= grid.columnHeight)) return { list, grid, plans };
+    const measuredItems = list.items.map(item => measureItem(item, grid.row));
+    if (nameSize === 1 || measuredItems.every(measuredItem => measuredItem.height <= grid.columnHeight))
+      return { list, grid, measuredItems };
   }
 }

@@ -9,7 +9,7 @@ const MIN_UNBROKEN_RATIO = 0.25;
 export function fitText(shaped: ShapedText, maxFontSize: number, bounds: Size): TextBlock {
   for (let fontSize = Math.round(maxFontSize); ; fontSize--) {
     const block = wrapText(shaped, fontSize, bounds.width);
-    const isWrappedWell = !block.breaks.hasBrokenWord || fontSize < MIN_UNBROKEN_RATIO * maxFontSize;
-    if ((block.height <= bounds.height && isWrappedWell) || fontSize <= 1) return balanceText(block, 0);
+    const hasAcceptableBreaks = !block.breaks.hasBrokenWord || fontSize < MIN_UNBROKEN_RATIO * maxFontSize;
+    if ((block.height <= bounds.height && hasAcceptableBreaks) || fontSize <= 1) return balanceText(block, 0);
   }
 }

@@ -1,8 +1,8 @@
 import { getBottom, type Rect } from './geometry';
 import { getTextSizes, MIN_NAME_SIZE } from './getTextSizes';
-import { placeItem } from './placeItem';
-import { planItem, type ItemPlan } from './planItem';
-import { createLoneRowSpec, type RowSpec } from './RowSpec';
+import { positionItem } from './positionItem';
+import { measureItem, type MeasuredItem } from './measureItem';
+import { createStandaloneRowSpec, type RowSpec } from './RowSpec';
 import { getListArea, type ShapedList } from './shapeList';
 import type { ColumnLayout, ListLayout } from './SlideLayout';
 
@@ -20,11 +20,11 @@ const PHOTO_TO_NAME_GAP = 0.6;
 
 interface CardFit {
   spec: RowSpec;
-  plans: ItemPlan[];
+  measuredItems: MeasuredItem[];
   textHeight: number;
 }
 
-function isSuitedToCards({ items, photoCount, context }: ShapedList): boolean {
+function isEligibleForCards({ items, photoCount, context }: ShapedList): boolean {
   const hasSizes = items.some(({ price }) => price.kind === 'cells' || price.kind === 'sizeLine');
   return (
     context.orientation === 'landscape' &&
@@ -38,23 +38,24 @@ function isSuitedToCards({ items, photoCount, context }: ShapedList): boolean {
 function fitCards({ items, context }: ShapedList, width: number, height: number): CardFit | null {
   const { textScale } = context;
   for (let size = Math.round(MAX_NAME_SIZE * textScale); size >= MIN_NAME_SIZE * textScale; size--) {
-    const spec = createLoneRowSpec('centered', getTextSizes(size, context), width);
-    const plans = items.map(item => planItem(item, spec));
-    const textHeight = Math.max(...plans.map(plan => plan.height));
+    const spec = createStandaloneRowSpec('centered', getTextSizes(size, context), width);
+    const measuredItems = items.map(item => measureItem(item, spec));
+    const textHeight = Math.max(...measuredItems.map(measuredItem => measuredItem.height));
     const shouldUnwrap =
-      size > MIN_UNWRAPPED_NAME_SIZE * textScale && plans.some(plan => plan.name.lineCount > 1);
+      size > MIN_UNWRAPPED_NAME_SIZE * textScale &&
+      measuredItems.some(measuredItem => measuredItem.name.lineCount > 1);
     if (textHeight <= MAX_TEXT_SHARE * textScale * height && !shouldUnwrap)
-      return { spec, plans, textHeight };
+      return { spec, measuredItems, textHeight };
   }
   return null;
 }
 
-function placeCard(plan: ItemPlan, { spec, textHeight }: CardFit, bounds: Rect): ColumnLayout {
+function positionCard(measuredItem: MeasuredItem, { spec, textHeight }: CardFit, bounds: Rect): ColumnLayout {
   const textTop = getBottom(bounds) - textHeight;
   // Giving every card the full text height puts the prices on one line.
-  const priceGap = textHeight - plan.height;
-  const item = placeItem(plan, spec, { x: bounds.x, y: textTop }, priceGap);
-  const { imageId } = plan.item;
+  const priceGap = textHeight - measuredItem.height;
+  const item = positionItem(measuredItem, spec, { x: bounds.x, y: textTop }, priceGap);
+  const { imageId } = measuredItem.item;
   const photoHeight = textTop - PHOTO_TO_NAME_GAP * spec.sizes.base - bounds.y;
   const photo = imageId ? { ...bounds, height: photoHeight, imageId } : null;
   return { bounds, priceLabels: [], items: [{ ...item, bounds, photo }], rowGaps: [] };
@@ -62,7 +63,7 @@ function placeCard(plan: ItemPlan, { spec, textHeight }: CardFit, bounds: Rect):
 
 /** Lays out up to three items as photos with text below. Returns null if the page does not suit cards. */
 export function layoutCards(list: ShapedList): ListLayout | null {
-  if (!isSuitedToCards(list)) return null;
+  if (!isEligibleForCards(list)) return null;
   const { items } = list;
   const area = getListArea(list, CARD_TITLE_SCALE);
   const guttersWidth = GUTTER * (items.length - 1);
@@ -71,9 +72,14 @@ export function layoutCards(list: ShapedList): ListLayout | null {
   if (!fit) return null;
 
   const left = area.x + (area.width - guttersWidth - width * items.length) / 2;
-  const columns = fit.plans.map((plan, index) => {
+  const columns = fit.measuredItems.map((measuredItem, index) => {
     const x = left + index * (width + GUTTER);
-    return placeCard(plan, fit, { x, y: area.y + TOP_MARGIN, width, height: area.height - TOP_MARGIN });
+    return positionCard(measuredItem, fit, {
+      x,
+      y: area.y + TOP_MARGIN,
+      width,
+      height: area.height - TOP_MARGIN,
+    });
   });
   return { kind: 'cards', nameSize: fit.spec.sizes.base, isCentered: true, area, columns, gutters: [] };
 }

@@ -5,7 +5,7 @@ import type { LayoutContext } from './LayoutContext';
 import { mirrorLegend } from './mirrorLayout';
 import type { FooterLayout, LegendEntry } from './SlideLayout';
 import { getBadgeWidth } from './tagBadges';
-import { placeText, wrapText, type TextBlock } from './textBlock';
+import { positionText, wrapText, type TextBlock } from './textBlock';
 import { isMostlyRightToLeft } from './textDirection';
 
 export const FOOTER_FONT_SIZE = 22;
@@ -40,10 +40,10 @@ function breakIntoLines(entries: MeasuredEntry[], maxWidth: number): MeasuredEnt
 
 /** Breaks the legend into at most two lines, shrinking its text if a language needs more or taller lines. */
 function fitLegend(tags: DietaryTag[], maxWidth: number, context: LayoutContext): MeasuredEntry[][] {
-  const { measurer, style, words } = context;
+  const { measurer, style, strings } = context;
   for (let fontSize = Math.round(FOOTER_FONT_SIZE * (style.fonts.legend.sizeRatio ?? 1)); ; fontSize--) {
     const entries = tags.map(tag => {
-      const label = wrapText(measurer.shapeText(words.tags[tag], style.fonts.legend), fontSize);
+      const label = wrapText(measurer.shapeText(strings.tags[tag], style.fonts.legend), fontSize);
       return { tag, label, width: getBadgeWidth(tag, BADGE_HEIGHT) + BADGE_TO_LABEL_GAP + label.width };
     });
     const lines = breakIntoLines(entries, maxWidth);
@@ -53,14 +53,14 @@ function fitLegend(tags: DietaryTag[], maxWidth: number, context: LayoutContext)
 }
 
 /** `start` is the left end of the line's middle. */
-function placeLine(entries: MeasuredEntry[], start: Point): LegendEntry[] {
+function positionLine(entries: MeasuredEntry[], start: Point): LegendEntry[] {
   let x = start.x;
   return entries.map(({ tag, label, width }) => {
     const badgeWidth = getBadgeWidth(tag, BADGE_HEIGHT);
     const badge = { tag, x, y: start.y - BADGE_HEIGHT / 2, width: badgeWidth, height: BADGE_HEIGHT };
     x += width + ENTRY_GAP;
     const anchor = { x: getRight(badge) + BADGE_TO_LABEL_GAP, y: start.y - label.height / 2 };
-    return { badge, label: placeText(label, 'caption', anchor) };
+    return { badge, label: positionText(label, 'caption', anchor) };
   });
 }
 
@@ -76,7 +76,7 @@ export function layoutFooter(tags: DietaryTag[], bounds: Rect, context: LayoutCo
   const legend = lines.flatMap((entries, lineIndex) => {
     const width = measureLine(entries);
     const x = bounds.x + (isCentered ? (bounds.width - width) / 2 : 0);
-    const line = placeLine(entries, { x, y: centerY - LINE_PITCH * (lines.length - 1 - lineIndex) });
+    const line = positionLine(entries, { x, y: centerY - LINE_PITCH * (lines.length - 1 - lineIndex) });
     return isMostlyRightToLeft(line.map(entry => entry.label.text))
       ? mirrorLegend(line, x + width / 2)
       : line;

@@ -4,9 +4,9 @@ import { getTextSizes } from './getTextSizes';
 import type { LayoutContext } from './LayoutContext';
 import { mirrorItem, mirrorRect } from './mirrorLayout';
 import type { ItemContent } from './PageContent';
-import { placeItem } from './placeItem';
-import { planItem, type ItemPlan } from './planItem';
-import { createLoneRowSpec, type RowSpec } from './RowSpec';
+import { positionItem } from './positionItem';
+import { measureItem, type MeasuredItem } from './measureItem';
+import { createStandaloneRowSpec, type RowSpec } from './RowSpec';
 import { shapeItem, type ShapedItem } from './shapeItem';
 import type { FullScreenSlideLayout } from './SlideLayout';
 import { isRightToLeft } from './textDirection';
@@ -19,25 +19,31 @@ const PADDING = { x: 60, y: 54 };
 /** The share of the box's height that the text may take before it shrinks to show more of the photo. */
 const MAX_TEXT_SHARE = 0.55;
 
-/** Returns the width at which nothing wraps, with a name size of room to spare. */
+/** Returns the width at which nothing wraps, with a name size of space to spare. */
 function measureUnwrappedWidth(item: ShapedItem, spec: RowSpec): number {
-  const plan = planItem(item, spec);
-  const priceWidth = plan.textWidth - plan.nameWidth;
-  const headingWidth = plan.name.width + plan.tagsWidth + priceWidth;
-  const isWrapped = plan.name.lineCount > 1 || (plan.description?.lineCount ?? 1) > 1;
+  const measuredItem = measureItem(item, spec);
+  const priceWidth = measuredItem.textWidth - measuredItem.nameWidth;
+  const headingWidth = measuredItem.name.width + measuredItem.tagsWidth + priceWidth;
+  const isWrapped = measuredItem.name.lineCount > 1 || (measuredItem.description?.lineCount ?? 1) > 1;
   if (isWrapped) return Infinity;
-  return Math.max(headingWidth, plan.description?.width ?? 0, plan.price?.width ?? 0) + spec.sizes.base;
+  return (
+    Math.max(headingWidth, measuredItem.description?.width ?? 0, measuredItem.price?.width ?? 0) +
+    spec.sizes.base
+  );
 }
 
-function fitPlateText(item: ShapedItem, context: LayoutContext): { plan: ItemPlan; spec: RowSpec } {
+function fitPlateText(
+  item: ShapedItem,
+  context: LayoutContext,
+): { measuredItem: MeasuredItem; spec: RowSpec } {
   const box = TEXT_BOXES[context.orientation];
   const maxWidth = Math.min(MAX_TEXT_WIDTH, box.width - 2 * PADDING.x);
   for (let nameSize = Math.round(NAME_SIZE * context.textScale); ; nameSize--) {
-    const widestSpec = createLoneRowSpec('priceLast', getTextSizes(nameSize, context), maxWidth);
+    const widestSpec = createStandaloneRowSpec('priceLast', getTextSizes(nameSize, context), maxWidth);
     const width = clampNumber(measureUnwrappedWidth(item, widestSpec), MIN_TEXT_WIDTH, maxWidth);
     const spec = { ...widestSpec, width, hasLeaders: context.style.hasLeaders };
-    const plan = planItem(item, spec);
-    if (plan.height <= MAX_TEXT_SHARE * box.height || nameSize === 1) return { plan, spec };
+    const measuredItem = measureItem(item, spec);
+    if (measuredItem.height <= MAX_TEXT_SHARE * box.height || nameSize === 1) return { measuredItem, spec };
   }
 }
 
@@ -48,10 +54,10 @@ export function layoutFullScreenSlide(
   context: LayoutContext,
 ): FullScreenSlideLayout {
   const box = TEXT_BOXES[context.orientation];
-  const { plan, spec } = fitPlateText(shapeItem(content, itemIndex, [], context), context);
-  const height = plan.height + 2 * PADDING.y;
+  const { measuredItem, spec } = fitPlateText(shapeItem(content, itemIndex, [], context), context);
+  const height = measuredItem.height + 2 * PADDING.y;
   const plate = { x: box.x, y: getBottom(box) - height, width: spec.width + 2 * PADDING.x, height };
-  const item = placeItem(plan, spec, { x: plate.x + PADDING.x, y: plate.y + PADDING.y });
+  const item = positionItem(measuredItem, spec, { x: plate.x + PADDING.x, y: plate.y + PADDING.y });
   const slide = {
     kind: 'fullScreen',
     imageId: content.imageId,

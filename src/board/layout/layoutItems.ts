@@ -6,7 +6,7 @@ import { CARD_TITLE_SCALE, layoutCards } from './layoutCards';
 import type { LayoutContext } from './LayoutContext';
 import { narrowColumns } from './narrowColumns';
 import type { PageContent } from './PageContent';
-import { placeList } from './placeList';
+import { positionList } from './positionList';
 import { shapeList, type ShapedList } from './shapeList';
 import type { ListLayout } from './SlideLayout';
 
@@ -20,24 +20,24 @@ interface ItemsLayout {
   lists: ListLayout[];
 }
 
-function placeRows(fit: ListFit): ItemsLayout {
+function layoutRows(fit: ListFit): ItemsLayout {
   return {
     box: fit.list.box,
     isOnPanel: false,
     titleScale: fit.grid.titleScale,
-    lists: placeList(narrowColumns(fit)),
+    lists: positionList(narrowColumns(fit)),
   };
 }
 
 /** A short page with a background photo goes on a panel, which leaves the photo's subject in view. */
-function tryPanel(list: ShapedList): ItemsLayout | null {
+function tryLayoutPanel(list: ShapedList): ItemsLayout | null {
   const { orientation, textScale } = list.context;
   const fit = fitList({ ...list, box: PANEL_TEXT_BOXES[orientation] }, 1);
   if (!fit || fit.grid.nameSize < MIN_PANEL_NAME_SIZE * textScale) return null;
-  return { ...placeRows(fit), isOnPanel: true };
+  return { ...layoutRows(fit), isOnPanel: true };
 }
 
-function tryCards(list: ShapedList): ItemsLayout | null {
+function tryLayoutCards(list: ShapedList): ItemsLayout | null {
   const cards = layoutCards(list);
   return cards && { box: list.box, isOnPanel: false, titleScale: CARD_TITLE_SCALE, lists: [cards] };
 }
@@ -45,6 +45,6 @@ function tryCards(list: ShapedList): ItemsLayout | null {
 /** Lays out a page's items in the first form that suits them. The page must have an item. */
 export function layoutItems(page: PageContent, context: LayoutContext): ItemsLayout {
   const list = shapeList(page, TEXT_BOXES[context.orientation], context, { shouldTryPriceColumns: true });
-  const featuredLayout = page.backgroundImageId ? tryPanel(list) : tryCards(list);
-  return featuredLayout ?? placeRows(fitList(list, page.items.length) ?? fitOversizedList(list));
+  const photoLayout = page.backgroundImageId ? tryLayoutPanel(list) : tryLayoutCards(list);
+  return photoLayout ?? layoutRows(fitList(list, page.items.length) ?? fitOversizedList(list));
 }

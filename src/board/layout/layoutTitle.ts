@@ -1,7 +1,7 @@
 import { createCenteredRect, getCenter, getRotatedSize, type Rect, type Size } from './geometry';
 import type { HeaderInput, LayoutStyle, TitleSlot } from './LayoutStyle';
 import type { TitleLayout } from './SlideLayout';
-import { balanceText, placeText, wrapText, type TextBlock } from './textBlock';
+import { balanceText, positionText, wrapText, type TextBlock } from './textBlock';
 import type { TextMeasurer } from './TextMeasurer';
 
 const MIN_ONE_LINE_SIZE = 48;
@@ -27,10 +27,10 @@ function fitTitle(text: string, slot: TitleSlot, measurer: TextMeasurer): TextBl
   const shaped = measurer.shapeText(text, slot.font);
   const maxLineWidth = slot.isVertical ? slot.bounds.height : slot.bounds.width;
   const hasStackedAccents = STACKED_ACCENTS.test(text.normalize('NFD'));
-  const accentRoom = hasStackedAccents ? Math.max(0, STACKED_ACCENT_LINE_HEIGHT - slot.font.lineHeight) : 0;
+  const accentHeight = hasStackedAccents ? Math.max(0, STACKED_ACCENT_LINE_HEIGHT - slot.font.lineHeight) : 0;
 
   function isWithinSlot(block: TextBlock): boolean {
-    const inkSize = { ...block, height: block.height + accentRoom * block.fontSize };
+    const inkSize = { ...block, height: block.height + accentHeight * block.fontSize };
     const { width, height } = measureRotatedTitle(inkSize, slot);
     return width <= slot.bounds.width && height <= slot.bounds.height;
   }
@@ -49,14 +49,14 @@ function fitTitle(text: string, slot: TitleSlot, measurer: TextMeasurer): TextBl
   return wrapText(shaped, 1, maxLineWidth);
 }
 
-function placeTitle(block: TextBlock, slot: TitleSlot): Omit<TitleLayout, 'titleScale' | 'isStandalone'> {
+function positionTitle(block: TextBlock, slot: TitleSlot): Omit<TitleLayout, 'titleScale' | 'isStandalone'> {
   const size = measureRotatedTitle(block, slot);
   const center = getCenter(slot.bounds);
   if (slot.align === 'left') center.x = slot.bounds.x + size.width / 2;
   const top = center.y - block.height / 2;
   const left = slot.align === 'left' ? center.x - block.width / 2 : center.x;
   return {
-    text: placeText(block, 'title', { x: left, y: top }, slot.align),
+    text: positionText(block, 'title', { x: left, y: top }, slot.align),
     rotation: getRotation(block, slot),
     bounds: createCenteredRect(center, size.width, size.height),
   };
@@ -70,8 +70,8 @@ export function layoutTitle(
 ): TitleLayout | null {
   if (input.title === '') return null;
   const slot = style.getTitleSlot({ ...input, isStandalone: false });
-  const placed = placeTitle(fitTitle(input.title, slot, measurer), slot);
-  return { ...placed, titleScale: input.titleScale, isStandalone: false };
+  const layout = positionTitle(fitTitle(input.title, slot, measurer), slot);
+  return { ...layout, titleScale: input.titleScale, isStandalone: false };
 }
 
 /** Lays out a title that stands alone, centered across the box and on `centerY`. */
@@ -84,6 +84,6 @@ export function layoutStandaloneTitle(
   const center = { x: getCenter(input.box).x, y: input.centerY };
   const bounds: Rect = createCenteredRect(center, styleSlot.bounds.width, styleSlot.bounds.height);
   const slot: TitleSlot = { ...styleSlot, bounds, align: 'center' };
-  const placed = placeTitle(fitTitle(input.title, slot, measurer), slot);
-  return { ...placed, titleScale: input.titleScale, isStandalone: true };
+  const layout = positionTitle(fitTitle(input.title, slot, measurer), slot);
+  return { ...layout, titleScale: input.titleScale, isStandalone: true };
 }

@@ -1,5 +1,5 @@
 import type { ListFit } from './findBestFit';
-import { planItem, type ItemPlan } from './planItem';
+import { measureItem, type MeasuredItem } from './measureItem';
 
 /** In name sizes. It keeps rounding from wrapping the longest line. */
 const WIDTH_MARGIN = 0.25;
@@ -11,7 +11,7 @@ function measureItemWidth({
   price,
   tagPlacement,
   tagsWidth,
-}: ItemPlan): number {
+}: MeasuredItem): number {
   const textWidths = {
     name: name.width,
     description: description?.width ?? 0,
@@ -24,10 +24,13 @@ function measureItemWidth({
 
 /** Narrows columns that have nothing at their far edge to their text, so that the list looks centered. */
 export function narrowColumns(fit: ListFit): ListFit {
-  const { list, grid, plans } = fit;
-  if (grid.row.leadingPriceWidth === 0 || plans.some(plan => plan.price?.placement === 'trailing'))
+  const { list, grid, measuredItems } = fit;
+  if (
+    grid.row.leadingPriceWidth === 0 ||
+    measuredItems.some(measuredItem => measuredItem.price?.placement === 'trailing')
+  )
     return fit;
-  const textWidth = Math.max(...plans.map(measureItemWidth)) + WIDTH_MARGIN * grid.nameSize;
+  const textWidth = Math.max(...measuredItems.map(measureItemWidth)) + WIDTH_MARGIN * grid.nameSize;
   const row = { ...grid.row, width: Math.min(grid.row.width, textWidth) };
-  return { list, grid: { ...grid, row }, plans: list.items.map(item => planItem(item, row)) };
+  return { list, grid: { ...grid, row }, measuredItems: list.items.map(item => measureItem(item, row)) };
 }

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_SIZE, type Grid } from './createGrid';
-import type { ItemPlan } from './planItem';
+import type { MeasuredItem } from './measureItem';
 import type { ShapedList } from './shapeList';
 
 const SHORT_LIST_LENGTH = 12;
@@ -32,27 +32,40 @@ export function scoreGrid(list: ShapedList, grid: Grid): number {
 }
 
 /** True if the name, its price and its tags take more lines than they would in a wider column. */
-function isHeadingWrapped({ item, name, price, tagPlacement }: ItemPlan, grid: Grid): boolean {
+function isHeadingWrapped({ item, name, price, tagPlacement }: MeasuredItem, grid: Grid): boolean {
   const hasDroppedPrice =
     price?.placement === 'below' && item.price.kind !== 'sizeLine' && !grid.row.isPriceBelow;
   return name.lineCount > 1 || hasDroppedPrice || tagPlacement === 'ownLine';
 }
 
-/** Returns a factor of at most 1 for what makes a list look untidy. */
-export function scoreTidiness(plans: ItemPlan[], grid: Grid): number {
-  const getShare = (predicate: (plan: ItemPlan) => boolean): number =>
-    plans.filter(predicate).length / plans.length;
-  const wrappedShare = getShare(plan => isHeadingWrapped(plan, grid));
-  const descriptionLineCounts = new Set(plans.map(plan => plan.description?.lineCount));
+/** Returns a factor of at most 1 that penalizes wrapped headings, broken words, uneven descriptions and small photos. */
+export function scoreMeasuredItems(measuredItems: MeasuredItem[], grid: Grid): number {
+  const getShare = (predicate: (measuredItem: MeasuredItem) => boolean): number =>
+    measuredItems.filter(predicate).length / measuredItems.length;
+  const wrappedShare = getShare(measuredItem => isHeadingWrapped(measuredItem, grid));
+  const descriptionLineCounts = new Set(
+    measuredItems.map(measuredItem => measuredItem.description?.lineCount),
+  );
   descriptionLineCounts.delete(undefined);
 
-  let factor = 1 - FACTORS.longDescriptionShare * getShare(plan => (plan.description?.lineCount ?? 0) > 2);
+  let factor =
+    1 -
+    FACTORS.longDescriptionShare * getShare(measuredItem => (measuredItem.description?.lineCount ?? 0) > 2);
   if (wrappedShare > 0) factor *= FACTORS.wrappedNames - FACTORS.wrappedNameShare * wrappedShare;
-  if (plans.some(plan => plan.name.breaks.hasBrokenWord || plan.description?.breaks.hasBrokenWord)) {
+  if (
+    measuredItems.some(
+      measuredItem =>
+        measuredItem.name.breaks.hasBrokenWord || measuredItem.description?.breaks.hasBrokenWord,
+    )
+  ) {
     factor *= FACTORS.brokenWords;
   }
-  if (plans.some(plan => plan.tagPlacement === 'ownLine')) factor *= FACTORS.tagsOnOwnLine;
-  if (grid.row.arrangement !== 'centered' && plans.some(plan => plan.tagPlacement === 'description')) {
+  if (measuredItems.some(measuredItem => measuredItem.tagPlacement === 'ownLine'))
+    factor *= FACTORS.tagsOnOwnLine;
+  if (
+    grid.row.arrangement !== 'centered' &&
+    measuredItems.some(measuredItem => measuredItem.tagPlacement === 'description')
+  ) {
     factor *= FACTORS.tagsAfterDescription;
   }
   if (descriptionLineCounts.size > 1) factor *= FACTORS.unevenDescriptions;

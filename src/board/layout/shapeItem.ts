@@ -31,10 +31,10 @@ function formatSize({ label, priceText }: SizeContent): string {
 }
 
 function shapePrice(item: ItemContent, priceLabels: string[], context: LayoutContext): ShapedPrice {
-  const { measurer, style, words } = context;
+  const { measurer, style, strings } = context;
   const shapeAmount = (text: string): ShapedText => measurer.shapeText(text, style.fonts.price);
 
-  if (item.soldOut) return { kind: 'soldOut', text: measurer.shapeText(words.soldOut, style.fonts.label) };
+  if (item.soldOut) return { kind: 'soldOut', text: measurer.shapeText(strings.soldOut, style.fonts.label) };
   if (priceLabels.length > 0 && hasLabelledPrices(item)) {
     const priceTexts = priceLabels.map(label => item.sizes.find(size => size.label === label)?.priceText);
     return { kind: 'cells', cells: priceTexts.map(text => (text ? shapeAmount(text) : null)) };

@@ -27,7 +27,7 @@ export interface ShapedList {
   hasTags: boolean;
 }
 
-function measureWidest(texts: (ShapedText | null)[]): number {
+function measureMaxWidth(texts: (ShapedText | null)[]): number {
   return Math.max(0, ...texts.map(text => text?.breakLines(Infinity).width ?? 0));
 }
 
@@ -69,8 +69,8 @@ export function shapeList(
     items,
     arrangement: chooseArrangement(items, labels.length > 0, context),
     priceLabels,
-    maxPriceWidth: measureWidest(items.flatMap(listPrices)),
-    maxPriceLabelWidth: measureWidest(priceLabels),
+    maxPriceWidth: measureMaxWidth(items.flatMap(listPrices)),
+    maxPriceLabelWidth: measureMaxWidth(priceLabels),
     unwrappedNamesHeight: sumUnwrappedHeights(items.map(item => item.name)),
     unwrappedDescriptionsHeight: sumUnwrappedHeights(items.map(item => item.description)),
     photoCount: items.filter(item => item.imageId).length,

@@ -33,7 +33,7 @@ function alignRows(columns: number[][], { columnHeight, minGap }: SpacingLimits)
   return columns.map(heights => rowHeights.slice(0, heights.length));
 }
 
-/** Returns the widest gap that every column has room for, keeping half a gap as a margin. */
+/** Returns the widest gap that every column has space for, keeping half a gap as a margin. */
 function expandGap(columns: number[][], { columnHeight, minGap, nameSize }: SpacingLimits): number {
   const gaps = columns.map(heights => (columnHeight - sumNumbers(heights)) / (heights.length - 0.5));
   return clampNumber(Math.min(...gaps), minGap, MAX_GAP * nameSize);

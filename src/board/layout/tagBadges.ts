@@ -32,7 +32,7 @@ export function measureBadges(tags: DietaryTag[], height: number): number {
 }
 
 /** `start` is the middle of the first badge's left edge. */
-export function placeBadges(tags: DietaryTag[], height: number, start: Point): TagBadge[] {
+export function positionBadges(tags: DietaryTag[], height: number, start: Point): TagBadge[] {
   let x = start.x;
   return tags.map(tag => {
     const badge = { tag, x, y: start.y - height / 2, width: getBadgeWidth(tag, height), height };

@@ -40,8 +40,8 @@ export function balanceText(
     const width = (rejectedWidth + best.width) / 2;
     const candidate = wrapText(block.shaped, block.fontSize, width);
     const hasNewBrokenWord = candidate.breaks.hasBrokenWord && !block.breaks.hasBrokenWord;
-    const isAsGood = candidate.height <= block.height && !hasNewBrokenWord;
-    if (isAsGood && isAcceptable(candidate)) best = candidate;
+    const isEquivalent = candidate.height <= block.height && !hasNewBrokenWord;
+    if (isEquivalent && isAcceptable(candidate)) best = candidate;
     else rejectedWidth = width;
   }
   return best;
@@ -52,7 +52,7 @@ function getAlignedLeft(anchorX: number, width: number, align: TextAlign): numbe
 }
 
 /** `anchor` is the top of the text at its left edge, center or right edge, according to `align`. */
-export function placeText(
+export function positionText(
   block: TextBlock,
   role: TextRole,
   anchor: Point,
@@ -74,8 +74,8 @@ export function placeText(
   };
 }
 
-/** Places the text so that the capitals of its lines are centered on `anchor.y`. */
-export function placeTextByMiddle(
+/** Positions the text so that the capitals of its lines are centered on `anchor.y`. */
+export function positionTextByMiddle(
   block: TextBlock,
   role: TextRole,
   anchor: Point,
@@ -84,7 +84,7 @@ export function placeTextByMiddle(
   const { firstLine, lastLine } = block.breaks;
   const capHeight = block.shaped.font.capHeight ?? DEFAULT_CAP_HEIGHT;
   const middle = ((firstLine.baseline - capHeight + lastLine.baseline) / 2) * block.fontSize;
-  return placeText(block, role, { x: anchor.x, y: anchor.y - middle }, align);
+  return positionText(block, role, { x: anchor.x, y: anchor.y - middle }, align);
 }
 
 /** Returns the rectangle of a line from the top of its capitals to its baseline. Negative indexes count back. */

@@ -3,7 +3,7 @@ import type { Painter } from '../drawing/Painter';
 import { BOARD_BOUNDS } from '../layout/boardGeometry';
 import { fitText } from '../layout/fitText';
 import { getCenter, insetRect, listCorners, type Rect } from '../layout/geometry';
-import { placeText, wrapText } from '../layout/textBlock';
+import { positionText, wrapText } from '../layout/textBlock';
 import type { FontSpec } from '../layout/TextMeasurer';
 import type { Scene } from './Scene';
 
@@ -48,8 +48,8 @@ export function createIdentifyScene(name: string, orientation: Orientation, isIn
       const { x, y: centerY } = getCenter(board);
       const top = centerY - (caption.height + nameBlock.height) / 2;
       const texts = [
-        placeText(caption, 'caption', { x, y: top }, 'center'),
-        placeText(nameBlock, 'title', { x, y: top + caption.height }, 'center'),
+        positionText(caption, 'caption', { x, y: top }, 'center'),
+        positionText(nameBlock, 'title', { x, y: top + caption.height }, 'center'),
       ];
 
       function drawScene(painter: Painter): void {

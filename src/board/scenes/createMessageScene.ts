@@ -7,9 +7,9 @@ import { getCenter, insetRect } from '../layout/geometry';
 import type { RoleFont } from '../layout/LayoutStyle';
 import { layoutStandaloneTitle } from '../layout/layoutTitle';
 import type { TextBox, TextRole } from '../layout/SlideLayout';
-import { placeText } from '../layout/textBlock';
+import { positionText } from '../layout/textBlock';
 import type { TextMeasurer } from '../layout/TextMeasurer';
-import type { ColoredText, Stage } from '../styles/BoardStyle';
+import type { ColoredText, StyleContext } from '../styles/BoardStyle';
 import { getBoardStyle } from '../styles/getBoardStyle';
 import { listStyleFonts } from '../styles/listStyleFonts';
 import type { Composition, Scene } from './Scene';
@@ -41,7 +41,7 @@ function composeMessage(message: BoardMessage, appearance: Appearance, measurer:
   function layoutLine(text: string, role: TextRole, font: RoleFont, line: typeof CAPTION): TextBox {
     const bounds = { width: insetRect(box, TEXT_INSET).width, height: line.maxHeight };
     const block = fitText(measurer.shapeText(text, font), line.fontSize * (font.sizeRatio ?? 1), bounds);
-    return placeText(block, role, { x: center.x, y: center.y + line.offset }, 'center');
+    return positionText(block, role, { x: center.x, y: center.y + line.offset }, 'center');
   }
 
   const lines: ColoredText[] = [];
@@ -64,7 +64,7 @@ function composeMessage(message: BoardMessage, appearance: Appearance, measurer:
   );
 
   function drawScene(painter: Painter): void {
-    const stage: Stage = {
+    const context: StyleContext = {
       board,
       surface: board,
       box,
@@ -74,8 +74,8 @@ function composeMessage(message: BoardMessage, appearance: Appearance, measurer:
       title,
     };
     drawBackdrop(painter, { kind: 'texture' }, style, orientation);
-    style.drawFrame(painter, stage);
-    style.drawTitle(painter, title, stage);
+    style.drawFrame(painter, context);
+    style.drawTitle(painter, title, context);
     if (glow > 0) style.drawGlow(painter, { texts: lines, bounds: box, nameSize: DETAIL.fontSize, glow });
     style.drawTextLayer(painter, box, () => {
       for (const { text, color } of lines) painter.drawText(text, { color });

@@ -1,5 +1,5 @@
-import { formatDayAndTime, formatStartTime } from '../../domain/boardWords/formatBoardTime';
-import { getBoardWords } from '../../domain/boardWords/getBoardWords';
+import { formatDayAndTime, formatStartTime } from '../../domain/boardStrings/formatBoardTime';
+import { getBoardStrings } from '../../domain/boardStrings/getBoardStrings';
 import type { PlaybackState } from '../../domain/getPlaybackState';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import type { BoardSlide } from './BoardSlide';
@@ -15,7 +15,7 @@ export function createPlaybackScene(
   state: PlaybackState,
   timeMs: number,
 ): Scene {
-  const boardWords = getBoardWords(locale);
+  const boardStrings = getBoardStrings(locale);
   switch (state.kind) {
     case 'menu': {
       const slide = slides[state.slideIndex];
@@ -26,13 +26,13 @@ export function createPlaybackScene(
     case 'closed': {
       const detail = state.nextOpening ? formatDayAndTime(state.nextOpening, timeMs, locale) : '';
       return createMessageScene(
-        { title: boardWords.closed, caption: detail && boardWords.openAgain, detail },
+        { title: boardStrings.closed, caption: detail && boardStrings.openAgain, detail },
         menu,
         locale,
       );
     }
     case 'upcoming': {
-      const title = menu.pages[state.pageIndex]?.title || boardWords.menu;
+      const title = menu.pages[state.pageIndex]?.title || boardStrings.menu;
       const detail = formatStartTime(state.startTime, timeMs, locale);
       return createMessageScene({ title, caption: '', detail }, menu, locale);
     }

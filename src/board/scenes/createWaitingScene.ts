@@ -5,9 +5,9 @@ import { BOARD_BOUNDS, TEXT_BOXES } from '../layout/boardGeometry';
 import { fitText } from '../layout/fitText';
 import { getCenter } from '../layout/geometry';
 import { layoutStandaloneTitle } from '../layout/layoutTitle';
-import { placeText } from '../layout/textBlock';
+import { positionText } from '../layout/textBlock';
 import type { FontSpec, TextMeasurer } from '../layout/TextMeasurer';
-import type { ColoredText, Stage } from '../styles/BoardStyle';
+import type { ColoredText, StyleContext } from '../styles/BoardStyle';
 import { CHALKS } from '../styles/chalk/chalkStrokes';
 import { chalkStyle } from '../styles/chalk/chalkStyle';
 import { listStyleFonts } from '../styles/listStyleFonts';
@@ -61,7 +61,7 @@ function layoutTexts(name: string, address: string, measurer: TextMeasurer): Col
   const steps = STEPS.map(({ text }, stepIndex) => {
     const block = fitText(measurer.shapeText(text, fonts.name), STEP_LAYOUT.fontSize, STEP_LAYOUT.textSize);
     const anchor = { x: getStepX(stepIndex), y: STEP_LAYOUT.textY };
-    return { text: placeText(block, 'description', anchor, 'center'), color: CHALKS.white };
+    return { text: positionText(block, 'description', anchor, 'center'), color: CHALKS.white };
   });
   const identity = [
     { text: 'This screen is called', font: fonts.description, fontSize: 36, y: 790, color: CHALKS.blue },
@@ -70,7 +70,7 @@ function layoutTexts(name: string, address: string, measurer: TextMeasurer): Col
   ].map(({ text, font, fontSize, y, color }) => {
     const lineSize = { width: BOX.width, height: MAX_SINGLE_LINE_HEIGHT * fontSize };
     const block = fitText(measurer.shapeText(text, font), fontSize, lineSize);
-    return { text: placeText(block, 'caption', { x: CENTER_X, y }, 'center'), color };
+    return { text: positionText(block, 'caption', { x: CENTER_X, y }, 'center'), color };
   });
   return [...steps, ...identity];
 }
@@ -91,7 +91,7 @@ function composeWaitingSlide(name: string, address: string, measurer: TextMeasur
 
   function drawScene(painter: Painter): void {
     const { titleScale } = TITLE;
-    const stage: Stage = {
+    const context: StyleContext = {
       board: BOARD,
       surface: BOARD,
       box: BOX,
@@ -101,7 +101,7 @@ function composeWaitingSlide(name: string, address: string, measurer: TextMeasur
       title,
     };
     drawBackdrop(painter, { kind: 'texture' }, chalkStyle, 'landscape');
-    chalkStyle.drawTitle(painter, title, stage);
+    chalkStyle.drawTitle(painter, title, context);
     chalkStyle.drawTextLayer(painter, BOX, () => {
       drawStepIcons(painter);
       for (const { text, color } of texts) painter.drawText(text, { color });

@@ -1,6 +1,6 @@
 import { createNodeBoardEngine } from '../../../dev/node/createNodeBoardEngine';
 import { renderPixels } from '../../../test/support/boardTestHelpers';
-import { WORDS_BY_LANGUAGE } from '../../domain/boardWords/getBoardWords';
+import { STRINGS_BY_LANGUAGE } from '../../domain/boardStrings/getBoardStrings';
 import { ORIENTATIONS, STYLE_IDS } from '../../domain/menu';
 import { BOARD_BOUNDS } from '../layout/boardGeometry';
 import { getBottom, getRight, insetRect } from '../layout/geometry';
@@ -36,9 +36,9 @@ async function findMisplacedTexts(scene) {
 
 describe.each(ORIENTATIONS)('in %s', orientation => {
   test.each(STYLE_IDS)('the closed slide of the %s style fits in every language', async styleId => {
-    for (const [locale, words] of Object.entries(WORDS_BY_LANGUAGE)) {
-      const detail = words.dayAtTime.replace('{day}', words.weekdays[0]).replace('{time}', '10:30 PM');
-      const message = { title: words.closed, caption: words.openAgain, detail };
+    for (const [locale, strings] of Object.entries(STRINGS_BY_LANGUAGE)) {
+      const detail = strings.dayAtTime.replace('{day}', strings.weekdays[0]).replace('{time}', '10:30 PM');
+      const message = { title: strings.closed, caption: strings.openAgain, detail };
 
       const scene = createMessageScene(message, { styleId, orientation, glow: 0 }, locale);
 

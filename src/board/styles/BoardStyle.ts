@@ -17,7 +17,7 @@ interface StyleColors {
 }
 
 /** What a style's frame and title are drawn on. */
-export interface Stage {
+export interface StyleContext {
   board: Rect;
   /** The whole board, or the panel beside a background photo. The frame follows its edges. */
   surface: Rect;
@@ -67,11 +67,11 @@ export interface BoardStyle extends LayoutStyle {
   /** Clockwise degrees. */
   soldOutTilt: number;
   /** Draws the border and the light on the surface. */
-  drawFrame(painter: Painter, stage: Stage): void;
+  drawFrame(painter: Painter, context: StyleContext): void;
   /** Draws the title with its ornaments and glow. The style applies `title.rotation`. */
-  drawTitle(painter: Painter, title: TitleLayout, stage: Stage): void;
+  drawTitle(painter: Painter, title: TitleLayout, context: StyleContext): void;
   /** Draws what lies under and between the items: shade, and column, row, label and footer rules. */
-  drawDividers(painter: Painter, list: ListLayout, footer: FooterLayout, stage: Stage): void;
+  drawDividers(painter: Painter, list: ListLayout, footer: FooterLayout, context: StyleContext): void;
   drawPhotoFrame(painter: Painter, input: PhotoFrameInput): void;
   /** Draws the border of a full-screen item's plate, over the texture that fills it. */
   drawPlateBorder(painter: Painter, plate: Rect, glow: number): void;

@@ -3,7 +3,7 @@ import { renderPixels } from '../../../test/support/boardTestHelpers';
 import { STYLE_IDS } from '../../domain/menu';
 import { BOARD_BOUNDS } from '../layout/boardGeometry';
 import { getRight } from '../layout/geometry';
-import { getLineBounds, placeText, wrapText } from '../layout/textBlock';
+import { getLineBounds, positionText, wrapText } from '../layout/textBlock';
 import { getBoardStyle } from '../styles/getBoardStyle';
 
 const FONT = getBoardStyle('woodgrain').fonts.name;
@@ -27,7 +27,7 @@ async function renderText(text, { font = FONT, maxWidth = Infinity, align = 'lef
     fontRequest: { fonts: [font.asset], text, locale: 'en-GB' },
     images: [],
     compose({ measurer }) {
-      const box = placeText(
+      const box = positionText(
         wrapText(measurer.shapeText(text, font), FONT_SIZE, maxWidth),
         'name',
         ANCHORS[align],

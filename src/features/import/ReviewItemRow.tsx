@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getBoardWords } from '../../domain/boardWords/getBoardWords';
+import { getBoardStrings } from '../../domain/boardStrings/getBoardStrings';
 import { formatPrice } from '../../domain/formatPrice';
 import type { ImportedItem } from '../../domain/import/importResult';
 import type { PriceFormat } from '../../domain/priceFormat';
@@ -15,7 +15,7 @@ interface ReviewItemRowProps {
 
 export function ReviewItemRow({ item, priceFormat }: ReviewItemRowProps): ReactElement {
   const styles = useStyles();
-  const boardWords = getBoardWords('en');
+  const boardStrings = getBoardStrings('en');
   const priceText = (item.sizes.length > 0 ? item.sizes : [item])
     .map(({ priceCents }) => (priceCents === null ? 'No price' : formatPrice(priceCents, priceFormat)))
     .join(' / ');
@@ -24,8 +24,8 @@ export function ReviewItemRow({ item, priceFormat }: ReviewItemRowProps): ReactE
     : '';
   const details = [
     item.description,
-    ...item.tags.map(tag => boardWords.tags[tag]),
-    item.soldOut ? boardWords.soldOut : '',
+    ...item.tags.map(tag => boardStrings.tags[tag]),
+    item.soldOut ? boardStrings.soldOut : '',
   ]
     .filter(text => text !== '')
     .join(' · ');

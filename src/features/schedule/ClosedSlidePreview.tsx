@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BoardThumbnail } from '../../board/components/BoardThumbnail';
 import { createMessageScene } from '../../board/scenes/createMessageScene';
-import { getBoardWords } from '../../domain/boardWords/getBoardWords';
+import { getBoardStrings } from '../../domain/boardStrings/getBoardStrings';
 import { useLibraryQuery } from '../../store/useLibraryQuery';
 import { useColors } from '../../ui/theme';
 import { getTvPictureWidth, TvFrame } from '../../ui/TvFrame';
@@ -22,7 +22,7 @@ export function ClosedSlidePreview({ menuId, width }: ClosedSlidePreviewProps): 
     const styleId = menu?.styleId ?? queries.getSettings().defaultStyleId;
     return { styleId, glow: menu?.glow ?? 0, orientation: menu?.orientation ?? 'landscape' };
   });
-  const message = { title: getBoardWords(locale).closed, caption: '', detail: '' };
+  const message = { title: getBoardStrings(locale).closed, caption: '', detail: '' };
   return (
     <TvFrame width={width}>
       <BoardThumbnail

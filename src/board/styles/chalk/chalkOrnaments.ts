@@ -68,7 +68,7 @@ export function drawFrieze(painter: Painter, { bounds, titleScale }: TitleLayout
   );
 }
 
-/** Draws three drops at each end of a standalone title, if the box has room for them. */
+/** Draws three drops at each end of a standalone title, if the box has space for them. */
 export function drawSplashes(painter: Painter, { text }: TitleLayout, box: Rect, scale: number): void {
   const center = getCenter(text);
   const distance = text.width / 2 + SPLASH.titleGap * scale;

@@ -5,7 +5,7 @@ import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import { getLineBounds } from '../../layout/textBlock';
 import type { FontSpec } from '../../layout/TextMeasurer';
-import type { Stage } from '../BoardStyle';
+import type { StyleContext } from '../BoardStyle';
 import { fitLineHeight, getScriptTilt } from '../common/header';
 import { drawRotatedTitle, drawStripes, drawTextHalo, drawWithDust } from '../common/textEffects';
 import { drawFrieze, drawSplashes } from './chalkOrnaments';
@@ -21,7 +21,7 @@ const HATCHING = { angle: 45, width: 2.3, pitch: 6 };
 
 /** Lengths in em. */
 const SHADE_DEPTHS = [0.03, 0.046, 0.062, 0.078];
-const SHADE_ROOM = 0.15;
+const SHADE_MARGIN = 0.15;
 const LETTER_CLEARANCE = 0.054;
 const GLOW = { blur: 0.107, opacity: 0.26 };
 
@@ -33,7 +33,7 @@ const UNDERLINES = [
 
 export function getTitleSlot({ box, title, titleScale }: HeaderInput): TitleSlot {
   const fontSize = TITLE_SIZE * titleScale;
-  const bounds = insetEdges({ ...box, height: fontSize + TILT_RISE }, { right: SHADE_ROOM * fontSize });
+  const bounds = insetEdges({ ...box, height: fontSize + TILT_RISE }, { right: SHADE_MARGIN * fontSize });
   return { font: fitLineHeight(TITLE_FONT, title), fontSize, bounds, align: 'left', getTilt: getScriptTilt };
 }
 
@@ -50,7 +50,7 @@ function drawUnderlines(painter: Painter, text: TextBox): void {
   const { fontSize } = text;
   for (const { start, end, startDrop, endDrop, rise, thickness } of UNDERLINES) {
     const startPoint = { x: line.x + start * line.width, y: getBottom(line) + startDrop * fontSize };
-    const endX = Math.min(line.x + end * line.width, getRight(line) + SHADE_ROOM * fontSize);
+    const endX = Math.min(line.x + end * line.width, getRight(line) + SHADE_MARGIN * fontSize);
     const endPoint = { x: endX, y: getBottom(line) + endDrop * fontSize };
     const path = createSwooshPath(startPoint, endPoint, rise * fontSize, thickness * fontSize);
     painter.drawPath(path, { color: CHALKS.yellow });
@@ -64,7 +64,7 @@ function drawLettering(painter: Painter, text: TextBox): void {
   painter.drawText(text, { color: CHALKS.white });
 }
 
-export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: Stage): void {
+export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: StyleContext): void {
   const { text, isStandalone } = title;
   drawRotatedTitle(painter, title, () => {
     const haze = { blur: GLOW.blur * text.fontSize, opacity: GLOW.opacity * glow };

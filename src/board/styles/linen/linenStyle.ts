@@ -4,7 +4,7 @@ import { isNarrowBox } from '../../layout/boardGeometry';
 import { getBottom, getCenter, getRight, insetEdges, insetRect, type Point } from '../../layout/geometry';
 import type { ListLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
-import type { BoardStyle, Stage } from '../BoardStyle';
+import type { BoardStyle, StyleContext } from '../BoardStyle';
 import { getHeaderHeight } from '../common/header';
 import { drawTitle, getTitleSlot, SPRIG, SUNLIGHT_COLOR, TITLE_FONT } from './linenTitle';
 import { createArchPath, createRectPath, drawCrossStitches, drawRunningStitch, THREADS } from './stitches';
@@ -29,7 +29,7 @@ const POOL = { color: '#FFF3D6', opacity: 0.3, heightShare: 0.25 };
 /** Lengths in name sizes. */
 const GLOW = { outline: 0.2, blur: 0.24 };
 
-function drawFrame(painter: Painter, { surface, backdrop, glow }: Stage): void {
+function drawFrame(painter: Painter, { surface, backdrop, glow }: StyleContext): void {
   const poolCenter = { x: getCenter(surface).x, y: surface.y + POOL.heightShare * surface.height };
   drawLightPool(painter, surface, poolCenter, POOL.color, POOL.opacity * glow);
   if (backdrop === 'panel') {

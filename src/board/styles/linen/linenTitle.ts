@@ -5,7 +5,7 @@ import { getCenter, insetRect, type Rect } from '../../layout/geometry';
 import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
-import type { Stage } from '../BoardStyle';
+import type { StyleContext } from '../BoardStyle';
 import { drawStripes, drawTextHalo } from '../common/textEffects';
 import { THREAD_SHADOW, THREADS } from './stitches';
 
@@ -54,7 +54,7 @@ function drawSprigs(painter: Painter, { text, titleScale }: TitleLayout, box: Re
   }
 }
 
-export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: Stage): void {
+export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: StyleContext): void {
   const { text, titleScale } = title;
   const sunlight = { color: SUNLIGHT_COLOR, outline: GLOW_OUTLINE };
   drawTextHalo(painter, text, sunlight, { blur: TITLE.glowBlur * titleScale, opacity: glow });

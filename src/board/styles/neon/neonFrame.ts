@@ -8,7 +8,7 @@ import {
   insetRect,
   type Rect,
 } from '../../layout/geometry';
-import type { Stage } from '../BoardStyle';
+import type { StyleContext } from '../BoardStyle';
 import { drawRotatedTitle } from '../common/textEffects';
 import { getSignWidth, listStarPaths } from './neonTitle';
 import { drawPathTube, GASES } from './tubes';
@@ -43,8 +43,8 @@ export function createFramePath(frame: Rect, radius: number, gapWidth = 0): stri
 }
 
 /** Draws the light that the frame, the title and the stars cast on the bricks. */
-function drawWallLight(painter: Painter, framePath: string, stage: Stage): void {
-  const { board, surface, box, backdrop, title, glow } = stage;
+function drawWallLight(painter: Painter, framePath: string, context: StyleContext): void {
+  const { board, surface, box, backdrop, title, glow } = context;
   const { blur, strokeWidth, titleOutline, frameColor, starOpacity } = WALL_LIGHT;
   const { base, perGlow, photoFactor } = WALL_LIGHT_OPACITY;
 
@@ -78,15 +78,15 @@ function drawWallLight(painter: Painter, framePath: string, stage: Stage): void 
 }
 
 /** Draws the cyan tube around the text. It breaks where the title crosses its top edge. */
-export function drawFrame(painter: Painter, stage: Stage): void {
-  const { box, glow } = stage;
-  const title = stage.title?.isStandalone ? null : stage.title;
+export function drawFrame(painter: Painter, context: StyleContext): void {
+  const { box, glow } = context;
+  const title = context.title?.isStandalone ? null : context.title;
   const outerFrame = insetRect(box, -FRAME.outsetX, -FRAME.outsetY);
   const frame = insetEdges(outerFrame, { top: title ? getCenter(title.bounds).y - outerFrame.y : 0 });
   const gapWidth = title ? getSignWidth(title, box) + 2 * FRAME.signGap : 0;
   const path = createFramePath(frame, FRAME.cornerRadius, gapWidth);
 
-  drawWallLight(painter, path, stage);
+  drawWallLight(painter, path, context);
   painter.drawRect(insetRect(frame, INTERIOR.inset), INTERIOR.shade);
   drawPathTube(painter, path, FRAME.tubeWidth, GASES.cyan, glow);
   painter.drawPath(path, CLIPS);

@@ -4,7 +4,7 @@ import { getCenter, insetRect, type Rect } from '../../layout/geometry';
 import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
-import type { Stage } from '../BoardStyle';
+import type { StyleContext } from '../BoardStyle';
 import { fitLineHeight, getHeaderHeight, getScriptTilt } from '../common/header';
 import { createStarPath } from '../common/paths';
 import { drawRotatedTitle } from '../common/textEffects';
@@ -31,7 +31,7 @@ const STARS = [
   { side: -1, distance: 62, drop: 17, radius: 32 },
   { side: 1, distance: 66, drop: -14, radius: 44 },
 ];
-const STAR_ROOM = 114;
+const STAR_MARGIN = 114;
 
 const STAR_TUBE_WIDTH = 5.5;
 const STAR_ASPECT_RATIO = 0.82;
@@ -43,9 +43,9 @@ const SCRIPT_CHARACTERS = /^[ -\u017E\u2013-\u2026]*$/;
 /** A longer title needs two lines, where the script's loops would collide. */
 const MAX_SCRIPT_LENGTH = { narrow: 18, wide: 32 };
 
-/** These letters loop far below the title's line. `DESCENDER_ROOM` is a height at title scale 1. */
+/** These letters loop far below the title's line. `DESCENDER_MARGIN` is a height at title scale 1. */
 const SCRIPT_DESCENDERS = /[fgjpqyzGJYZ]/;
-const DESCENDER_ROOM = 56;
+const DESCENDER_MARGIN = 56;
 
 function isScriptTitle(title: string, box: Rect): boolean {
   if (title.length > MAX_SCRIPT_LENGTH[isNarrowBox(box) ? 'narrow' : 'wide']) return false;
@@ -55,11 +55,11 @@ function isScriptTitle(title: string, box: Rect): boolean {
 export function getSignHeight(input: HeaderInput): number {
   const { box, title, titleScale } = input;
   const hasDescenders = isScriptTitle(title, box) && SCRIPT_DESCENDERS.test(title);
-  return getHeaderHeight(input, HEADER) + (hasDescenders ? DESCENDER_ROOM * titleScale : 0);
+  return getHeaderHeight(input, HEADER) + (hasDescenders ? DESCENDER_MARGIN * titleScale : 0);
 }
 
 export function getTitleSlot({ box, title, titleScale }: HeaderInput): TitleSlot {
-  const inset = SLOT_INSET + (isNarrowBox(box) ? 0 : STAR_ROOM * titleScale);
+  const inset = SLOT_INSET + (isNarrowBox(box) ? 0 : STAR_MARGIN * titleScale);
   const bounds = insetRect({ ...box, height: HEADER.scaledHeight * titleScale + HEADER.margin }, inset, 0);
   return isScriptTitle(title, box)
     ? {
@@ -73,15 +73,15 @@ export function getTitleSlot({ box, title, titleScale }: HeaderInput): TitleSlot
 }
 
 function hasStars({ bounds, titleScale }: TitleLayout, box: Rect): boolean {
-  return bounds.width / 2 + STAR_ROOM * titleScale + SLOT_INSET <= box.width / 2;
+  return bounds.width / 2 + STAR_MARGIN * titleScale + SLOT_INSET <= box.width / 2;
 }
 
 /** Returns the width of the title together with its stars. */
 export function getSignWidth(title: TitleLayout, box: Rect): number {
-  return title.bounds.width + (hasStars(title, box) ? 2 * STAR_ROOM * title.titleScale : 0);
+  return title.bounds.width + (hasStars(title, box) ? 2 * STAR_MARGIN * title.titleScale : 0);
 }
 
-/** Returns one path for each star that the box has room for. */
+/** Returns one path for each star that the box has space for. */
 export function listStarPaths(title: TitleLayout, box: Rect): string[] {
   if (!hasStars(title, box)) return [];
   const { bounds, titleScale } = title;
@@ -93,7 +93,7 @@ export function listStarPaths(title: TitleLayout, box: Rect): string[] {
   });
 }
 
-export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: Stage): void {
+export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: StyleContext): void {
   for (const path of listStarPaths(title, box))
     drawPathTube(painter, path, STAR_TUBE_WIDTH, GASES.amber, glow);
   const { tubeWidth, drop } = title.text.font === ROUND_FONT ? ROUND_TITLE : SCRIPT_TITLE;

@@ -5,7 +5,7 @@ import { getBottom, getCenter, getRight, type Point, type Rect } from '../../lay
 import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
-import type { Stage } from '../BoardStyle';
+import type { StyleContext } from '../BoardStyle';
 import { fitLineHeight } from '../common/header';
 import { drawTextHalo, drawWithDust } from '../common/textEffects';
 
@@ -114,7 +114,7 @@ function drawStandaloneOrnaments(painter: Painter, text: TextBox): void {
   );
 }
 
-export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: Stage): void {
+export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: StyleContext): void {
   const lift = title.text.font === TITLE_FONT ? LETTERING.lift * title.text.fontSize : 0;
   const text = { ...title.text, y: title.text.y - lift };
   const halo = { blur: GLOW.blur * text.fontSize, opacity: GLOW.opacity * glow };

@@ -6,7 +6,14 @@ import { BASE_FONT_ASSET } from '../../text/createFontLibrary';
 import type { BoardStyle } from '../BoardStyle';
 import { listNamesAndPrices } from '../common/textEffects';
 import { drawCopperStrip, drawScrews } from './copper';
-import { CAPITALS_FONT, drawTitle, drawTitleGround, EMBER_COLOR, getBody, getTitleSlot } from './slateTitle';
+import {
+  CAPITALS_FONT,
+  drawTitle,
+  drawTitleBackground,
+  EMBER_COLOR,
+  getBody,
+  getTitleSlot,
+} from './slateTitle';
 
 const SANS_FONT: FontSpec = { asset: BASE_FONT_ASSET, lineHeight: 1.18, capHeight: 0.66 };
 const STEEL_COLOR = '#C5CDD4';
@@ -72,12 +79,12 @@ export const slateStyle: BoardStyle = {
   getArrangement: () => 'priceLast',
   getBody,
   getTitleSlot,
-  drawFrame(painter, stage) {
-    drawTitleGround(painter, stage);
+  drawFrame(painter, context) {
+    drawTitleBackground(painter, context);
     drawScrews(
       painter,
-      stage.surface,
-      stage.backdrop === 'panel' ? SCREWS.panelInset : SCREWS.inset,
+      context.surface,
+      context.backdrop === 'panel' ? SCREWS.panelInset : SCREWS.inset,
       SCREWS.radius,
     );
   },

@@ -5,7 +5,7 @@ import { getBottom, getRight, insetEdges, type Rect } from '../../layout/geometr
 import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
-import type { Stage } from '../BoardStyle';
+import type { StyleContext } from '../BoardStyle';
 import { fitLineHeight, getHeaderHeight } from '../common/header';
 import { drawRotatedTitle, drawStripes, drawTextHalo } from '../common/textEffects';
 import { createCopperPaint, drawCopperStrip, SHADOW_COLOR } from './copper';
@@ -78,7 +78,7 @@ export function getTitleSlot({
 }
 
 /** Darkens the slate behind the title. A rail or band ends in a copper strip. */
-export function drawTitleGround(painter: Painter, { surface, box, title }: Stage): void {
+export function drawTitleBackground(painter: Painter, { surface, box, title }: StyleContext): void {
   if (!title) return;
   if (title.isStandalone) return painter.drawRect(title.bounds, STANDALONE_SHADE);
   if (hasRail(box, title.text.text)) {
@@ -106,7 +106,7 @@ function drawBrushedLetters(painter: Painter, text: TextBox): void {
   });
 }
 
-export function drawTitle(painter: Painter, title: TitleLayout, { glow }: Stage): void {
+export function drawTitle(painter: Painter, title: TitleLayout, { glow }: StyleContext): void {
   const { text } = title;
   drawRotatedTitle(painter, title, () => {
     drawTextHalo(

@@ -3,7 +3,7 @@ import type { Painter } from '../../drawing/Painter';
 import { UNTITLED_HEADER_HEIGHT } from '../../layout/boardGeometry';
 import { getBottom, getCenter, insetEdges, insetRect, listCorners, type Rect } from '../../layout/geometry';
 import type { FontSpec } from '../../layout/TextMeasurer';
-import type { BoardStyle, Stage } from '../BoardStyle';
+import type { BoardStyle, StyleContext } from '../BoardStyle';
 import { createDiamondPath, createGoldLeaf, createNotchedPath, GOLD } from './gilding';
 import { drawTitle, getTitleSlot, SCROLL, TITLE_FONT } from './woodgrainTitle';
 
@@ -24,7 +24,7 @@ const PAGE_MARK_RADIUS = 9;
 const LIST_SHADE = { color: '#1C0F07', opacity: 0.2, blur: 50 };
 const TEXT_SHADOW = { offset: { x: 1.5, y: 2.5 }, blur: 1, color: '#100702CC' };
 
-function drawFrame(painter: Painter, { surface, glow }: Stage): void {
+function drawFrame(painter: Painter, { surface, glow }: StyleContext): void {
   drawLightPool(painter, surface, { x: getCenter(surface).x, y: surface.y }, '#FFB45A', 0.13 * glow);
   const frame = insetRect(surface, FRAME.insetX, FRAME.insetY);
   const gradient = createGoldLeaf(frame);

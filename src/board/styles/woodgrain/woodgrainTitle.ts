@@ -18,7 +18,7 @@ import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import { getLineBounds } from '../../layout/textBlock';
 import type { FontSpec } from '../../layout/TextMeasurer';
-import type { Stage } from '../BoardStyle';
+import type { StyleContext } from '../BoardStyle';
 import { createGoldLeaf, createNotchedPath, GOLD } from './gilding';
 
 export const TITLE_FONT: FontSpec = {
@@ -102,7 +102,11 @@ function drawLetters(painter: Painter, text: TextBox): void {
   drawFilledText(painter, text, { gradient: createVerticalGradient(capitals, LETTER_COLORS) });
 }
 
-export function drawTitle(painter: Painter, { text, titleScale }: TitleLayout, { box, glow }: Stage): void {
+export function drawTitle(
+  painter: Painter,
+  { text, titleScale }: TitleLayout,
+  { box, glow }: StyleContext,
+): void {
   const width = Math.max(PLAQUE.minWidth * titleScale, text.width + 2 * PLAQUE.paddingX * titleScale);
   const plaque = createCenteredRect(getCenter(text), width, PLAQUE.height * titleScale);
   drawPlaque(painter, plaque, titleScale);

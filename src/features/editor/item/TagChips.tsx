@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { getBoardWords } from '../../../domain/boardWords/getBoardWords';
+import { getBoardStrings } from '../../../domain/boardStrings/getBoardStrings';
 import { DIETARY_TAGS, type DietaryTag } from '../../../domain/menuItem';
 import { Chip } from '../../../ui/Chip';
 import { SPACING } from '../../../ui/tokens';
 import type { ItemModel } from './createItemModel';
 
-const TAG_LABELS = getBoardWords('en').tags;
+const TAG_LABELS = getBoardStrings('en').tags;
 
 interface TagChipsProps {
   model: ItemModel;

@@ -1,6 +1,6 @@
-import type { BoardWords } from '../BoardWords';
+import type { BoardStrings } from '../BoardStrings';
 
-export const WESTERN_EUROPEAN_WORDS = {
+export const WESTERN_EUROPEAN_STRINGS = {
   en: {
     soldOut: 'Sold out',
     closed: 'Closed',
@@ -142,4 +142,4 @@ export const WESTERN_EUROPEAN_WORDS = {
       spicy: 'Picante',
     },
   },
-} satisfies Record<string, BoardWords>;
+} satisfies Record<string, BoardStrings>;

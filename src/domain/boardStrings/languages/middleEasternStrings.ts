@@ -1,6 +1,6 @@
-import type { BoardWords } from '../BoardWords';
+import type { BoardStrings } from '../BoardStrings';
 
-export const MIDDLE_EASTERN_WORDS = {
+export const MIDDLE_EASTERN_STRINGS = {
   ar: {
     soldOut: 'نفدت الكمية',
     closed: 'مغلق',
@@ -39,4 +39,4 @@ export const MIDDLE_EASTERN_WORDS = {
       spicy: 'חריף',
     },
   },
-} satisfies Record<string, BoardWords>;
+} satisfies Record<string, BoardStrings>;

@@ -1,4 +1,4 @@
-import { planPrice, type PricePlan } from './planPrice';
+import { measurePrice, type MeasuredPrice } from './measurePrice';
 import {
   CENTERED_PRICE_GAP,
   DESCRIPTION_GAP,
@@ -12,8 +12,8 @@ import type { ShapedItem } from './shapeItem';
 import { getLeadingGap, measureBadges } from './tagBadges';
 import { wrapText, type TextBlock } from './textBlock';
 
-/** The decisions about one item at one size: where its lines break and where its price and tags go. */
-export interface ItemPlan {
+/** An item at one size, with its line breaks and the placement of its price and tags, but no position yet. */
+export interface MeasuredItem {
   item: ShapedItem;
   /** The distance from the row's start to its text, past the photo or the leading prices. */
   textOffset: number;
@@ -22,7 +22,7 @@ export interface ItemPlan {
   nameWidth: number;
   name: TextBlock;
   description: TextBlock | null;
-  price: PricePlan | null;
+  price: MeasuredPrice | null;
   tagPlacement: 'none' | 'name' | 'description' | 'price' | 'ownLine';
   /** The width of the badges and the gap before them. */
   tagsWidth: number;
@@ -36,7 +36,7 @@ function getTextOffset(item: ShapedItem, spec: RowSpec): number {
   return item.imageId && spec.photoSize > 0 ? spec.photoSize + PHOTO_GAP * spec.sizes.base : 0;
 }
 
-function getNameWidth(price: PricePlan | null, spec: RowSpec, textWidth: number): number {
+function getNameWidth(price: MeasuredPrice | null, spec: RowSpec, textWidth: number): number {
   const priceWidth = Math.max(
     spec.priceColumns?.width ?? 0,
     price?.placement === 'trailing' ? price.width : 0,
@@ -53,14 +53,14 @@ export function hasSpaceForTags(
   maxWidth: number,
   spec: RowSpec,
 ): boolean {
-  // A centered text of several lines cannot shift aside, so it needs the room on both sides.
+  // A centered text of several lines cannot shift aside, so it needs the space on both sides.
   const sideCount = spec.arrangement === 'centered' && text.lineCount > 1 ? 2 : 1;
   return text.breaks.lastLine.width * text.fontSize + sideCount * tagsWidth <= maxWidth;
 }
 
-function chooseTagPlacement(plan: ItemPlan, spec: RowSpec): ItemPlan['tagPlacement'] {
-  const { name, description, price, tagsWidth, nameWidth, textWidth } = plan;
-  if (plan.item.tags.length === 0) return 'none';
+function chooseTagPlacement(measuredItem: MeasuredItem, spec: RowSpec): MeasuredItem['tagPlacement'] {
+  const { name, description, price, tagsWidth, nameWidth, textWidth } = measuredItem;
+  if (measuredItem.item.tags.length === 0) return 'none';
   const hasSpaceAfterName = hasSpaceForTags(name, tagsWidth, nameWidth, spec);
   const hasSpaceAfterDescription =
     description !== null && hasSpaceForTags(description, tagsWidth, textWidth, spec);
@@ -79,17 +79,20 @@ function chooseTagPlacement(plan: ItemPlan, spec: RowSpec): ItemPlan['tagPlaceme
 
 /** Returns the distance from the top of the name to the top of a price that shares its baseline. */
 export function getPriceOffset(name: TextBlock, price: TextBlock, spec: RowSpec): number {
-  // Leaders run along the name's last line. Without them the price stands at the first.
+  // Leaders run along the name's last line. Without them the price aligns with the first.
   const line = spec.hasLeaders ? name.breaks.lastLine : name.breaks.firstLine;
   return Math.max(0, line.baseline * name.fontSize - price.breaks.firstLine.baseline * price.fontSize);
 }
 
-function getHeadingHeight(name: TextBlock, price: PricePlan | null, spec: RowSpec): number {
+function getHeadingHeight(name: TextBlock, price: MeasuredPrice | null, spec: RowSpec): number {
   if (!price?.text || price.placement === 'below') return name.height;
   return Math.max(name.height, getPriceOffset(name, price.text, spec) + price.height);
 }
 
-function getTextHeight({ headingHeight, description, price, tagPlacement }: ItemPlan, spec: RowSpec): number {
+function getTextHeight(
+  { headingHeight, description, price, tagPlacement }: MeasuredItem,
+  spec: RowSpec,
+): number {
   const { base, tagHeight } = spec.sizes;
   let height = headingHeight;
   if (description) height += DESCRIPTION_GAP * base + description.height;
@@ -98,14 +101,14 @@ function getTextHeight({ headingHeight, description, price, tagPlacement }: Item
   return height;
 }
 
-export function planItem(item: ShapedItem, spec: RowSpec): ItemPlan {
+export function measureItem(item: ShapedItem, spec: RowSpec): MeasuredItem {
   const { sizes } = spec;
   const textOffset = getTextOffset(item, spec);
   const textWidth = spec.width - textOffset;
-  const price = planPrice(item, spec, textWidth);
+  const price = measurePrice(item, spec, textWidth);
   const nameWidth = getNameWidth(price, spec, textWidth);
   const name = wrapText(item.name, sizes.name, nameWidth);
-  const plan: ItemPlan = {
+  const measuredItem: MeasuredItem = {
     item,
     textOffset,
     textWidth,
@@ -119,8 +122,8 @@ export function planItem(item: ShapedItem, spec: RowSpec): ItemPlan {
     textHeight: 0,
     height: 0,
   };
-  plan.tagPlacement = chooseTagPlacement(plan, spec);
-  plan.textHeight = getTextHeight(plan, spec);
-  plan.height = Math.max(plan.textHeight, item.imageId ? spec.photoSize : 0);
-  return plan;
+  measuredItem.tagPlacement = chooseTagPlacement(measuredItem, spec);
+  measuredItem.textHeight = getTextHeight(measuredItem, spec);
+  measuredItem.height = Math.max(measuredItem.textHeight, item.imageId ? spec.photoSize : 0);
+  return measuredItem;
 }

@@ -1,5 +1,5 @@
 import { getBottom, getRight } from './geometry';
-import type { PlacedPrice } from './placePrice';
+import type { PriceLayout } from './positionPrice';
 import type { Row } from './Row';
 import type { DotRun, TextBox } from './SlideLayout';
 import { getLineBounds } from './textBlock';
@@ -11,8 +11,12 @@ const LEADER_MARGIN = 0.3;
 const SEPARATOR_RADIUS = 0.06;
 
 /** Returns the leaders between the name and its price, or the single dot between them in a centered item. */
-export function placeDots({ plan, spec }: Row, name: TextBox, price: PlacedPrice | null): DotRun | null {
-  if (!price || price.soldOutBadge || plan.price?.placement !== 'trailing') return null;
+export function positionDots(
+  { measuredItem, spec }: Row,
+  name: TextBox,
+  price: PriceLayout | null,
+): DotRun | null {
+  if (!price || price.soldOutBadge || measuredItem.price?.placement !== 'trailing') return null;
   const { base } = spec.sizes;
   const line = getLineBounds(name, -1);
   const pitch = LEADER_PITCH * base;
@@ -21,7 +25,10 @@ export function placeDots({ plan, spec }: Row, name: TextBox, price: PlacedPrice
     return { x, y: getBottom(line) - pitch, width: 0, pitch, radius: SEPARATOR_RADIUS * base };
   }
   if (!spec.hasLeaders) return null;
-  const start = getRight(line) + (plan.tagPlacement === 'name' ? plan.tagsWidth : 0) + LEADER_MARGIN * base;
+  const start =
+    getRight(line) +
+    (measuredItem.tagPlacement === 'name' ? measuredItem.tagsWidth : 0) +
+    LEADER_MARGIN * base;
   const end = price.bounds.x - LEADER_MARGIN * base;
   const width = Math.floor((end - start) / pitch) * pitch;
   const radius = LEADER_RADIUS * base;

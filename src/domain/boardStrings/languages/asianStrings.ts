@@ -1,6 +1,6 @@
-import type { BoardWords } from '../BoardWords';
+import type { BoardStrings } from '../BoardStrings';
 
-export const ASIAN_WORDS = {
+export const ASIAN_STRINGS = {
   hi: {
     soldOut: 'उपलब्ध नहीं',
     closed: 'बंद है',
@@ -153,4 +153,4 @@ export const ASIAN_WORDS = {
       spicy: '辣',
     },
   },
-} satisfies Record<string, BoardWords>;
+} satisfies Record<string, BoardStrings>;

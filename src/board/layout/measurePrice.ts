@@ -10,19 +10,19 @@ const SOLD_OUT_PADDING_X = 0.5;
 const SOLD_OUT_PADDING_Y = 0.1;
 
 /** A price, a line of sizes, the price cells or the sold-out badge. */
-export interface PricePlan extends Size {
+export interface MeasuredPrice extends Size {
   /** Null for a row of price cells that are all empty. */
   text: TextBlock | null;
   placement: 'leading' | 'trailing' | 'below';
 }
 
-/** Puts a price that is `width` wide on the name's line if the name keeps enough room. */
+/** Puts a price that is `width` wide on the name's line if the name keeps enough space. */
 function choosePlacement(
   width: number,
   item: ShapedItem,
   spec: RowSpec,
   textWidth: number,
-): PricePlan['placement'] {
+): MeasuredPrice['placement'] {
   if (spec.isPriceBelow) return 'below';
   if (spec.leadingPriceWidth > 0 && width <= spec.leadingPriceWidth) return 'leading';
   const { base, name } = spec.sizes;
@@ -35,13 +35,18 @@ function choosePlacement(
 }
 
 /** Every price in the price columns has the same size, so any one of them gives the row's height. */
-function planPriceCells(anyPrice: ShapedText | null, { sizes, priceColumns }: RowSpec): PricePlan {
+function measurePriceCells(anyPrice: ShapedText | null, { sizes, priceColumns }: RowSpec): MeasuredPrice {
   const text = anyPrice && wrapText(anyPrice, sizes.cellPrice);
   return { text, width: priceColumns?.width ?? 0, height: text?.height ?? 0, placement: 'trailing' };
 }
 
-function planSinglePrice(price: ShapedText, item: ShapedItem, spec: RowSpec, textWidth: number): PricePlan {
-  if (spec.priceColumns) return planPriceCells(price, spec);
+function measureSinglePrice(
+  price: ShapedText,
+  item: ShapedItem,
+  spec: RowSpec,
+  textWidth: number,
+): MeasuredPrice {
+  if (spec.priceColumns) return measurePriceCells(price, spec);
   const text = wrapText(price, spec.sizes.price, textWidth);
   return {
     text,
@@ -59,7 +64,12 @@ function getSoldOutSize(label: ShapedText, { sizes, leadingPriceWidth }: RowSpec
   return fittedSize >= MIN_SMALL_TEXT_SIZE ? Math.min(sizes.soldOut, fittedSize) : sizes.soldOut;
 }
 
-function planSoldOutBadge(label: ShapedText, item: ShapedItem, spec: RowSpec, textWidth: number): PricePlan {
+function measureSoldOutBadge(
+  label: ShapedText,
+  item: ShapedItem,
+  spec: RowSpec,
+  textWidth: number,
+): MeasuredPrice {
   const fontSize = getSoldOutSize(label, spec);
   const padding = 2 * SOLD_OUT_PADDING_X * fontSize;
   const text = wrapText(label, fontSize, textWidth - padding);
@@ -68,23 +78,23 @@ function planSoldOutBadge(label: ShapedText, item: ShapedItem, spec: RowSpec, te
   return { text, width, height, placement: choosePlacement(width, item, spec, textWidth) };
 }
 
-function planSizeLine(line: ShapedText, spec: RowSpec, textWidth: number): PricePlan {
+function measureSizeLine(line: ShapedText, spec: RowSpec, textWidth: number): MeasuredPrice {
   const text = wrapText(line, spec.sizes.sizeLine, textWidth);
   return { text, width: text.width, height: text.height, placement: 'below' };
 }
 
-export function planPrice(item: ShapedItem, spec: RowSpec, textWidth: number): PricePlan | null {
+export function measurePrice(item: ShapedItem, spec: RowSpec, textWidth: number): MeasuredPrice | null {
   const { price } = item;
   switch (price.kind) {
     case 'none':
       return null;
     case 'single':
-      return planSinglePrice(price.text, item, spec, textWidth);
+      return measureSinglePrice(price.text, item, spec, textWidth);
     case 'soldOut':
-      return planSoldOutBadge(price.text, item, spec, textWidth);
+      return measureSoldOutBadge(price.text, item, spec, textWidth);
     case 'sizeLine':
-      return planSizeLine(price.text, spec, textWidth);
+      return measureSizeLine(price.text, spec, textWidth);
     case 'cells':
-      return planPriceCells(price.cells.find(cell => cell !== null) ?? null, spec);
+      return measurePriceCells(price.cells.find(cell => cell !== null) ?? null, spec);
   }
 }

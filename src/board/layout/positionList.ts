@@ -1,28 +1,28 @@
 import type { Grid } from './createGrid';
 import type { ListFit } from './findBestFit';
 import { getBottom, getRight } from './geometry';
-import { placeItem } from './placeItem';
-import { getCellCenterX } from './placePrice';
-import type { ItemPlan } from './planItem';
+import { positionItem } from './positionItem';
+import { getCellCenterX } from './positionPrice';
+import type { MeasuredItem } from './measureItem';
 import type { ShapedList } from './shapeList';
 import type { ColumnLayout, ListLayout, TextBox } from './SlideLayout';
 import { spaceRows, type RowSlot } from './spaceRows';
 import { splitIntoColumns } from './splitIntoColumns';
-import { placeText, wrapText } from './textBlock';
+import { positionText, wrapText } from './textBlock';
 
-function placePriceLabels(list: ShapedList, { row }: Grid, right: number, y: number): TextBox[] {
+function positionPriceLabels(list: ShapedList, { row }: Grid, right: number, y: number): TextBox[] {
   const { priceColumns, sizes } = row;
   if (!priceColumns) return [];
   return list.priceLabels.map((label, cellIndex) => {
     const x = getCellCenterX(priceColumns, right - priceColumns.width, cellIndex);
-    return placeText(wrapText(label, sizes.priceLabel), 'priceLabel', { x, y }, 'center');
+    return positionText(wrapText(label, sizes.priceLabel), 'priceLabel', { x, y }, 'center');
   });
 }
 
-function placeColumn(
+function positionColumn(
   list: ShapedList,
   grid: Grid,
-  plans: ItemPlan[],
+  measuredItems: MeasuredItem[],
   slots: RowSlot[],
   x: number,
 ): ColumnLayout {
@@ -37,8 +37,10 @@ function placeColumn(
   const top = Math.min(...rowTops) - grid.labelHeight;
   return {
     bounds: { x, y: top, width, height: Math.max(...rows.map(getBottom)) - top },
-    priceLabels: placePriceLabels(list, grid, x + width, top),
-    items: plans.map((plan, index) => placeItem(plan, grid.row, { x, y: rowTops[index] ?? top })),
+    priceLabels: positionPriceLabels(list, grid, x + width, top),
+    items: measuredItems.map((measuredItem, index) =>
+      positionItem(measuredItem, grid.row, { x, y: rowTops[index] ?? top }),
+    ),
     rowGaps: rows.slice(0, -1).map((row, index) => {
       const y = getBottom(row);
       return { x, y, width, height: (rowTops[index + 1] ?? y) - y };
@@ -46,16 +48,16 @@ function placeColumn(
   };
 }
 
-function placeSlide(list: ShapedList, grid: Grid, columnPlans: ItemPlan[][]): ListLayout {
+function positionSlide(list: ShapedList, grid: Grid, columnItems: MeasuredItem[][]): ListLayout {
   const { area, gutter, row, nameSize } = grid;
   const pitch = row.width + gutter;
   const left = area.x + (area.width - (pitch * grid.columnCount - gutter)) / 2;
   const columnSlots = spaceRows(
-    columnPlans.map(plans => plans.map(plan => plan.height)),
+    columnItems.map(measuredItems => measuredItems.map(measuredItem => measuredItem.height)),
     grid,
   );
-  const columns = columnPlans.map((plans, index) =>
-    placeColumn(list, grid, plans, columnSlots[index] ?? [], left + index * pitch),
+  const columns = columnItems.map((measuredItems, index) =>
+    positionColumn(list, grid, measuredItems, columnSlots[index] ?? [], left + index * pitch),
   );
   const height = Math.max(...columns.map(column => column.bounds.height));
   const gutters = columns
@@ -65,14 +67,14 @@ function placeSlide(list: ShapedList, grid: Grid, columnPlans: ItemPlan[][]): Li
 }
 
 /** Positions a fitted list. Returns one layout for each slide. */
-export function placeList({ list, grid, plans }: ListFit): ListLayout[] {
+export function positionList({ list, grid, measuredItems }: ListFit): ListLayout[] {
   const { columnCount, slideCount, columnHeight, minGap } = grid;
-  const columns = splitIntoColumns(plans, {
+  const columns = splitIntoColumns(measuredItems, {
     columnCount: columnCount * slideCount,
     columnHeight,
     gap: minGap,
   });
   return Array.from({ length: slideCount }, (_slide, slideIndex) =>
-    placeSlide(list, grid, columns.slice(slideIndex * columnCount, (slideIndex + 1) * columnCount)),
+    positionSlide(list, grid, columns.slice(slideIndex * columnCount, (slideIndex + 1) * columnCount)),
   );
 }

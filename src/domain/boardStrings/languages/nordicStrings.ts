@@ -1,6 +1,6 @@
-import type { BoardWords } from '../BoardWords';
+import type { BoardStrings } from '../BoardStrings';
 
-export const NORDIC_WORDS = {
+export const NORDIC_STRINGS = {
   da: {
     soldOut: 'Udsolgt',
     closed: 'Lukket',
@@ -85,4 +85,4 @@ export const NORDIC_WORDS = {
       spicy: 'Stark',
     },
   },
-} satisfies Record<string, BoardWords>;
+} satisfies Record<string, BoardStrings>;

@@ -1,4 +1,4 @@
-import { getBoardWords, WORDS_BY_LANGUAGE } from './getBoardWords';
+import { getBoardStrings, STRINGS_BY_LANGUAGE } from './getBoardStrings';
 
 test.each([
   ['de-AT', 'Ausverkauft'],
@@ -10,13 +10,13 @@ test.each([
   ['zh-HK', '售完'],
   ['cy-GB', 'Sold out'],
 ])('"Sold out" in %s is "%s"', (locale, expectedText) => {
-  expect(getBoardWords(locale).soldOut).toBe(expectedText);
+  expect(getBoardStrings(locale).soldOut).toBe(expectedText);
 });
 
-test.each(Object.entries(WORDS_BY_LANGUAGE))(
+test.each(Object.entries(STRINGS_BY_LANGUAGE))(
   'the templates of %s hold their placeholders',
-  (_language, words) => {
-    expect(words.fromTime).toContain('{time}');
-    expect(words.dayAtTime).toMatch(/\{day\}.*\{time\}/);
+  (_language, strings) => {
+    expect(strings.fromTime).toContain('{time}');
+    expect(strings.dayAtTime).toMatch(/\{day\}.*\{time\}/);
   },
 );

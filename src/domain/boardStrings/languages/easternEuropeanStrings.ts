@@ -1,6 +1,6 @@
-import type { BoardWords } from '../BoardWords';
+import type { BoardStrings } from '../BoardStrings';
 
-export const EASTERN_EUROPEAN_WORDS = {
+export const EASTERN_EUROPEAN_STRINGS = {
   cs: {
     soldOut: 'Vyprodáno',
     closed: 'Zavřeno',
@@ -161,4 +161,4 @@ export const EASTERN_EUROPEAN_WORDS = {
       spicy: 'Гостре',
     },
   },
-} satisfies Record<string, BoardWords>;
+} satisfies Record<string, BoardStrings>;

@@ -1,7 +1,7 @@
 import type { DietaryTag } from '../menuItem';
 
-/** The words that a board shows besides the owner's text, in one language. */
-export interface BoardWords {
+/** The strings that a board shows besides the owner's text, in one language. */
+export interface BoardStrings {
   soldOut: string;
   closed: string;
   openAgain: string;
