@@ -14,7 +14,8 @@ function createOptions(count: number, formatLabel: (value: number) => string): W
 
 const formatTwoDigits = (value: number): string => String(value).padStart(2, '0');
 
-const FULL_DAY_HOURS = createOptions(2 * HOURS_PER_HALF_DAY, formatTwoDigits);
+const HOURS_PER_DAY = 2 * HOURS_PER_HALF_DAY;
+const FULL_DAY_HOURS = createOptions(HOURS_PER_DAY, formatTwoDigits);
 const HALF_DAY_HOURS = createOptions(HOURS_PER_HALF_DAY, hour => String(hour || HOURS_PER_HALF_DAY));
 const MINUTES = createOptions(MINUTES_PER_HOUR, formatTwoDigits);
 /** Each value is the period's first hour. */
@@ -43,6 +44,11 @@ export function TimePicker({ accessibilityLabel, time, onChange }: TimePickerPro
     onChange(formatTimeOfDay(newHour * MINUTES_PER_HOUR + newMinute));
   }
 
+  /** On a 12-hour clock, passing 12 also switches between am and pm. */
+  function stepHour(stepCount: number): void {
+    changeTime((hour + (stepCount % HOURS_PER_DAY) + HOURS_PER_DAY) % HOURS_PER_DAY, minute);
+  }
+
   return (
     <View style={styles.picker}>
       <View style={styles.selection} />
@@ -50,12 +56,14 @@ export function TimePicker({ accessibilityLabel, time, onChange }: TimePickerPro
         accessibilityLabel={`${accessibilityLabel} hour`}
         options={is24HourClock ? FULL_DAY_HOURS : HALF_DAY_HOURS}
         value={hour - periodStart}
-        onChange={hourInPeriod => changeTime(periodStart + hourInPeriod, minute)}
+        isCircular
+        onChange={(_hour, stepCount) => stepHour(stepCount)}
       />
       <PickerWheel
         accessibilityLabel={`${accessibilityLabel} minute`}
         options={MINUTES}
         value={minute}
+        isCircular
         onChange={newMinute => changeTime(hour, newMinute)}
       />
       {!is24HourClock && (
