@@ -6,6 +6,7 @@ import { IconCircle } from './IconCircle';
 interface DiscardDialogProps {
   title?: string;
   message: string;
+  discardLabel?: string;
   onDiscard: () => void;
   onClose: () => void;
 }
@@ -13,6 +14,7 @@ interface DiscardDialogProps {
 export function DiscardDialog({
   title = 'Discard what you entered?',
   message,
+  discardLabel = 'Discard',
   onDiscard,
   onClose,
 }: DiscardDialogProps): ReactElement {
@@ -21,7 +23,7 @@ export function DiscardDialog({
       picture={<IconCircle icon={Eraser} />}
       title={title}
       message={message}
-      action={{ label: 'Discard', variant: 'destructive', onPress: onDiscard }}
+      action={{ label: discardLabel, variant: 'destructive', onPress: onDiscard }}
       cancelLabel="Keep editing"
       onClose={onClose}
     />

@@ -15,7 +15,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ accessibilityLabel, progress }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const transitionStyle = useTransitionStyle('width');
+  const transitionStyle = useTransitionStyle(['width']);
   const percent = Math.round(progress * 100);
   return (
     <View

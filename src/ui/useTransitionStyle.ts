@@ -1,10 +1,18 @@
 import { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 import { DURATION_MS } from './tokens';
 
-/** Returns the style that animates changes to `property` on a Reanimated view, or none with Reduce Motion. */
+type TransitionProperty = 'opacity' | 'backgroundColor' | 'borderColor' | 'transform' | 'width';
+
+const MOVING_PROPERTIES: TransitionProperty[] = ['transform', 'width'];
+
+/** Returns the style that animates `properties` on a Reanimated view. Reduce Motion keeps only the fades. */
 export function useTransitionStyle(
-  property: CSSTransitionProperties['transitionProperty'],
+  properties: TransitionProperty[],
   durationMs: number = DURATION_MS.control,
 ): CSSTransitionProperties | undefined {
-  return useReducedMotion() ? undefined : { transitionProperty: property, transitionDuration: durationMs };
+  if (!useReducedMotion()) return { transitionProperty: properties, transitionDuration: durationMs };
+
+  const fadingProperties = properties.filter(property => !MOVING_PROPERTIES.includes(property));
+  if (fadingProperties.length === 0) return undefined;
+  return { transitionProperty: fadingProperties, transitionDuration: DURATION_MS.reducedMotion };
 }

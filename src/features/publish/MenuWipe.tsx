@@ -17,7 +17,7 @@ interface MenuWipeProps {
 /** Reveals the board that is being sent over the picture of a TV. */
 export function MenuWipe({ payload, width, fraction }: MenuWipeProps): ReactElement {
   const styles = useStyles();
-  const transitionStyle = useTransitionStyle('width');
+  const transitionStyle = useTransitionStyle(['width']);
   return (
     <Animated.View style={[styles.wipe, transitionStyle, { width: width * fraction }]}>
       <PayloadPicture payload={payload} width={width} />

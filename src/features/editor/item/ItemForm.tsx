@@ -1,9 +1,7 @@
-import Eraser from 'lucide-react-native/icons/eraser';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Dialog } from '../../../ui/Dialog';
-import { IconCircle } from '../../../ui/IconCircle';
+import Animated from 'react-native-reanimated';
+import { DiscardDialog } from '../../../ui/DiscardDialog';
 import { SPACING } from '../../../ui/tokens';
 import { useAndroidBack } from '../../../ui/useAndroidBack';
 import { hasItemDetails } from './createItemModel';
@@ -14,9 +12,7 @@ import { MoveItemButton } from './MoveItemButton';
 import { TagChips } from './TagChips';
 import { useItemForm } from './useItemForm';
 import { useMessageScroll } from './useMessageScroll';
-
-const NEXT_ITEM_RISE_DISTANCE = 12;
-const NEXT_ITEM_DURATION_MS = 180;
+import { useNextItemStyle } from './useNextItemStyle';
 
 interface ItemFormProps {
   pageId: string;
@@ -30,14 +26,11 @@ export function ItemForm({ pageId, itemId, bottomPadding }: ItemFormProps): Reac
   const { fields } = state;
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const { scrollViewRef, onViewportLayout, onFieldsLayout } = useMessageScroll(form.message);
-  const fieldOffset = useSharedValue(0);
-  const riseStyle = useAnimatedStyle(() => ({ transform: [{ translateY: fieldOffset.get() }] }));
+  const nextItemStyle = useNextItemStyle(model);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-    fieldOffset.set(NEXT_ITEM_RISE_DISTANCE);
-    fieldOffset.set(withTiming(0, { duration: NEXT_ITEM_DURATION_MS }));
-  }, [model, fieldOffset, scrollViewRef]);
+  }, [model, scrollViewRef]);
 
   useAndroidBack(() => {
     if (state.itemId !== null || !hasItemDetails(fields)) return actions.finishItem();
@@ -53,7 +46,7 @@ export function ItemForm({ pageId, itemId, bottomPadding }: ItemFormProps): Reac
         keyboardShouldPersistTaps="handled"
         onLayout={onViewportLayout}
       >
-        <Animated.View style={[styles.fields, riseStyle]}>
+        <Animated.View style={[styles.fields, nextItemStyle]}>
           <View onLayout={onFieldsLayout}>
             <ItemTextFields
               model={model}
@@ -80,12 +73,11 @@ export function ItemForm({ pageId, itemId, bottomPadding }: ItemFormProps): Reac
         bottomPadding={bottomPadding}
       />
       {isDiscardDialogOpen && (
-        <Dialog
-          picture={<IconCircle icon={Eraser} />}
+        <DiscardDialog
           title="Discard this item?"
           message="It needs a name before it can go on the board."
-          action={{ label: 'Discard item', variant: 'destructive', onPress: actions.deleteItem }}
-          cancelLabel="Keep editing"
+          discardLabel="Discard item"
+          onDiscard={actions.deleteItem}
           onClose={() => setIsDiscardDialogOpen(false)}
         />
       )}

@@ -3,6 +3,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useLibraryQuery } from '../../../store/useLibraryQuery';
 import { Icon } from '../../../ui/Icon';
+import { RadioOption } from '../../../ui/RadioOption';
 import { SectionLabel } from '../../../ui/SectionLabel';
 import { SelectionRing } from '../../../ui/SelectionRing';
 import { Text } from '../../../ui/Text';
@@ -49,16 +50,15 @@ export const BackgroundPicker = memo(function BackgroundPicker({
 
   function renderChoice(choiceId: string | null, label: string, content: ReactElement): ReactElement {
     return (
-      <Touchable
+      <RadioOption
         key={choiceId}
-        role="radio"
-        aria-label={label}
-        aria-checked={choiceId === imageId}
+        accessibilityLabel={label}
+        isSelected={choiceId === imageId}
         onPress={() => updatePage({ backgroundImageId: choiceId })}
       >
         {content}
         {choiceId === imageId && <SelectionRing radius={TILE_RADIUS} />}
-      </Touchable>
+      </RadioOption>
     );
   }
 
