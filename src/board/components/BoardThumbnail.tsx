@@ -16,8 +16,6 @@ interface BoardThumbnailProps {
   width: number;
   /** Shows beside a portrait board, and until the first picture is ready. */
   backgroundColor: string;
-  /** Omit it inside a control that has its own label. */
-  accessibilityLabel?: string;
 }
 
 function chooseRenderScale(scene: Scene, height: number): number {
@@ -25,30 +23,17 @@ function chooseRenderScale(scene: Scene, height: number): number {
   return RENDER_SCALES.find(scale => scale >= displayScale) ?? MAX_RENDER_SCALE;
 }
 
-/** A cached picture of a scene, for lists. */
-export function BoardThumbnail({
-  scene,
-  width,
-  backgroundColor,
-  accessibilityLabel,
-}: BoardThumbnailProps): ReactElement {
+/** A cached picture of a scene, for lists. Screen readers skip it, so the control around it needs a label. */
+export function BoardThumbnail({ scene, width, backgroundColor }: BoardThumbnailProps): ReactElement {
   const height = (width * FRAME.height) / FRAME.width;
   const uri = useThumbnailUri({ scene, scale: chooseRenderScale(scene, height) });
 
   // The previous picture stays under the new one until that is decoded, so the thumbnail never flashes.
   const [decodedUri, setDecodedUri] = useState<string | null>(null);
   const shownUris = [...new Set([decodedUri, uri])].filter(shownUri => shownUri !== null);
-  const isLabelled = accessibilityLabel !== undefined;
 
   return (
-    <View
-      accessible={isLabelled}
-      role={isLabelled ? 'img' : undefined}
-      aria-label={accessibilityLabel}
-      aria-hidden={!isLabelled}
-      aria-busy={uri === null}
-      style={{ width, height, backgroundColor }}
-    >
+    <View aria-hidden aria-busy={uri === null} style={{ width, height, backgroundColor }}>
       {shownUris.map(shownUri => (
         <Image
           key={shownUri}
