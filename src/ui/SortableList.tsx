@@ -1,11 +1,12 @@
-import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
-import DraggableFlatList, { ScaleDecorator, type RenderItemParams } from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import { useReducedMotion, type SharedValue } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import { SPRING } from './tokens';
 import { announceMessage } from './useAnnouncement';
 import { useHaptics } from './useHaptics';
+import { useTransitionStyle } from './useTransitionStyle';
 
 const LIFTED_SCALE = 1.02;
 /** Longer than the distance at which a scroll begins, so that the list scrolls unless a row is lifted. */
@@ -15,6 +16,8 @@ const AUTOSCROLL_THRESHOLD = 12;
 
 /** Rows out of view mount after a route's transition, which they would slow down. A scroll mounts them at once. */
 const ROW_BATCH_DELAY_MS = 500;
+/** About one viewport. The default of 10 blocks the JavaScript thread twice as long. */
+const ROW_BATCH_SIZE = 5;
 
 const MOVE_ACTIONS = {
   vertical: [
@@ -53,6 +56,12 @@ interface SortableListProps {
   /** Follows the last row, and cannot be dragged. */
   footer?: ReactElement;
   contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** The library's `ScaleDecorator` does the same with two worklets a row, which are slow to mount. */
+function LiftedRow({ isLifted, children }: { isLifted: boolean; children: ReactNode }): ReactElement {
+  const transitionStyle = useTransitionStyle('transform');
+  return <Animated.View style={[transitionStyle, isLifted && styles.lifted]}>{children}</Animated.View>;
 }
 
 /** The only importer of react-native-draggable-flatlist, which needs a patch after React Native 0.86. */
@@ -95,9 +104,9 @@ export function SortableList({
         },
       };
       return (
-        <ScaleDecorator activeScale={LIFTED_SCALE}>
+        <LiftedRow isLifted={isActive}>
           {renderRow({ id, isDragging: isActive, startDrag: drag, moveActionProps })}
-        </ScaleDecorator>
+        </LiftedRow>
       );
     },
     [direction, onMove, renderRow, rowCount],
@@ -126,6 +135,7 @@ export function SortableList({
       showsHorizontalScrollIndicator={false}
       ListFooterComponent={footer}
       initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={ROW_BATCH_SIZE}
       updateCellsBatchingPeriod={ROW_BATCH_DELAY_MS}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       autoscrollThreshold={AUTOSCROLL_THRESHOLD}
@@ -144,4 +154,7 @@ export function SortableList({
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  lifted: { transform: [{ scale: LIFTED_SCALE }] },
+});

@@ -23,7 +23,11 @@ export function MenuEditorRoute({ route, navigation }: RouteProps<'MenuEditor'>)
 
   useEffect(() => session.observeMenu(), [session]);
   // A back swipe would discard a new item that has no name yet.
-  useEffect(() => navigation.setOptions({ gestureEnabled: !isFormOpen }), [navigation, isFormOpen]);
+  useEffect(() => {
+    if (!isFormOpen) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isFormOpen]);
 
   return (
     <EditorSessionContext value={session}>

@@ -1,8 +1,8 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useLibrary } from '../../../store/LibraryContext';
-import { Icon, ICON_SIZE } from '../../../ui/Icon';
+import { GripIcon } from '../../../ui/GripIcon';
+import { ICON_SIZE } from '../../../ui/Icon';
 import type { SortableRow } from '../../../ui/SortableList';
 import { Switch } from '../../../ui/Switch';
 import { Text } from '../../../ui/Text';
@@ -46,7 +46,7 @@ export function ItemRow({
         onPressIn={startDrag}
         style={styles.handle}
       >
-        <Icon icon={GripVertical} size={ICON_SIZE.small} color="borderStrong" />
+        <GripIcon size={ICON_SIZE.small} color="borderStrong" />
       </Pressable>
       <Touchable
         role="button"

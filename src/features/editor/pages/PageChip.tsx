@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
+import { GripIcon } from '../../../ui/GripIcon';
 import { Icon, ICON_SIZE } from '../../../ui/Icon';
 import type { SortableRow } from '../../../ui/SortableList';
 import { Text } from '../../../ui/Text';
@@ -36,7 +36,7 @@ export function PageChip({ id, isDragging, startDrag, moveActionProps }: Sortabl
       }}
       style={[styles.chip, isDragging && styles.dragging, isSelected && styles.selected]}
     >
-      {isSelected && <Icon icon={GripVertical} size={ICON_SIZE.tiny} color={color} />}
+      {isSelected && <GripIcon size={ICON_SIZE.tiny} color={color} />}
       <Text variant="label" color={color} numberOfLines={1} style={styles.name}>
         {chip.name}
       </Text>
