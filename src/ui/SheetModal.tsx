@@ -18,6 +18,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useServices } from '../services/ServicesContext';
 import { createThemedStyles } from './theme';
 import { DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPRING } from './tokens';
+import { usePresentationRetry } from './usePresentationRetry';
 
 const SHEET_SPRING = { ...SPRING, overshootClamping: true };
 const CLOSE_TIMING = { duration: DURATION_MS.scrim };
@@ -72,6 +73,7 @@ export function SheetModal({
   const sheetRef = useRef<GorhomBottomSheet>(null);
   const followUpRef = useRef<() => void>(undefined);
   const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('open');
+  const { attemptIndex, confirmPresentation } = usePresentationRetry(phase === 'open' && isParentSheetOpen);
 
   function closeSheet(followUp?: () => void): void {
     if (phase !== 'open') return;
@@ -103,12 +105,14 @@ export function SheetModal({
 
   return (
     <Modal
+      key={attemptIndex}
       aria-label={accessibilityLabel}
       visible={phase !== 'closed' && isParentSheetOpen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={confirmPresentation}
       onRequestClose={requestClose}
       onDismiss={isDismissalReported ? finishClosing : undefined}
     >

@@ -24,14 +24,16 @@ jest.mock('@gorhom/bottom-sheet', () => {
   return { ...libraryMock, __esModule: true, default: BottomSheet };
 });
 
-// The preset's mock never calls onDismiss, which iOS does once the modal is hidden.
+// The preset's mock calls neither onShow nor onDismiss. Only iOS calls onDismiss, once the modal is hidden.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { createElement, useEffect, useEffectEvent } = require('react');
   const { Platform } = require('react-native');
-  function Modal({ visible = true, onDismiss, ...props }) {
+  function Modal({ visible = true, onShow, onDismiss, ...props }) {
+    const handleShow = useEffectEvent(() => onShow?.());
     const handleDismiss = useEffectEvent(() => Platform.OS === 'ios' && onDismiss?.());
     useEffect(() => {
-      if (!visible) handleDismiss();
+      if (visible) handleShow();
+      else handleDismiss();
     }, [visible]);
     return visible ? createElement('Modal', props) : null;
   }
