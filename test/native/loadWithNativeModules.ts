@@ -15,6 +15,7 @@ export function loadWithNativeModules(platform, createModules, requireAdapter) {
       emitter.on(name, listener);
       return { remove: () => emitter.off(name, listener) };
     },
+    removeAllListeners: name => void emitter.removeAllListeners(name),
   };
 
   // React Native defines this global, and react-native-blob-util reads it on import.
@@ -28,5 +29,5 @@ export function loadWithNativeModules(platform, createModules, requireAdapter) {
     NativeEventEmitter: jest.fn(() => deviceEventEmitter),
     StyleSheet: { create: styles => styles },
   }));
-  return { ...requireAdapter(), nativeModules, emitEvent };
+  return { ...requireAdapter(), nativeModules, emitEvent, listEventNames: () => emitter.eventNames() };
 }

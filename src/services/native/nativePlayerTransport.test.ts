@@ -3,26 +3,30 @@ import { loadWithNativeModules, PLATFORMS } from '../../../test/native/loadWithN
 
 const MAX_RESPONSE_BYTES = 100;
 
+const createRequest = overrides => ({
+  method: 'GET',
+  url: 'http://127.0.0.1:7420/info',
+  shouldBindToWifi: false,
+  maxResponseBytes: MAX_RESPONSE_BYTES,
+  signal: new AbortController().signal,
+  ...overrides,
+});
+
 describe.each(PLATFORMS)('on %s', platform => {
-  function startRequest(overrides = {}) {
+  function startRequest(overrides) {
     const nativeModule = createFakeBlobUtilModule(platform);
-    const { nativePlayerTransport, emitEvent } = loadWithNativeModules(
+    const { nativePlayerTransport, emitEvent, listEventNames } = loadWithNativeModules(
       platform,
       () => ({ ReactNativeBlobUtil: nativeModule }),
       () => require('./nativePlayerTransport'),
     );
-    const response = nativePlayerTransport.sendRequest({
-      method: 'GET',
-      url: 'http://127.0.0.1:7420/info',
-      shouldBindToWifi: false,
-      maxResponseBytes: MAX_RESPONSE_BYTES,
-      signal: new AbortController().signal,
-      ...overrides,
-    });
+    const response = nativePlayerTransport.sendRequest(createRequest(overrides));
     const [options, taskId, , , headers, body, callback] = nativeModule.fetchBlob.mock.calls[0] ?? [];
     return {
       response,
       nativeModule,
+      nativePlayerTransport,
+      listEventNames,
       sent: { options, headers, body },
       callback,
       respond: (status, text) => callback(null, 'base64', Buffer.from(text).toString('base64'), { status }),
@@ -119,6 +123,27 @@ describe.each(PLATFORMS)('on %s', platform => {
 
     expect(await response).toEqual({ kind: 'tooLarge' });
     expect(nativeModule.cancelRequest).toHaveBeenCalledTimes(1);
+  });
+
+  test('a finished request leaves only the library’s diagnostic listener', async () => {
+    const { response, respond, listEventNames } = startRequest();
+
+    respond(200, '{}');
+    await response;
+
+    expect(listEventNames()).toEqual(['ReactNativeBlobUtilMessage']);
+  });
+
+  test('a request keeps its size limit after a concurrent one has finished', async () => {
+    const { response, nativeModule, nativePlayerTransport, emitProgress } = startRequest();
+    const concurrentResponse = nativePlayerTransport.sendRequest(createRequest());
+    const finishConcurrentRequest = nativeModule.fetchBlob.mock.lastCall.at(-1);
+    finishConcurrentRequest(null, 'utf8', '{}', { status: 200 });
+    await concurrentResponse;
+
+    emitProgress('ReactNativeBlobUtilProgress', MAX_RESPONSE_BYTES + 1, -1);
+
+    expect(await response).toEqual({ kind: 'tooLarge' });
   });
 
   test('a long response that reports no progress is too large', async () => {

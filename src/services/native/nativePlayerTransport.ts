@@ -1,11 +1,15 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { DeviceEventEmitter } from 'react-native';
 import ReactNativeBlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 import type { PlayerRequest, PlayerResponse, PlayerTransport, RequestBody } from '../PlayerTransport';
 
 /** Android removes its 60 s connect and read timeouts. iOS keeps an idle timeout of 60 s. */
 const NO_TIMEOUT = 0;
 const PROGRESS_OPTIONS = { interval: 50 };
+
+/** The library never removes a request's listener for this event, and the listener holds the request's body. */
+const LEAKED_EVENT_NAME = 'ReactNativeBlobUtilProgress';
 
 const COMMON_HEADERS = {
   'Cache-Control': 'no-cache, no-store',
@@ -42,7 +46,7 @@ function readResponse(response: FetchBlobResponse, maxResponseBytes: number): Pl
   return { kind: 'complete', status: response.info().status, bodyText: utf8toStringLoose(bytes) };
 }
 
-async function sendRequest(request: PlayerRequest): Promise<PlayerResponse> {
+async function runRequest(request: PlayerRequest): Promise<PlayerResponse> {
   const { signal, maxResponseBytes, onUploadProgress } = request;
   if (signal.aborted) throw new Error(`The request to ${request.url} was aborted before it started`);
 
@@ -69,4 +73,16 @@ async function sendRequest(request: PlayerRequest): Promise<PlayerResponse> {
   }
 }
 
-export const nativePlayerTransport: PlayerTransport = { sendRequest };
+let pendingRequestCount = 0;
+
+export const nativePlayerTransport: PlayerTransport = {
+  async sendRequest(request) {
+    pendingRequestCount += 1;
+    try {
+      return await runRequest(request);
+    } finally {
+      pendingRequestCount -= 1;
+      if (pendingRequestCount === 0) DeviceEventEmitter.removeAllListeners(LEAKED_EVENT_NAME);
+    }
+  },
+};
