@@ -6,7 +6,7 @@ import type { BLEND_MODES } from './skiaEnums';
 
 export type BlendMode = keyof typeof BLEND_MODES;
 
-export type Gradient = { colors: string[]; positions?: number[] } & (
+export type Gradient = { colors: string[] } & (
   { kind: 'linear'; start: Point; end: Point } | { kind: 'radial'; center: Point; radius: number }
 );
 

@@ -74,7 +74,7 @@ function drawItemGlow(
 }
 
 function drawListSlide(painter: Painter, slide: ListSlideLayout, appearance: SlideAppearance): void {
-  const { backdrop, box, title, titleScale, list, footer } = slide;
+  const { backdrop, box, title, list, footer } = slide;
   const { style, orientation, position } = appearance;
   drawBackdrop(painter, backdrop, style, orientation);
   if (backdrop.kind === 'photo') return;
@@ -83,7 +83,7 @@ function drawListSlide(painter: Painter, slide: ListSlideLayout, appearance: Sli
   const glow =
     appearance.glow * (backdrop.kind !== 'texture' && style.tone === 'dark' ? DARK_PHOTO_GLOW_FACTOR : 1);
   const surface = backdrop.kind === 'panel' ? backdrop.panel : board;
-  const context: StyleContext = { board, surface, box, backdrop: backdrop.kind, glow, titleScale, title };
+  const context: StyleContext = { board, surface, box, backdrop: backdrop.kind, glow, title };
   const items = listSlideItems(slide);
   style.drawFrame(painter, context);
   if (title) style.drawTitle(painter, title, context);

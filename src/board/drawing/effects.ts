@@ -1,10 +1,13 @@
 import type { ImageAssetName } from '../assets/bundledAssets';
-import { getBottom, insetRect, type Point, type Rect } from '../layout/geometry';
+import { getBottom, getRight, insetRect, type Point, type Rect } from '../layout/geometry';
 import type { TextBox } from '../layout/SlideLayout';
 import type { Gradient, Painter, PaintSpec, Transform } from './Painter';
 
 /** A pool's radius, as a share of the surface's long side. */
 const POOL_RADIUS = 0.55;
+
+/** In em. */
+const INK_OVERHANG = 0.5;
 
 /** An image with the rectangle that it covers around its anchor, at scale 1. */
 export interface Ornament {
@@ -15,6 +18,21 @@ export interface Ornament {
 /** `transform.offset` is the position of the ornament's anchor. */
 export function drawOrnament(painter: Painter, { asset, bounds }: Ornament, transform: Transform): void {
   painter.drawTransformed(transform, () => painter.drawAsset(asset, bounds));
+}
+
+/** Draws the ornament, `width` wide, at `distance` to the right of `center`, and its reflection to the left. */
+export function drawOrnamentPair(
+  painter: Painter,
+  ornament: Ornament,
+  center: Point,
+  distance: number,
+  width: number,
+): void {
+  const scale = width / ornament.bounds.width;
+  for (const side of [-1, 1]) {
+    const offset = { x: center.x + side * distance, y: center.y };
+    drawOrnament(painter, ornament, { offset, scale: { x: side * scale, y: scale } });
+  }
 }
 
 /** Draws light that fades out from `center`. `color` must be `#RRGGBB`. */
@@ -42,9 +60,15 @@ export function createVerticalGradient(bounds: Rect, colors: string[]): Gradient
   };
 }
 
+/** Returns a gradient from the top left corner of `bounds` to the bottom right. */
+export function createDiagonalGradient(bounds: Rect, colors: string[]): Gradient {
+  const end = { x: getRight(bounds), y: getBottom(bounds) };
+  return { kind: 'linear', start: { x: bounds.x, y: bounds.y }, end, colors };
+}
+
 /** Returns a rectangle that holds the accents, swashes and outlines that reach past a text's lines. */
 export function getInkBounds(text: TextBox): Rect {
-  return insetRect(text, -0.5 * text.fontSize);
+  return insetRect(text, -INK_OVERHANG * text.fontSize);
 }
 
 /** Fills the glyphs of `text` with any paint, such as a gradient. */

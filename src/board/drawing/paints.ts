@@ -17,10 +17,9 @@ import {
 
 function createGradientShader(gradient: Gradient, skia: SkiaApi): SkShader {
   const colors = gradient.colors.map(color => skia.Color(color));
-  const positions = gradient.positions ?? null;
   return gradient.kind === 'linear'
-    ? skia.Shader.MakeLinearGradient(gradient.start, gradient.end, colors, positions, TILE_MODES.clamp)
-    : skia.Shader.MakeRadialGradient(gradient.center, gradient.radius, colors, positions, TILE_MODES.clamp);
+    ? skia.Shader.MakeLinearGradient(gradient.start, gradient.end, colors, null, TILE_MODES.clamp)
+    : skia.Shader.MakeRadialGradient(gradient.center, gradient.radius, colors, null, TILE_MODES.clamp);
 }
 
 export function createShapePaint(

@@ -5,12 +5,10 @@ import type * as Skia from '@shopify/react-native-skia';
 
 export const BLEND_MODES = {
   sourceIn: 5 satisfies Skia.BlendMode.SrcIn,
-  destinationIn: 6 satisfies Skia.BlendMode.DstIn,
   destinationOut: 8 satisfies Skia.BlendMode.DstOut,
   sourceAtop: 9 satisfies Skia.BlendMode.SrcATop,
   plus: 12 satisfies Skia.BlendMode.Plus,
   modulate: 13 satisfies Skia.BlendMode.Modulate,
-  multiply: 24 satisfies Skia.BlendMode.Multiply,
 } as const;
 
 export const TILE_MODES = {

@@ -106,7 +106,6 @@ export interface ListSlideLayout {
   backdrop: Backdrop;
   /** The box that holds all text. */
   box: Rect;
-  titleScale: number;
   title: TitleLayout | null;
   /** Null if the page has no items. */
   list: ListLayout | null;

@@ -18,9 +18,6 @@ export const PANEL_TEXT_BOXES: Record<Orientation, Rect> = {
   portrait: { x: 110, y: 760, width: 860, height: 1050 },
 };
 
-/** The height above the items of a page that has no title. */
-export const UNTITLED_HEADER_HEIGHT = 40;
-
 const MIN_WIDE_BOX_WIDTH = 1400;
 const FOOTER_HEIGHTS = { pageMarksOnly: 58, wideLegend: 76, narrowLegend: 104 };
 

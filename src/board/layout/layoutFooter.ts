@@ -1,5 +1,4 @@
 import type { DietaryTag } from '../../domain/menuItem';
-
 import { getBottom, getRight, sumNumbers, type Point, type Rect } from './geometry';
 import type { LayoutContext } from './LayoutContext';
 import { mirrorLegend } from './mirrorLayout';

@@ -44,7 +44,6 @@ function layoutSlideWithoutItems(
       ? { kind: 'photo', imageId: backgroundImageId }
       : getBackdrop(backgroundImageId, box, true),
     box,
-    titleScale: STANDALONE_TITLE_SCALE,
     title: title === '' ? null : layoutStandaloneTitle(header, style, measurer),
     list: null,
     footer: layoutFooter([], getFooterBounds(emptyArea, box), context),
@@ -61,7 +60,6 @@ function layoutListSlides(page: PageContent, context: LayoutContext): ListSlideL
     kind: 'list',
     backdrop: getBackdrop(page.backgroundImageId, box, isOnPanel),
     box,
-    titleScale,
     title,
     list: isMirrored ? mirrorList(list, getCenter(list.area).x) : list,
     footer: layoutFooter(listShownTags(list), getFooterBounds(list.area, box), context),

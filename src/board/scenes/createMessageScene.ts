@@ -6,6 +6,7 @@ import { fitText } from '../layout/fitText';
 import { getCenter, insetRect } from '../layout/geometry';
 import type { RoleFont } from '../layout/LayoutStyle';
 import { layoutStandaloneTitle } from '../layout/layoutTitle';
+import { getRotatedTitleBox } from '../layout/slideContents';
 import type { TextBox, TextRole } from '../layout/SlideLayout';
 import { positionText } from '../layout/textBlock';
 import type { TextMeasurer } from '../layout/TextMeasurer';
@@ -64,15 +65,7 @@ function composeMessage(message: BoardMessage, appearance: Appearance, measurer:
   );
 
   function drawScene(painter: Painter): void {
-    const context: StyleContext = {
-      board,
-      surface: board,
-      box,
-      backdrop: 'texture',
-      glow,
-      titleScale: TITLE_SCALE,
-      title,
-    };
+    const context: StyleContext = { board, surface: board, box, backdrop: 'texture', glow, title };
     drawBackdrop(painter, { kind: 'texture' }, style, orientation);
     style.drawFrame(painter, context);
     style.drawTitle(painter, title, context);
@@ -83,7 +76,7 @@ function composeMessage(message: BoardMessage, appearance: Appearance, measurer:
   }
 
   return {
-    texts: [{ ...title.text, ...title.bounds }, ...lines.map(line => line.text)],
+    texts: [getRotatedTitleBox(title), ...lines.map(line => line.text)],
     photos: [],
     draw: drawScene,
   };

@@ -5,6 +5,7 @@ import { BOARD_BOUNDS, TEXT_BOXES } from '../layout/boardGeometry';
 import { fitText } from '../layout/fitText';
 import { getCenter } from '../layout/geometry';
 import { layoutStandaloneTitle } from '../layout/layoutTitle';
+import { getRotatedTitleBox } from '../layout/slideContents';
 import { positionText } from '../layout/textBlock';
 import type { FontSpec, TextMeasurer } from '../layout/TextMeasurer';
 import type { ColoredText, StyleContext } from '../styles/BoardStyle';
@@ -90,14 +91,12 @@ function composeWaitingSlide(name: string, address: string, measurer: TextMeasur
   const texts = layoutTexts(name, address, measurer);
 
   function drawScene(painter: Painter): void {
-    const { titleScale } = TITLE;
     const context: StyleContext = {
       board: BOARD,
       surface: BOARD,
       box: BOX,
       backdrop: 'texture',
       glow: DEFAULT_GLOW.chalk,
-      titleScale,
       title,
     };
     drawBackdrop(painter, { kind: 'texture' }, chalkStyle, 'landscape');
@@ -109,7 +108,7 @@ function composeWaitingSlide(name: string, address: string, measurer: TextMeasur
   }
 
   return {
-    texts: [{ ...title.text, ...title.bounds }, ...texts.map(({ text }) => text)],
+    texts: [getRotatedTitleBox(title), ...texts.map(({ text }) => text)],
     photos: [],
     draw: drawScene,
   };

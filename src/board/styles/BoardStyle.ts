@@ -16,7 +16,7 @@ interface StyleColors {
   leader: string;
 }
 
-/** What a style's frame and title are drawn on. */
+/** The geometry and settings of the slide that a style draws on. */
 export interface StyleContext {
   board: Rect;
   /** The whole board, or the panel beside a background photo. The frame follows its edges. */
@@ -27,7 +27,6 @@ export interface StyleContext {
   backdrop: 'texture' | 'scrim' | 'panel';
   /** From 0 to 1, already reduced over a photo. */
   glow: number;
-  titleScale: number;
   title: TitleLayout | null;
 }
 
@@ -36,7 +35,7 @@ export interface ColoredText {
   color: string;
 }
 
-interface GlowInput {
+export interface GlowInput {
   /** The names, descriptions and prices of the items that are not sold out. */
   texts: ColoredText[];
   /** Encloses `texts`. */

@@ -12,7 +12,7 @@ import type { FontSpec } from '../../layout/TextMeasurer';
 import type { BoardStyle, PhotoFrameInput } from '../BoardStyle';
 import { getHeaderHeight } from '../common/header';
 import { getVerticalAxis } from '../common/paths';
-import { drawWithDust, DUST_ASSET, listNamesAndPrices } from '../common/textEffects';
+import { drawWithDust, DUST_ASSET, drawHeadingGlow } from '../common/textEffects';
 import { DOODLES } from './chalkOrnaments';
 import { CHALKS, createSwooshPath, DRAWING_DUST, drawWaveringBorder, drawWaveringRule } from './chalkStrokes';
 import { drawTitle, getTitleSlot, TITLE_FONT } from './chalkTitle';
@@ -104,13 +104,8 @@ export const chalkStyle: BoardStyle = {
   drawDividers,
   drawPhotoFrame,
   drawPlateBorder: (painter, plate) => drawWaveringBorder(painter, insetRect(plate, BORDER_INSET)),
-  drawGlow(painter, { texts, bounds, nameSize, glow }) {
-    drawWithDust(painter, bounds, DRAWING_DUST, () =>
-      painter.drawLayer({ bounds, blur: GLOW.blur * nameSize, opacity: GLOW.opacity * glow }, () => {
-        for (const { text, color } of listNamesAndPrices(texts)) painter.drawText(text, { color });
-      }),
-    );
-  },
+  drawGlow: (painter, input) =>
+    drawWithDust(painter, input.bounds, DRAWING_DUST, () => drawHeadingGlow(painter, input, GLOW)),
   drawTextLayer: (painter, bounds, drawText) => drawWithDust(painter, bounds, TEXT_DUST, drawText),
   drawPageMark(painter, center, isCurrent) {
     const paint = isCurrent

@@ -1,7 +1,8 @@
-import { UNTITLED_HEADER_HEIGHT } from '../../layout/boardGeometry';
 import type { HeaderInput } from '../../layout/LayoutStyle';
 import type { FontSpec } from '../../layout/TextMeasurer';
 
+/** The height above the items of a page that has no title. */
+const UNTITLED_HEADER_HEIGHT = 40;
 const TALL_LINE_HEIGHT = 1.22;
 const MAX_TILT = 4;
 const TILT_TIMES_WIDTH = 2200;

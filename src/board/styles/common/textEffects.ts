@@ -2,7 +2,7 @@ import { getInkBounds } from '../../drawing/effects';
 import type { LayerSpec, Painter, PaintSpec, TextPaint } from '../../drawing/Painter';
 import { getCenter, type Rect } from '../../layout/geometry';
 import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
-import type { ColoredText } from '../BoardStyle';
+import type { ColoredText, GlowInput } from '../BoardStyle';
 
 export const DUST_ASSET = 'textures/chalk-dust.png';
 
@@ -42,6 +42,16 @@ export function drawTextHalo(painter: Painter, text: TextBox, paint: TextPaint, 
   painter.drawLayer({ bounds: getInkBounds(text), ...layer }, () => painter.drawText(text, paint));
 }
 
-export function listNamesAndPrices(texts: ColoredText[]): ColoredText[] {
-  return texts.filter(({ text }) => text.role !== 'description');
+/** Draws a blurred copy of the names and prices. `blur` is in name sizes, and `opacity` applies at glow 1. */
+export function drawHeadingGlow(
+  painter: Painter,
+  { texts, bounds, nameSize, glow }: GlowInput,
+  { blur, opacity, tint }: { blur: number; opacity: number; tint?: string },
+  getPaint: (text: ColoredText) => TextPaint = ({ color }) => ({ color }),
+): void {
+  painter.drawLayer({ bounds, tint, blur: blur * nameSize, opacity: opacity * glow }, () => {
+    for (const coloredText of texts) {
+      if (coloredText.text.role !== 'description') painter.drawText(coloredText.text, getPaint(coloredText));
+    }
+  });
 }

@@ -1,4 +1,4 @@
-import { drawOrnament, getInkBounds, type Ornament } from '../../drawing/effects';
+import { drawOrnamentPair, getInkBounds, type Ornament } from '../../drawing/effects';
 import type { Painter } from '../../drawing/Painter';
 import { isNarrowBox } from '../../layout/boardGeometry';
 import { getCenter, insetRect, type Rect } from '../../layout/geometry';
@@ -46,12 +46,8 @@ function drawSprigs(painter: Painter, { text, titleScale }: TitleLayout, box: Re
   const distance = text.width / 2 + SPRIG_PLACEMENT.gap * titleScale;
   const width = Math.min(SPRIG.bounds.width * titleScale, box.width / 2 - distance);
   if (width < MIN_SPRIG_WIDTH) return;
-  const scale = width / SPRIG.bounds.width;
   const y = center.y + (SPRIG_PLACEMENT.drop * text.fontSize) / TITLE.fontSize;
-  for (const side of [-1, 1]) {
-    const offset = { x: center.x + side * distance, y };
-    drawOrnament(painter, SPRIG, { offset, scale: { x: side * scale, y: scale } });
-  }
+  drawOrnamentPair(painter, SPRIG, { x: center.x, y }, distance, width);
 }
 
 export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: StyleContext): void {

@@ -1,14 +1,13 @@
 import { isNarrowBox } from '../../layout/boardGeometry';
 import { insetEdges, insetRect } from '../../layout/geometry';
 import type { FontSpec } from '../../layout/TextMeasurer';
-import { BASE_FONT_ASSET } from '../../text/createFontLibrary';
 import type { BoardStyle } from '../BoardStyle';
-import { listNamesAndPrices } from '../common/textEffects';
+import { SANS_FONT } from '../common/sansFont';
+import { drawHeadingGlow } from '../common/textEffects';
 import { createFramePath, drawFrame, WALL_TEXTURES } from './neonFrame';
 import { drawTitle, getSignHeight, getTitleSlot, ROUND_FONT, SCRIPT_FONT } from './neonTitle';
 import { drawPathTube, GASES } from './tubes';
 
-const SANS_FONT: FontSpec = { asset: BASE_FONT_ASSET, lineHeight: 1.18, capHeight: 0.66 };
 const PRICE_FONT: FontSpec = { ...ROUND_FONT, lineHeight: 1.14 };
 /** Comfortaa is wide. Tighter names can be set as large as those of the other styles. */
 const NAME_FONT: FontSpec = { ...PRICE_FONT, tracking: -0.02 };
@@ -74,14 +73,12 @@ export const neonStyle: BoardStyle = {
     const outline = createFramePath(insetRect(plate, PLATE_TUBE.inset), PLATE_TUBE.cornerRadius);
     drawPathTube(painter, outline, PLATE_TUBE.width, GASES.cyan, glow);
   },
-  drawGlow(painter, { texts, bounds, nameSize, glow }) {
-    for (const { blur, opacity } of GLOW_LAYERS) {
-      painter.drawLayer({ bounds, blur: blur * nameSize, opacity: opacity * glow }, () => {
-        for (const { text } of listNamesAndPrices(texts)) {
-          const color = text.role === 'name' ? GASES.cyan.color : GLOW.priceColor;
-          painter.drawText(text, { color, outline: GLOW.outline });
-        }
-      });
+  drawGlow(painter, input) {
+    for (const layer of GLOW_LAYERS) {
+      drawHeadingGlow(painter, input, layer, ({ text }) => ({
+        color: text.role === 'name' ? GASES.cyan.color : GLOW.priceColor,
+        outline: GLOW.outline,
+      }));
     }
   },
   drawTextLayer: (_painter, _bounds, drawText) => drawText(),

@@ -1,19 +1,12 @@
 import { drawLightPool } from '../../drawing/effects';
 import type { Painter, PaintSpec } from '../../drawing/Painter';
-import {
-  clampNumber,
-  createCenteredRect,
-  getCenter,
-  insetEdges,
-  insetRect,
-  type Rect,
-} from '../../layout/geometry';
+import { clampNumber, createCenteredRect, getCenter, insetEdges, insetRect } from '../../layout/geometry';
 import type { FooterLayout, ListLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { BoardStyle, PhotoFrameInput } from '../BoardStyle';
 import { getHeaderHeight } from '../common/header';
 import { getHorizontalAxis, getVerticalAxis } from '../common/paths';
-import { DUST_ASSET, listNamesAndPrices } from '../common/textEffects';
+import { DUST_ASSET, drawHeadingGlow } from '../common/textEffects';
 import { drawTitle, getTitleSlot, INKS, MASTHEAD_HEIGHT, TILE_ASSETS, TITLE_FONT } from './paperTitle';
 
 const SERIF_FONT: FontSpec = { asset: TITLE_FONT.asset, lineHeight: 1.14 };
@@ -69,10 +62,6 @@ function drawPhotoFrame(painter: Painter, { bounds, itemIndex, drawImage }: Phot
   drawImage(insetEdges(bounds, { right: offset, bottom: offset }));
 }
 
-function drawBorder(painter: Painter, surface: Rect): void {
-  painter.drawRect(insetRect(surface, BORDER_INSET), RULE);
-}
-
 /** A letterpress sheet with a masthead and newspaper columns. */
 export const paperStyle: BoardStyle = {
   tone: 'light',
@@ -109,14 +98,9 @@ export const paperStyle: BoardStyle = {
   drawTitle,
   drawDividers,
   drawPhotoFrame,
-  drawPlateBorder: drawBorder,
-  drawGlow(painter, { texts, bounds, nameSize, glow }) {
-    painter.drawLayer({ bounds, blur: GLOW.blur * nameSize, opacity: GLOW.opacity * glow }, () => {
-      for (const { text } of listNamesAndPrices(texts)) {
-        painter.drawText(text, { color: INKS.yellow, outline: GLOW.outline });
-      }
-    });
-  },
+  drawPlateBorder: (painter, plate) => painter.drawRect(insetRect(plate, BORDER_INSET), RULE),
+  drawGlow: (painter, input) =>
+    drawHeadingGlow(painter, input, GLOW, () => ({ color: INKS.yellow, outline: GLOW.outline })),
   drawTextLayer: (_painter, _bounds, drawText) => drawText(),
   drawPageMark(painter, center, isCurrent) {
     const mark = createCenteredRect(center, PAGE_MARK_SIZE, PAGE_MARK_SIZE);

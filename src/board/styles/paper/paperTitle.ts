@@ -38,6 +38,7 @@ const TILE = { size: 72, gap: 7, titleGap: 56, ruleGap: 18 };
 
 const RULES = { gap: 6, thickWidth: 8, thinWidth: 2, pitch: 14 };
 const MIN_TILE_COLUMN_COUNT = 2;
+const MASTHEAD_TILE_ROW_COUNT = 2;
 const UPPER_ROW_SHIFT = 2;
 const DUST = { title: 0.13, tiles: 0.26 };
 const IMPRESSION = { color: '#FFFFFFB3', offset: { x: 1, y: 1.6 } };
@@ -98,7 +99,13 @@ function drawMasthead(painter: Painter, { text, titleScale }: TitleLayout, box: 
   drawDoubleRule(painter, box, ruleY);
   const columnCount = countTiles(getRight(box) - getRight(text) - TILE.titleGap * titleScale, titleScale);
   if (columnCount < MIN_TILE_COLUMN_COUNT) return;
-  drawTiles(painter, { x: getRight(box), y: ruleY - TILE.ruleGap * titleScale }, columnCount, 2, titleScale);
+  drawTiles(
+    painter,
+    { x: getRight(box), y: ruleY - TILE.ruleGap * titleScale },
+    columnCount,
+    MASTHEAD_TILE_ROW_COUNT,
+    titleScale,
+  );
 }
 
 function drawStandaloneOrnaments(painter: Painter, text: TextBox): void {

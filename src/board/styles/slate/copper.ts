@@ -1,5 +1,6 @@
+import { createDiagonalGradient } from '../../drawing/effects';
 import type { Painter, PaintSpec } from '../../drawing/Painter';
-import { getBottom, getRight, insetRect, listCorners, type Rect } from '../../layout/geometry';
+import { insetRect, listCorners, type Rect } from '../../layout/geometry';
 
 export const SHADOW_COLOR = '#05070A';
 
@@ -18,8 +19,7 @@ const SCREW = {
 
 /** Returns polished copper that catches the light along the diagonal of `bounds`. */
 export function createCopperPaint(bounds: Rect): PaintSpec {
-  const end = { x: getRight(bounds), y: getBottom(bounds) };
-  return { gradient: { kind: 'linear', start: { x: bounds.x, y: bounds.y }, end, colors: COPPER_COLORS } };
+  return { gradient: createDiagonalGradient(bounds, COPPER_COLORS) };
 }
 
 export function drawCopperStrip(painter: Painter, strip: Rect): void {

@@ -1,10 +1,9 @@
 import type { Painter } from '../../drawing/Painter';
 import { createCenteredRect, getBottom, getCenter, type Rect } from '../../layout/geometry';
 import type { ColumnLayout } from '../../layout/SlideLayout';
-import type { FontSpec } from '../../layout/TextMeasurer';
-import { BASE_FONT_ASSET } from '../../text/createFontLibrary';
 import type { BoardStyle } from '../BoardStyle';
-import { listNamesAndPrices } from '../common/textEffects';
+import { SANS_FONT } from '../common/sansFont';
+import { drawHeadingGlow } from '../common/textEffects';
 import { drawCopperStrip, drawScrews } from './copper';
 import {
   CAPITALS_FONT,
@@ -15,7 +14,6 @@ import {
   getTitleSlot,
 } from './slateTitle';
 
-const SANS_FONT: FontSpec = { asset: BASE_FONT_ASSET, lineHeight: 1.18, capHeight: 0.66 };
 const STEEL_COLOR = '#C5CDD4';
 const PRICE_COLOR = '#FABD90';
 
@@ -97,13 +95,10 @@ export const slateStyle: BoardStyle = {
     drawCopperBase(painter, bounds);
   },
   drawPlateBorder: drawCopperBase,
-  drawGlow(painter, { texts, bounds, nameSize, glow }) {
-    painter.drawLayer({ bounds, blur: GLOW.blur * nameSize, opacity: GLOW.opacity * glow }, () => {
-      for (const { text } of listNamesAndPrices(texts)) {
-        painter.drawText(text, { color: text.role === 'name' ? GLOW.nameColor : EMBER_COLOR });
-      }
-    });
-  },
+  drawGlow: (painter, input) =>
+    drawHeadingGlow(painter, input, GLOW, ({ text }) => ({
+      color: text.role === 'name' ? GLOW.nameColor : EMBER_COLOR,
+    })),
   drawTextLayer: (_painter, _bounds, drawText) => drawText(),
   drawPageMark(painter, center, isCurrent) {
     const paint = isCurrent ? { color: PRICE_COLOR } : { color: STEEL_COLOR, opacity: PAGE_MARK.idleOpacity };

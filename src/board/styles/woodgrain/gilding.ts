@@ -1,3 +1,4 @@
+import { createDiagonalGradient } from '../../drawing/effects';
 import type { Gradient } from '../../drawing/Painter';
 import { getBottom, getRight, type Point, type Rect } from '../../layout/geometry';
 
@@ -7,8 +8,7 @@ const GOLD_LEAF_COLORS = ['#C8963E', '#F4DC96', '#D3A24A', '#F6E0A0', '#C8963E']
 
 /** Returns gold leaf that catches the light along the diagonal of `bounds`. */
 export function createGoldLeaf(bounds: Rect): Gradient {
-  const end = { x: getRight(bounds), y: getBottom(bounds) };
-  return { kind: 'linear', start: { x: bounds.x, y: bounds.y }, end, colors: GOLD_LEAF_COLORS };
+  return createDiagonalGradient(bounds, GOLD_LEAF_COLORS);
 }
 
 /** Returns a rectangle with concave corners, whose left and right sides bow out by `bow`. */

@@ -1,8 +1,7 @@
 import {
   createVerticalGradient,
   drawFilledText,
-  drawOrnament,
-  getInkBounds,
+  drawOrnamentPair,
   type Ornament,
 } from '../../drawing/effects';
 import type { Painter } from '../../drawing/Painter';
@@ -19,6 +18,7 @@ import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import { getLineBounds } from '../../layout/textBlock';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { StyleContext } from '../BoardStyle';
+import { drawTextHalo } from '../common/textEffects';
 import { createGoldLeaf, createNotchedPath, GOLD } from './gilding';
 
 export const TITLE_FONT: FontSpec = {
@@ -45,9 +45,10 @@ const PLAQUE = {
   edge: 5,
   lineInset: 12,
 };
-const TITLE_GLOW_BLUR = 20;
+const GLOW = { color: '#FFB347', blur: 20, opacity: 0.38 };
 
 const PLAQUE_TOP_MARGIN = 14;
+const PLAQUE_LINE_WIDTH = 1.6;
 const PLAQUE_COLORS = ['#17402F', '#0B261C'];
 const PLAQUE_SHADOW = { offset: { x: 0, y: 6 }, blur: 8, opacity: 0.55 };
 const SCROLL_GAP = 12;
@@ -72,7 +73,7 @@ function drawPlaque(painter: Painter, plaque: Rect, scale: number): void {
   const inner = insetRect(plaque, PLAQUE.lineInset * scale);
   painter.drawPath(createNotchedPath(inner, PLAQUE.cornerRadius * scale, PLAQUE.bow * scale), {
     color: GOLD,
-    strokeWidth: 1.6,
+    strokeWidth: PLAQUE_LINE_WIDTH,
   });
 }
 
@@ -81,14 +82,7 @@ function drawScrolls(painter: Painter, plaque: Rect, box: Rect, titleScale: numb
   const center = getCenter(plaque);
   const distance = plaque.width / 2 + PLAQUE.bow * titleScale + SCROLL_GAP;
   const width = Math.min(SCROLL.bounds.width * titleScale, getRight(box) - center.x - distance);
-  if (width < MIN_SCROLL_WIDTH) return;
-  const scale = width / SCROLL.bounds.width;
-  for (const side of [-1, 1]) {
-    drawOrnament(painter, SCROLL, {
-      offset: { x: center.x + side * distance, y: center.y },
-      scale: { x: side * scale, y: scale },
-    });
-  }
+  if (width >= MIN_SCROLL_WIDTH) drawOrnamentPair(painter, SCROLL, center, distance, width);
 }
 
 function drawLetters(painter: Painter, text: TextBox): void {
@@ -111,9 +105,7 @@ export function drawTitle(
   const plaque = createCenteredRect(getCenter(text), width, PLAQUE.height * titleScale);
   drawPlaque(painter, plaque, titleScale);
   drawScrolls(painter, plaque, box, titleScale);
-  painter.drawLayer(
-    { bounds: getInkBounds(text), blur: TITLE_GLOW_BLUR * titleScale, opacity: 0.38 * glow },
-    () => painter.drawText(text, { color: '#FFB347' }),
-  );
+  const halo = { blur: GLOW.blur * titleScale, opacity: GLOW.opacity * glow };
+  drawTextHalo(painter, text, { color: GLOW.color }, halo);
   drawLetters(painter, text);
 }
