@@ -21,19 +21,20 @@ function drawPageMarks(
   { index, count }: SlidePosition,
   style: BoardStyle,
 ): void {
-  const anchor = footer.pageMarkAnchor;
+  const { pageMarkAnchor: anchor, isMirrored } = footer;
   if (count > MAX_MARK_COUNT) {
     const counter = wrapText(
       painter.measurer.shapeText(`${index + 1} / ${count}`, style.fonts.legend),
       FOOTER_FONT_SIZE,
     );
-    painter.drawText(positionTextByMiddle(counter, 'caption', anchor, 'right'), {
+    painter.drawText(positionTextByMiddle(counter, 'caption', anchor, isMirrored ? 'left' : 'right'), {
       color: style.colors.description,
     });
     return;
   }
   for (let markIndex = 0; markIndex < count; markIndex++) {
-    const x = anchor.x - MARK_HALF_WIDTH - MARK_PITCH * (count - 1 - markIndex);
+    const distance = MARK_HALF_WIDTH + MARK_PITCH * (count - 1 - markIndex);
+    const x = isMirrored ? anchor.x + distance : anchor.x - distance;
     style.drawPageMark(painter, { x, y: anchor.y }, markIndex === index);
   }
 }

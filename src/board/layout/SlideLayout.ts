@@ -26,6 +26,8 @@ export interface TitleLayout {
   titleScale: number;
   /** True if the title stands in the middle of a slide that has no items. */
   isStandalone: boolean;
+  /** True if the geometry is reflected about the middle of the box, for a right-to-left page. */
+  isMirrored: boolean;
 }
 
 export interface TagBadge extends Rect {
@@ -90,8 +92,9 @@ export interface LegendEntry {
 export interface FooterLayout {
   bounds: Rect;
   legend: LegendEntry[];
-  /** The right end of the page marks' center line. */
+  /** The outer end of the page marks' center line: the right end, or the left if `isMirrored`. */
   pageMarkAnchor: Point;
+  isMirrored: boolean;
 }
 
 export type Backdrop =

@@ -63,8 +63,13 @@ function positionLine(entries: MeasuredEntry[], start: Point): LegendEntry[] {
   });
 }
 
-/** Lays out the legend of `tags` at the bottom of `bounds`, clear of the page marks. */
-export function layoutFooter(tags: DietaryTag[], bounds: Rect, context: LayoutContext): FooterLayout {
+/** Lays out the legend of `tags` at the bottom of `bounds`, clear of the page marks. `isMirrored` swaps their sides. */
+export function layoutFooter(
+  tags: DietaryTag[],
+  bounds: Rect,
+  context: LayoutContext,
+  isMirrored = false,
+): FooterLayout {
   const maxWidth = bounds.width - PAGE_MARKS_WIDTH;
   const centerY = getBottom(bounds) - CENTER_LINE_OFFSET;
 
@@ -74,11 +79,13 @@ export function layoutFooter(tags: DietaryTag[], bounds: Rect, context: LayoutCo
   const isCentered = context.style.legendAlign === 'center' && hasSpaceToCenter;
   const legend = lines.flatMap((entries, lineIndex) => {
     const width = measureLine(entries);
-    const x = bounds.x + (isCentered ? (bounds.width - width) / 2 : 0);
+    const indent = isCentered ? (bounds.width - width) / 2 : 0;
+    const x = isMirrored ? getRight(bounds) - indent - width : bounds.x + indent;
     const line = positionLine(entries, { x, y: centerY - LINE_PITCH * (lines.length - 1 - lineIndex) });
     return isMostlyRightToLeft(line.map(entry => entry.label.text))
       ? mirrorLegend(line, x + width / 2)
       : line;
   });
-  return { bounds, legend, pageMarkAnchor: { x: getRight(bounds), y: centerY } };
+  const pageMarkAnchor = { x: isMirrored ? bounds.x : getRight(bounds), y: centerY };
+  return { bounds, legend, pageMarkAnchor, isMirrored };
 }

@@ -197,6 +197,36 @@ describe('right-to-left pages', () => {
     expect(list.columns[0].bounds.x).toBeGreaterThan(list.columns[1].bounds.x);
   });
 
+  test.each([
+    ['chalk', 'landscape'],
+    ['paper', 'landscape'],
+    ['slate', 'portrait'],
+  ])('the title of the %s style in %s ends where the names do', async (styleId, orientation) => {
+    const [{ title, list }] = await layoutSlides(
+      { title: 'مشويات', items: ARABIC_ITEMS },
+      { styleId, orientation },
+    );
+
+    expect(getRight(title.bounds)).toBeCloseTo(getRight(list.area));
+  });
+
+  test('the vertical title of the slate style is right of the list', async () => {
+    const [{ title, list }] = await layoutSlides(
+      { title: 'مشويات', items: ARABIC_ITEMS },
+      { styleId: 'slate' },
+    );
+
+    expect(title.bounds.x).toBeGreaterThan(getRight(list.area));
+  });
+
+  test('the legend is right of the page marks', async () => {
+    const items = ARABIC_ITEMS.map(item => ({ ...item, tags: ['vegan'] }));
+
+    const [{ footer }] = await layoutSlides({ items }, { styleId: 'paper' });
+
+    expect(footer.legend[0].badge.x).toBeGreaterThan(footer.pageMarkAnchor.x);
+  });
+
   test('one Arabic name does not mirror an English page', async () => {
     const [{ list }] = await layoutSlides({ items: [ARABIC_ITEMS[0], ...createItems(9)] });
 

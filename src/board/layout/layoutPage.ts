@@ -6,7 +6,7 @@ import { layoutFooter } from './layoutFooter';
 import { layoutFullScreenSlide } from './layoutFullScreenSlide';
 import { layoutItems } from './layoutItems';
 import { layoutStandaloneTitle, layoutTitle } from './layoutTitle';
-import { mirrorList } from './mirrorLayout';
+import { mirrorList, mirrorTitle } from './mirrorLayout';
 import type { ItemContent, PageContent } from './PageContent';
 import type { Backdrop, ListLayout, ListSlideLayout, SlideLayout } from './SlideLayout';
 import { isMostlyRightToLeft } from './textDirection';
@@ -56,13 +56,14 @@ function layoutListSlides(page: PageContent, context: LayoutContext): ListSlideL
   const title = layoutTitle(header, context.style, context.measurer);
 
   const isMirrored = isMostlyRightToLeft(page.items.map(item => item.name));
-  return lists.map(list => ({
+  const axisX = getCenter(box).x;
+  return (isMirrored ? lists.map(list => mirrorList(list, axisX)) : lists).map(list => ({
     kind: 'list',
     backdrop: getBackdrop(page.backgroundImageId, box, isOnPanel),
     box,
-    title,
-    list: isMirrored ? mirrorList(list, getCenter(list.area).x) : list,
-    footer: layoutFooter(listShownTags(list), getFooterBounds(list.area, box), context),
+    title: title && isMirrored ? mirrorTitle(title, axisX) : title,
+    list,
+    footer: layoutFooter(listShownTags(list), getFooterBounds(list.area, box), context, isMirrored),
   }));
 }
 

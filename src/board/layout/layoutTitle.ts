@@ -49,7 +49,7 @@ function fitTitle(text: string, slot: TitleSlot, measurer: TextMeasurer): TextBl
   return wrapText(shaped, 1, maxLineWidth);
 }
 
-function positionTitle(block: TextBlock, slot: TitleSlot): Omit<TitleLayout, 'titleScale' | 'isStandalone'> {
+function positionTitle(block: TextBlock, slot: TitleSlot): Pick<TitleLayout, 'text' | 'rotation' | 'bounds'> {
   const size = measureRotatedTitle(block, slot);
   const center = getCenter(slot.bounds);
   if (slot.align === 'left') center.x = slot.bounds.x + size.width / 2;
@@ -71,7 +71,7 @@ export function layoutTitle(
   if (input.title === '') return null;
   const slot = style.getTitleSlot({ ...input, isStandalone: false });
   const layout = positionTitle(fitTitle(input.title, slot, measurer), slot);
-  return { ...layout, titleScale: input.titleScale, isStandalone: false };
+  return { ...layout, titleScale: input.titleScale, isStandalone: false, isMirrored: false };
 }
 
 /** Lays out a title that stands alone, centered across the box and on `centerY`. */
@@ -85,5 +85,5 @@ export function layoutStandaloneTitle(
   const bounds: Rect = createCenteredRect(center, styleSlot.bounds.width, styleSlot.bounds.height);
   const slot: TitleSlot = { ...styleSlot, bounds, align: 'center' };
   const layout = positionTitle(fitTitle(input.title, slot, measurer), slot);
-  return { ...layout, titleScale: input.titleScale, isStandalone: true };
+  return { ...layout, titleScale: input.titleScale, isStandalone: true, isMirrored: false };
 }

@@ -1,4 +1,4 @@
-import type { ItemLayout, LegendEntry, ListLayout, TextAlign, TextBox } from './SlideLayout';
+import type { ItemLayout, LegendEntry, ListLayout, TextAlign, TextBox, TitleLayout } from './SlideLayout';
 
 const MIRRORED_ALIGN: Record<TextAlign, TextAlign> = { left: 'right', center: 'center', right: 'left' };
 
@@ -28,6 +28,16 @@ export function mirrorItem(item: ItemLayout, axisX: number): ItemLayout {
   };
 }
 
+export function mirrorTitle(title: TitleLayout, axisX: number): TitleLayout {
+  return {
+    ...title,
+    text: mirrorText(title.text, axisX),
+    rotation: -title.rotation,
+    bounds: mirrorRect(title.bounds, axisX),
+    isMirrored: !title.isMirrored,
+  };
+}
+
 export function mirrorList(list: ListLayout, axisX: number): ListLayout {
   const columns = list.columns.map(column => ({
     bounds: mirrorRect(column.bounds, axisX),
@@ -35,7 +45,8 @@ export function mirrorList(list: ListLayout, axisX: number): ListLayout {
     items: column.items.map(item => mirrorItem(item, axisX)),
     rowGaps: column.rowGaps.map(gap => mirrorRect(gap, axisX)),
   }));
-  return { ...list, columns, gutters: list.gutters.map(gutter => mirrorRect(gutter, axisX)) };
+  const gutters = list.gutters.map(gutter => mirrorRect(gutter, axisX));
+  return { ...list, area: mirrorRect(list.area, axisX), columns, gutters };
 }
 
 export function mirrorLegend(legend: LegendEntry[], axisX: number): LegendEntry[] {

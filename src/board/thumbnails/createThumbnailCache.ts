@@ -8,7 +8,7 @@ import type { Scene } from '../scenes/Scene';
 import type { IdleQueue } from './createIdleQueue';
 
 /** Increment after any change to how boards look, so that phones discard their cached thumbnails. */
-const RENDERER_VERSION = 1;
+const RENDERER_VERSION = 2;
 
 export const MAX_THUMBNAIL_COUNT = 300;
 

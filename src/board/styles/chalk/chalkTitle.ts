@@ -6,6 +6,7 @@ import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import { getLineBounds } from '../../layout/textBlock';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { StyleContext } from '../BoardStyle';
+import { drawHeaderOrnaments } from '../common/drawHeaderOrnaments';
 import { fitLineHeight, getScriptTilt } from '../common/header';
 import { drawRotatedTitle, drawStripes, drawTextHalo, drawWithDust } from '../common/textEffects';
 import { drawFrieze, drawSplashes } from './chalkOrnaments';
@@ -72,5 +73,6 @@ export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: S
     drawWithDust(painter, getInkBounds(text), TITLE_DUST, () => drawLettering(painter, text));
     if (isStandalone) drawSplashes(painter, title, box, text.fontSize / TITLE_SIZE);
   });
-  if (!isStandalone) drawFrieze(painter, title, box);
+  if (!isStandalone)
+    drawHeaderOrnaments(painter, title, box, leftToRightTitle => drawFrieze(painter, leftToRightTitle, box));
 }

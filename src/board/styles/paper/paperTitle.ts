@@ -6,6 +6,7 @@ import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { StyleContext } from '../BoardStyle';
+import { drawHeaderOrnaments } from '../common/drawHeaderOrnaments';
 import { fitLineHeight } from '../common/header';
 import { drawTextHalo, drawWithDust } from '../common/textEffects';
 
@@ -127,7 +128,10 @@ export function drawTitle(painter: Painter, title: TitleLayout, { box, glow }: S
   const halo = { blur: GLOW.blur * text.fontSize, opacity: GLOW.opacity * glow };
   drawTextHalo(painter, text, { color: INKS.yellow, outline: GLOW.outline }, halo);
   if (title.isStandalone) drawStandaloneOrnaments(painter, title.text);
-  else drawMasthead(painter, title, box);
+  else
+    drawHeaderOrnaments(painter, title, box, leftToRightTitle =>
+      drawMasthead(painter, leftToRightTitle, box),
+    );
   painter.drawText(text, IMPRESSION);
   drawWithDust(painter, getInkBounds(text), DUST.title, () => painter.drawText(text, { color: INKS.title }));
 }

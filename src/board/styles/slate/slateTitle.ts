@@ -6,6 +6,7 @@ import type { HeaderInput, TitleSlot } from '../../layout/LayoutStyle';
 import type { TextBox, TitleLayout } from '../../layout/SlideLayout';
 import type { FontSpec } from '../../layout/TextMeasurer';
 import type { StyleContext } from '../BoardStyle';
+import { drawHeaderOrnaments } from '../common/drawHeaderOrnaments';
 import { fitLineHeight, getHeaderHeight } from '../common/header';
 import { drawRotatedTitle, drawStripes, drawTextHalo } from '../common/textEffects';
 import { createCopperPaint, drawCopperStrip, SHADOW_COLOR } from './copper';
@@ -83,8 +84,10 @@ export function drawTitleBackground(painter: Painter, { surface, box, title }: S
   if (title.isStandalone) return painter.drawRect(title.bounds, STANDALONE_SHADE);
   if (hasRail(box, title.text.text)) {
     const rail = { ...surface, width: box.x + getRailWidth(title.titleScale) - surface.x };
-    painter.drawRect(rail, RAIL_SHADE);
-    drawCopperStrip(painter, { ...rail, x: getRight(rail), width: STRIP_WIDTH });
+    drawHeaderOrnaments(painter, title, box, () => {
+      painter.drawRect(rail, RAIL_SHADE);
+      drawCopperStrip(painter, { ...rail, x: getRight(rail), width: STRIP_WIDTH });
+    });
   } else {
     const band = {
       ...surface,
