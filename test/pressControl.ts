@@ -10,3 +10,8 @@ export async function pressControl(role, name) {
 export function pressButton(name) {
   return pressControl('button', name);
 }
+
+/** Performs one of the element's screen reader actions, such as "increment". */
+export function performAccessibilityAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}

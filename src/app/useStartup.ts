@@ -3,7 +3,7 @@ import { useServices } from '../services/ServicesContext';
 import type { LoadOptions } from '../store/persistence/loadLibraryData';
 import { createAppRuntime, type StartupResult } from './createAppRuntime';
 
-interface Startup {
+interface StartupState {
   /** Null while the library is loading. */
   result: StartupResult | null;
   /** Whether the owner chose to set unreadable files aside. */
@@ -12,7 +12,7 @@ interface Startup {
 }
 
 /** Creates the runtime on mount and stops it on unmount. */
-export function useStartup(): Startup {
+export function useStartup(): StartupState {
   const services = useServices();
   const [attempt, setAttempt] = useState<{ options?: LoadOptions }>({});
   const [result, setResult] = useState<StartupResult | null>(null);

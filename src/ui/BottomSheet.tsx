@@ -13,6 +13,7 @@ import { useSheet } from './useSheet';
 
 const HANDLE_WIDTH = 36;
 const HANDLE_HEIGHT = 4;
+const HANDLE_OPACITY = 0.45;
 
 interface BottomSheetProps extends Omit<SheetModalProps, 'accessibilityLabel'> {
   /** Also names the sheet for screen readers. */
@@ -104,7 +105,7 @@ const useStyles = createThemedStyles(colors => ({
     marginVertical: SPACING.control,
     borderRadius: RADIUS.round,
     backgroundColor: colors.borderStrong,
-    opacity: 0.45,
+    opacity: HANDLE_OPACITY,
   },
   header: {
     flexDirection: 'row',

@@ -7,6 +7,8 @@ import { useColors } from './theme';
 import { RADIUS, TOUCH_TARGET_SIZE } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const DISABLED_OPACITY = 0.35;
+
 interface IconButtonProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'onPressOut'> {
   icon: LucideIcon;
   accessibilityLabel: string;
@@ -50,5 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

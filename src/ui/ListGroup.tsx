@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Divider } from './Divider';
+import { RowDivider } from './RowDivider';
 import { createThemedStyles } from './theme';
-import { RADIUS, SHADOW, SPACING } from './tokens';
+import { RADIUS, SHADOW } from './tokens';
 
 interface ListGroupProps {
   children: ReactNode;
@@ -17,7 +17,7 @@ export function ListGroup({ children, style }: ListGroupProps): ReactElement {
     <View style={[styles.group, style]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider inset={SPACING.padding} />}
+          {index > 0 && <RowDivider />}
           {row}
         </Fragment>
       ))}

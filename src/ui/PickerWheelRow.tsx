@@ -6,6 +6,8 @@ import { TOUCH_TARGET_SIZE } from './tokens';
 import { MAX_COMPACT_FONT_SCALE } from './typography';
 
 export const WHEEL_ROW_HEIGHT = TOUCH_TARGET_SIZE;
+const LABEL_FONT_SIZE = 20;
+const LABEL_LINE_HEIGHT = 26;
 
 /** The lowest opacity at which the text keeps a contrast of 4.5:1. */
 const NEIGHBOR_OPACITY = 0.62;
@@ -48,5 +50,5 @@ export function PickerWheelRow({ label, index, isInitial, scrollToRow }: PickerW
 
 const styles = StyleSheet.create({
   row: { height: WHEEL_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  label: { fontSize: 20, lineHeight: 26 },
+  label: { fontSize: LABEL_FONT_SIZE, lineHeight: LABEL_LINE_HEIGHT },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
-import { Divider } from './Divider';
+import { RowDivider } from './RowDivider';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { RADIUS, SPACING } from './tokens';
@@ -11,10 +11,6 @@ const WINDOW_SIZE = 3;
 interface SearchResultListProps<Item> extends FlatListProps<Item> {
   /** Shown when `data` is empty. */
   emptyMessage: string;
-}
-
-export function RowDivider(): ReactElement {
-  return <Divider inset={SPACING.padding} />;
 }
 
 /** The virtualized rows under a `SearchField`, in a sheet that does not scroll itself. */

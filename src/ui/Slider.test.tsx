@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { performAccessibilityAction } from '../../test/pressControl';
 import { renderPrimitive } from '../../test/renderPrimitive';
 import { Slider } from './Slider';
 
@@ -6,7 +7,7 @@ function adjustSlider(value, actionName) {
   const handlers = { onChange: jest.fn(), onChangeEnd: jest.fn() };
   renderPrimitive(<Slider label="Text size" value={value} min={80} max={160} step={5} {...handlers} />);
   const slider = screen.getByRole('adjustable', { name: 'Text size' });
-  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
+  performAccessibilityAction(slider, actionName);
   return handlers;
 }
 

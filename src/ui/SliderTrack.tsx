@@ -5,6 +5,7 @@ import { RADIUS } from './tokens';
 
 export const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 6;
+const THUMB_SHADOW = '0 1px 2px #2A1A0A40, 0 3px 8px #2A1A0A33';
 
 /** Draws a slider over its parent. `fraction` is the thumb's position, from 0 to 1. */
 export function SliderTrack({ fraction }: { fraction: number }): ReactElement {
@@ -35,6 +36,6 @@ const useStyles = createThemedStyles(colors => ({
     marginHorizontal: -THUMB_SIZE / 2,
     borderRadius: RADIUS.round,
     backgroundColor: colors.sliderThumb,
-    boxShadow: '0 1px 2px #2A1A0A40, 0 3px 8px #2A1A0A33',
+    boxShadow: THUMB_SHADOW,
   },
 }));

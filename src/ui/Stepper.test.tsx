@@ -41,14 +41,25 @@ test.each([
   expect(getInput()).toHaveDisplayValue(expectedText);
 });
 
-test('holding a button repeats up to the limit and ends the change once', async () => {
-  const { services, onChangeEnd } = renderStepper(285);
+describe('holding a button', () => {
+  async function holdIncreaseButton() {
+    const { services, onChangeEnd } = renderStepper(285);
+    fireEvent(screen.getByRole('button', { name: 'Increase Show for' }), 'longPress');
+    for (let repeat = 0; repeat < 5; repeat++) await act(() => services.clock.advanceTime(90));
+    return onChangeEnd;
+  }
 
-  fireEvent(screen.getByRole('button', { name: 'Increase Show for' }), 'longPress');
-  for (let repeat = 0; repeat < 5; repeat++) await act(() => services.clock.advanceTime(90));
+  test('repeats up to the limit', async () => {
+    await holdIncreaseButton();
 
-  expect(getInput()).toHaveDisplayValue('300 sec');
-  expect(onChangeEnd).toHaveBeenCalledTimes(1);
+    expect(getInput()).toHaveDisplayValue('300 sec');
+  });
+
+  test('ends the change once', async () => {
+    const onChangeEnd = await holdIncreaseButton();
+
+    expect(onChangeEnd).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('a typed value in range is applied', () => {

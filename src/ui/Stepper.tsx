@@ -30,7 +30,7 @@ interface StepperProps {
   onFallbackChange?: (fallbackValue: number | null) => void;
 }
 
-interface Typing {
+interface TypingState {
   text: string;
   valueOnFocus: number;
   /** Set until the first keystroke. `selectTextOnFocus` would lose its selection when the unit is removed. */
@@ -52,7 +52,7 @@ export function Stepper({
   const styles = useStyles();
   const triggerHaptic = useHaptics();
   const { isLargeText } = useLayout();
-  const [typing, setTyping] = useState<Typing | null>(null);
+  const [typing, setTyping] = useState<TypingState | null>(null);
 
   function stepTo(newValue: number): void {
     const clampedValue = Math.min(max, Math.max(min, newValue));

@@ -12,6 +12,8 @@ const TRACK_WIDTH = 48;
 const TRACK_HEIGHT = 28;
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = TRACK_WIDTH - TRACK_HEIGHT;
+const DISABLED_OPACITY = 0.45;
+const THUMB_SHADOW = '0 1px 3px #2A1A0A33';
 
 const TONES = {
   primary: { thumbColor: 'onPrimary', haptic: 'selection' },
@@ -63,7 +65,7 @@ export function Switch({
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   track: {
     width: TRACK_WIDTH,
     height: TRACK_HEIGHT,
@@ -76,6 +78,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,
-    boxShadow: '0 1px 3px #2A1A0A33',
+    boxShadow: THUMB_SHADOW,
   },
 });

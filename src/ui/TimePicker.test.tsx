@@ -1,7 +1,8 @@
 import WheelPicker from '@quidone/react-native-wheel-picker';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { createFakeServices, DEVICE_LOCALE } from '../../test/fakes/fakeServices';
+import { performAccessibilityAction } from '../../test/pressControl';
 import { renderPrimitive } from '../../test/renderPrimitive';
 import { TimePicker } from './TimePicker';
 
@@ -28,8 +29,7 @@ function scrollWheel(unit, rowCount) {
 }
 
 function adjustWheel(unit, direction) {
-  const actionName = direction > 0 ? 'increment' : 'decrement';
-  fireEvent(getWheel(unit), 'accessibilityAction', { nativeEvent: { actionName } });
+  performAccessibilityAction(getWheel(unit), direction > 0 ? 'increment' : 'decrement');
 }
 
 describe.each([

@@ -19,7 +19,7 @@ export function getTvPictureWidth(width: number): number {
   return width - 2 * getBezelWidth(width);
 }
 
-interface TvFrameProps {
+export interface TvFrameProps {
   width: number;
   /** Dims the picture under this icon, for an offline TV or a failed publish. */
   overlayIcon?: LucideIcon;

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, pressControl } from '../../../test/pressControl';
+import { performAccessibilityAction, pressButton, pressControl } from '../../../test/pressControl';
 import {
   createItems,
   defineAndroidTest,
@@ -10,10 +10,6 @@ import {
 } from '../../../test/renderEditor';
 import { Switch } from '../../ui/Switch';
 import { ItemRow } from './pages/ItemRow';
-
-function performAction(element, actionName) {
-  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-}
 
 test('a keystroke re-renders no other item row', async () => {
   await renderEditor({ pages: [{ title: 'Mains', items: createItems(30) }] });
@@ -89,7 +85,7 @@ test.each([
 ])('on the row %s the action %s gives %j', async (name, actionName, expectedNames) => {
   const { listItemNames } = await renderEditor();
 
-  performAction(screen.getByRole('button', { name: new RegExp(`^${name}`) }), actionName);
+  performAccessibilityAction(screen.getByRole('button', { name: new RegExp(`^${name}`) }), actionName);
 
   expect(listItemNames()).toEqual(expectedNames);
 });
@@ -97,7 +93,7 @@ test.each([
 test('a move action reorders the pages', async () => {
   const { listPageTitles } = await renderEditor();
 
-  performAction(screen.getByRole('tab', { name: 'Mains' }), 'moveLater');
+  performAccessibilityAction(screen.getByRole('tab', { name: 'Mains' }), 'moveLater');
 
   expect(listPageTitles()).toEqual(['Desserts', 'Mains']);
 });

@@ -11,7 +11,7 @@ interface CarouselItemProps {
   children: ReactNode;
 }
 
-/** Places its child by its distance from the carousel's center, and shrinks it away from the center. */
+/** Positions its child by its distance from the carousel's center, and shrinks it away from the center. */
 export function CarouselItem({ index, position, itemInterval, children }: CarouselItemProps): ReactElement {
   const animatedStyle = useAnimatedStyle(() => {
     const distance = index - position.get();

@@ -19,6 +19,7 @@ import { useCarouselPosition } from './useCarouselPosition';
 
 const MAX_BOARD_WIDTH = 420;
 const DOT_SIZE = 6;
+const DOT_OPACITY = 0.45;
 const SELECTED_DOT_WIDTH = 16;
 
 interface StyleCarouselProps {
@@ -117,7 +118,7 @@ const useStyles = createThemedStyles(colors => ({
     height: DOT_SIZE,
     borderRadius: RADIUS.round,
     backgroundColor: colors.borderStrong,
-    opacity: 0.45,
+    opacity: DOT_OPACITY,
   },
   selectedDot: { width: SELECTED_DOT_WIDTH, backgroundColor: colors.primary, opacity: 1 },
 }));

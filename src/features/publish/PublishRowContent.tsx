@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
+import { ThumbnailRow } from '../../ui/ThumbnailRow';
 import { SPACING } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import type { RowText } from './rowText';
 
 export const ROW_THUMBNAIL_WIDTH = 84;
 const ROW_HEIGHT = 74;
-const ROW_PADDING = 14;
 
 /** Below this width, or with large text, the thumbnail would leave the message a few letters a line. */
 const MIN_WIDTH_WITH_THUMBNAIL = 300;
@@ -32,38 +32,26 @@ export function PublishRowContent({
   trailing,
 }: PublishRowContentProps): ReactElement {
   const { contentWidth, isLargeText } = useLayout();
+  const hasThumbnail = contentWidth >= MIN_WIDTH_WITH_THUMBNAIL && !isLargeText;
   return (
-    <View style={styles.row}>
-      {contentWidth >= MIN_WIDTH_WITH_THUMBNAIL && !isLargeText && <View aria-hidden>{thumbnail}</View>}
-      <View style={styles.details}>
-        <View style={styles.nameLine}>
-          <Text variant="headline" numberOfLines={1} style={styles.name}>
-            {name}
-          </Text>
-          {statusDot}
-        </View>
-        {texts.map(({ text, color }) => (
-          <Text key={text} variant="footnote" color={color}>
-            {text}
-          </Text>
-        ))}
-        {progressBar ? <View style={styles.progress}>{progressBar}</View> : null}
+    <ThumbnailRow minHeight={ROW_HEIGHT} thumbnail={hasThumbnail && thumbnail} trailing={trailing}>
+      <View style={styles.nameLine}>
+        <Text variant="headline" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        {statusDot}
       </View>
-      {trailing}
-    </View>
+      {texts.map(({ text, color }) => (
+        <Text key={text} variant="footnote" color={color}>
+          {text}
+        </Text>
+      ))}
+      {progressBar ? <View style={styles.progress}>{progressBar}</View> : null}
+    </ThumbnailRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.group,
-    paddingHorizontal: ROW_PADDING,
-    paddingVertical: SPACING.control,
-  },
-  details: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control },
   name: { flexShrink: 1 },
   progress: { marginTop: SPACING.small },

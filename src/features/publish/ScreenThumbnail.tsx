@@ -1,10 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement, ReactNode } from 'react';
-import { BoardThumbnail } from '../../board/components/BoardThumbnail';
-import { useColors } from '../../ui/theme';
-import { getTvPictureWidth, TvFrame } from '../../ui/TvFrame';
 import type { ScreenStatus } from '../status/ScreenStatus';
+import { TvPicture } from '../TvPicture';
 import { useScreenScene } from './useScreenScene';
 
 interface ScreenThumbnailProps {
@@ -24,11 +22,9 @@ export function ScreenThumbnail({
   children,
 }: ScreenThumbnailProps): ReactElement {
   const scene = useScreenScene(screen);
-  const { tvBezel } = useColors();
   return (
-    <TvFrame width={width} overlayIcon={overlayIcon ?? undefined}>
-      {scene && <BoardThumbnail scene={scene} width={getTvPictureWidth(width)} backgroundColor={tvBezel} />}
+    <TvPicture scene={scene} width={width} overlayIcon={overlayIcon ?? undefined}>
       {children}
-    </TvFrame>
+    </TvPicture>
   );
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { BoardThumbnail } from '../../board/components/BoardThumbnail';
 import { createMessageScene } from '../../board/scenes/createMessageScene';
 import { getBoardStrings } from '../../domain/boardStrings/getBoardStrings';
 import { useLibraryQuery } from '../../store/useLibraryQuery';
-import { useColors } from '../../ui/theme';
-import { getTvPictureWidth, TvFrame } from '../../ui/TvFrame';
 import { useDeviceLocale } from '../../ui/useDeviceLocale';
+import { TvPicture } from '../TvPicture';
 
 interface ClosedSlidePreviewProps {
   /** Without a menu, the slide takes the style for new menus. */
@@ -15,7 +13,6 @@ interface ClosedSlidePreviewProps {
 
 /** The closed slide's title in the menu's style. Its opening time would be unreadable at this size. */
 export function ClosedSlidePreview({ menuId, width }: ClosedSlidePreviewProps): ReactElement {
-  const { tvBezel } = useColors();
   const { locale } = useDeviceLocale();
   const appearance = useLibraryQuery(queries => {
     const menu = menuId === undefined ? undefined : queries.getMenu(menuId);
@@ -23,13 +20,5 @@ export function ClosedSlidePreview({ menuId, width }: ClosedSlidePreviewProps): 
     return { styleId, glow: menu?.glow ?? 0, orientation: menu?.orientation ?? 'landscape' };
   });
   const message = { title: getBoardStrings(locale).closed, caption: '', detail: '' };
-  return (
-    <TvFrame width={width}>
-      <BoardThumbnail
-        scene={createMessageScene(message, appearance, locale)}
-        width={getTvPictureWidth(width)}
-        backgroundColor={tvBezel}
-      />
-    </TvFrame>
-  );
+  return <TvPicture scene={createMessageScene(message, appearance, locale)} width={width} />;
 }

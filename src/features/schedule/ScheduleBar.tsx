@@ -26,7 +26,7 @@ interface ScheduleBarProps {
   isToday: boolean;
 }
 
-/** One day's opening hours on the axis. A label that does not fit in the bar moves to its roomier side. */
+/** One day's opening hours on the axis. A label that does not fit in the bar moves to the side with more space. */
 export function ScheduleBar({ span, axis, trackWidth, label, isToday }: ScheduleBarProps): ReactElement {
   const styles = useStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
@@ -38,7 +38,7 @@ export function ScheduleBar({ span, axis, trackWidth, label, isToday }: Schedule
   const textWidth = label.length * CHARACTER_WIDTH * fontScale;
   const isLabelInside = textWidth + BAR_LABEL_INSET <= width - overnightWidth;
 
-  // Where neither side has room, the label covers the end of the bar and stays within the track.
+  // Where neither side is wide enough, the label covers the end of the bar and stays within the track.
   const clampOffset = (offset: number): number => Math.min(offset + SPACING.small, trackWidth - textWidth);
   const outsidePosition =
     trackWidth - left - width >= left

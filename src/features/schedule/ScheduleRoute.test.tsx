@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createScreenTestApp } from '../../../test/createScreenTestApp';
 import { CELLULAR_STATE } from '../../../test/fakes/fakeServices';
-import { pressButton, pressControl } from '../../../test/pressControl';
+import { performAccessibilityAction, pressButton, pressControl } from '../../../test/pressControl';
 import { pressBackInSheet } from '../../../test/renderApp';
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7].map(weekday => ({ weekday, open: '09:00', close: '17:00' }));
@@ -15,9 +15,9 @@ async function renderSchedule(arrange = _app => {}) {
 }
 
 function adjustWheel(name, stepCount) {
-  const nativeEvent = { actionName: stepCount > 0 ? 'increment' : 'decrement' };
+  const actionName = stepCount > 0 ? 'increment' : 'decrement';
   for (let step = 0; step < Math.abs(stepCount); step++) {
-    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent });
+    performAccessibilityAction(screen.getByRole('adjustable', { name }), actionName);
   }
 }
 

@@ -1,8 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { ListRow } from '../../ui/ListRow';
+import { RowDivider } from '../../ui/RowDivider';
 import { SearchField } from '../../ui/SearchField';
-import { RowDivider, SearchResultList } from '../../ui/SearchResultList';
+import { SearchResultList } from '../../ui/SearchResultList';
 import { useDeviceLocale } from '../../ui/useDeviceLocale';
 import { useSheet } from '../../ui/useSheet';
 import { getTimezoneCity, searchTimezones, selectTimezoneName } from './timezones';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { StatusDot } from '../../ui/StatusDot';
 import { Text } from '../../ui/Text';
+import { ThumbnailRow } from '../../ui/ThumbnailRow';
 import { SPACING } from '../../ui/tokens';
 import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 import { ScreenThumbnail } from '../publish/ScreenThumbnail';
@@ -21,13 +22,18 @@ export function NewTvRow({ screen, onSetUp }: NewTvRowProps): ReactElement {
   const hasThumbnail = !useHasNarrowRows();
   const label = `New TV found, ${screen.name}, ${CONNECTION_LABELS[screen.connection].toLowerCase()}`;
   return (
-    <View style={styles.row}>
-      {hasThumbnail && <ScreenThumbnail screen={screen} width={THUMBNAIL_WIDTH} />}
-      <View accessible aria-label={label} style={styles.text}>
+    <ThumbnailRow
+      minHeight={ROW_HEIGHT}
+      thumbnail={hasThumbnail && <ScreenThumbnail screen={screen} width={THUMBNAIL_WIDTH} />}
+      trailing={
+        <Button size="small" label="Set up" accessibilityLabel={`Set up ${screen.name}`} onPress={onSetUp} />
+      }
+    >
+      <View accessible aria-label={label}>
         <Text variant="headline">New TV found</Text>
         <View style={styles.nameRow}>
           <StatusDot isOnline={screen.connection === 'online'} />
-          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.text}>
+          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.name}>
             {screen.name}
           </Text>
         </View>
@@ -37,20 +43,11 @@ export function NewTvRow({ screen, onSetUp }: NewTvRowProps): ReactElement {
           </Text>
         )}
       </View>
-      <Button size="small" label="Set up" accessibilityLabel={`Set up ${screen.name}`} onPress={onSetUp} />
-    </View>
+    </ThumbnailRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.group,
-    paddingHorizontal: SPACING.padding,
-    paddingVertical: SPACING.control,
-  },
-  text: { flex: 1 },
+  name: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
 });

@@ -159,14 +159,23 @@ describe('adding by address', () => {
     await pressButton('Connect');
   }
 
-  test('saves a TV that does not advertise, and asks for its name', async () => {
+  async function addUnadvertisedTv() {
     const app = await createEmptyApp();
     const tv = app.addPlayer({ isAdvertised: false });
     await app.renderRoute('ScreenList');
-
     await connectTo(tv.host);
+    return { ...app, tv };
+  }
 
-    expect(app.library.getScreen(tv.id)).toMatchObject({ host: tv.host, port: 7420 });
+  test('saves a TV that does not advertise', async () => {
+    const { library, tv } = await addUnadvertisedTv();
+
+    expect(library.getScreen(tv.id)).toMatchObject({ host: tv.host, port: 7420 });
+  });
+
+  test('asks for the name of the added TV', async () => {
+    await addUnadvertisedTv();
+
     expect(screen.getByRole('heading', { name: 'Name this TV' })).toBeOnTheScreen();
   });
 

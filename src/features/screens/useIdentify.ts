@@ -3,7 +3,7 @@ import { usePlayerNetwork } from '../../network/PlayerNetworkContext';
 import { useHaptics } from '../../ui/useHaptics';
 import type { ScreenStatus } from '../status/ScreenStatus';
 
-interface Identify {
+interface IdentifyState {
   isIdentifying: boolean;
   /** The outcome of the last attempt, in the owner's words. */
   message: string | null;
@@ -11,7 +11,7 @@ interface Identify {
   clearMessage(): void;
 }
 
-export function useIdentify({ id, name }: ScreenStatus): Identify {
+export function useIdentify({ id, name }: ScreenStatus): IdentifyState {
   const network = usePlayerNetwork();
   const triggerHaptic = useHaptics();
   const [isIdentifying, setIsIdentifying] = useState(false);

@@ -151,13 +151,21 @@ describe('a new item', () => {
     expect(getItem(3)).toMatchObject({ name: 'Fish', priceCents: 900 });
   });
 
-  test('deleting its whole name takes it off the board and leaves no undo step', async () => {
-    const { library, menuId, listItemNames } = await startNewItem();
+  test('deleting its whole name takes it off the board', async () => {
+    const { listItemNames } = await startNewItem();
     typeText('Item name', 'Fi');
 
     fireEvent.changeText(screen.getByLabelText('Item name'), '');
 
-    expect(listItemNames()).toHaveLength(3);
+    expect(listItemNames()).toEqual(['Steak', 'Pie', 'Soup']);
+  });
+
+  test('deleting its whole name leaves no undo step', async () => {
+    const { library, menuId } = await startNewItem();
+    typeText('Item name', 'Fi');
+
+    fireEvent.changeText(screen.getByLabelText('Item name'), '');
+
     expect(library.hasUndoStep(menuId)).toBe(false);
   });
 

@@ -129,6 +129,16 @@ describe('the time window', () => {
     expect(screen.getByRole('button', { name: 'Until, next day, 1:00 am' })).toBeOnTheScreen();
   });
 
+  test('asks before closing with changed times', async () => {
+    await openPageSettings([{ ...MAINS, timeWindow: FRIDAY_LUNCH }]);
+    await pressButton(/^Until/);
+    pickTime('16:00');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('heading', { name: 'Discard these times?' })).toBeOnTheScreen();
+  });
+
   test('refuses equal times', async () => {
     await openPageSettings([{ ...MAINS, timeWindow: FRIDAY_LUNCH }]);
     await pressButton(/^Until/);

@@ -4,6 +4,7 @@ import { BottomSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';
 import { FieldError } from '../../../ui/FieldError';
 import { TimePicker } from '../../../ui/TimePicker';
+import { useDiscardGuard } from '../../../ui/useDiscardGuard';
 import { useSheet } from '../../../ui/useSheet';
 import { BOUND_LABELS, TimeRangeFields, type TimeBound, type TimeRange } from './TimeRangeFields';
 
@@ -25,6 +26,12 @@ export function TimeRangeSheet({
   const [range, setRange] = useState(initialRange);
   const [bound, setBound] = useState(initialBound);
   const hasEqualTimes = range.start === range.end;
+  const { onCloseRequest, discardDialog } = useDiscardGuard({
+    hasChanges: range.start !== initialRange.start || range.end !== initialRange.end,
+    title: 'Discard these times?',
+    message: 'They haven’t been saved.',
+    onDiscard: closeSheet,
+  });
 
   function saveRange(): void {
     onSave(range);
@@ -37,6 +44,7 @@ export function TimeRangeSheet({
       title="Show this page"
       footer={<Button label="Save times" isDisabled={hasEqualTimes} onPress={saveRange} />}
       onClose={onClose}
+      onCloseRequest={onCloseRequest}
     >
       <View>
         <TimeRangeFields range={range} activeBound={bound} onSelectBound={setBound} />
@@ -48,6 +56,7 @@ export function TimeRangeSheet({
         time={range[bound]}
         onChange={time => setRange({ ...range, [bound]: time })}
       />
+      {discardDialog}
     </BottomSheet>
   );
 }
