@@ -37,30 +37,20 @@ async function enterText(page: Page, label: string, text: string): Promise<void>
   await page.getByLabel(label, { exact: true }).blur();
 }
 
-/** Waits until the carousel has drawn the boards in view. */
-async function waitForBoards(page: Page): Promise<void> {
-  for (const board of await page.getByRole('radio', { name: / style$/ }).all()) {
-    await expect(board.getByTestId('board-thumbnail-image')).toHaveCount(1, { timeout: 30_000 });
-  }
-}
-
 scene('blank and starter', async ({ page, phone, capture }) => {
   await phone.launchApp();
   await clickButton(page, 'Create a menu');
   await page.getByRole('radio', { name: 'Starter menu', exact: true }).click();
-  await waitForBoards(page);
   await capture('starter');
 
   await page.getByRole('radio', { name: 'Blank', exact: true }).click();
   await clickButton(page, 'Create menu');
-  await waitForBoards(page);
   await capture('name-missing');
   await page.getByLabel('Name', { exact: true }).fill('Specials');
   await capture('name-typing');
   await page.getByLabel('Name', { exact: true }).blur();
   // `click` would first scroll the clipped carousel, which a finger cannot do.
   await page.getByRole('radio', { name: 'Linen style' }).dispatchEvent('click');
-  await waitForBoards(page);
   await capture('blank');
   await clickButton(page, 'Close');
   await capture('discard');
@@ -69,11 +59,9 @@ scene('blank and starter', async ({ page, phone, capture }) => {
 scene('pasted text', async ({ page, phone, capture }) => {
   await phone.launchApp();
   await clickButton(page, 'Paste or import one');
-  await waitForBoards(page);
   await capture('import-empty');
   await enterText(page, 'Name', 'Sunday lunch');
   await enterText(page, 'Menu text', TYPED_MENU);
-  await waitForBoards(page);
   await capture('import-text');
   await clickButton(page, /^Review/);
   await capture('review');
@@ -85,7 +73,6 @@ scene('files', async ({ page, phone, capture }) => {
   await phone.launchApp();
   await clickButton(page, 'Paste or import one');
   await chooseTextFile(page, 'menu.pdf', '%PDF-1.7');
-  await waitForBoards(page);
   await capture('refused');
   await chooseTextFile(page, 'Till export.csv', TILL_EXPORT);
   await clickButton(page, /^Review \d/);

@@ -10,11 +10,18 @@ function createProject(name: string, model: DeviceModel, fontScale = 1): { name:
     use: {
       viewport: { width, height },
       deviceScaleFactor: model === DEVICE_MODELS.tablet ? 1 : 2,
-      colorScheme: name === 'dark' ? 'dark' : 'light',
+      colorScheme: name.endsWith('dark') ? 'dark' : 'light',
       initialDeviceState: { safeAreaInsets, keyboardHeight, fontScale },
     },
   };
 }
+
+/** Captured on request, each in light and, with the suffix "-dark", in dark. */
+const OPTIONAL_PROJECTS = ['', '-dark'].flatMap(suffix => [
+  createProject(`small${suffix}`, DEVICE_MODELS.small),
+  createProject(`tablet${suffix}`, DEVICE_MODELS.tablet),
+  createProject(`large-text${suffix}`, DEVICE_MODELS.phone, LARGE_FONT_SCALE),
+]);
 
 export default defineConfig<PreviewFixtures>(baseConfig, {
   testDir: '.',
@@ -25,8 +32,6 @@ export default defineConfig<PreviewFixtures>(baseConfig, {
   projects: [
     createProject('light', DEVICE_MODELS.phone),
     createProject('dark', DEVICE_MODELS.phone),
-    { ...createProject('small', DEVICE_MODELS.small), default: false },
-    { ...createProject('tablet', DEVICE_MODELS.tablet), default: false },
-    { ...createProject('large-text', DEVICE_MODELS.phone, LARGE_FONT_SCALE), default: false },
+    ...OPTIONAL_PROJECTS.map(project => ({ ...project, default: false })),
   ],
 });

@@ -1,19 +1,10 @@
-import type { Page } from '@playwright/test';
 import { createSamplePhoto } from '../../dev/preview/driver/createSamplePhoto';
 import type { StandInTv } from '../../dev/preview/server/StandInTv';
 import { clickButton } from '../../test/e2e/support/controls';
 import { expect, scene } from './scene';
 import { seedSampleLibrary } from './seedSampleLibrary';
 
-const THUMBNAIL_TIMEOUT_MS = 60_000;
 const LONG_SCREEN_NAME = 'Upstairs function room balcony';
-
-/** Thumbnails render one at a time, after those of the library behind the sheet. */
-async function waitForThumbnails(page: Page): Promise<void> {
-  const dialog = page.getByRole('dialog');
-  await expect(dialog).toBeVisible();
-  await expect(dialog.locator('[aria-busy="true"]')).toHaveCount(0, { timeout: THUMBNAIL_TIMEOUT_MS });
-}
 
 /** Matches the relayed requests to `tv` whose path starts with `path`. */
 function matchRequest(tv: StandInTv, path: string): (url: URL) => boolean {
@@ -53,7 +44,6 @@ scene('several screens', async ({ page, phone, venue, capture }) => {
   await page.getByRole('checkbox', { name: 'Window' }).click();
   await page.getByRole('checkbox', { name: 'Beer Garden' }).click();
   await expect(page.getByText('Update the TV app first')).toBeVisible();
-  await waitForThumbnails(page);
   await capture('choose');
 
   let failRequests = (): void => undefined;
@@ -63,29 +53,24 @@ scene('several screens', async ({ page, phone, venue, capture }) => {
   }
   await clickButton(page, 'Publish to 3 screens');
   await expect(page.getByText('Live now')).toBeVisible();
-  await waitForThumbnails(page);
   await capture('sending');
 
   failRequests();
   await expect(page.getByText('Live on 1 of 3 screens')).toBeVisible();
-  await waitForThumbnails(page);
   await capture('results');
 });
 
 scene('first TV', async ({ page, phone, venue, capture }) => {
   await phone.launchApp({ seed: seedSampleLibrary });
   await clickButton(page, 'Publish Dinner');
-  await waitForThumbnails(page);
   await capture('no-screens');
 
   await venue.startTv({ name: 'Front Bar' });
   await expect(page.getByRole('checkbox')).toBeChecked();
-  await waitForThumbnails(page);
   await capture('new-tv');
 
   await clickButton(page, 'Publish to 1 screen');
   await expect(page.getByText('Dinner is live')).toBeVisible();
-  await waitForThumbnails(page);
   await capture('published');
 });
 
@@ -99,14 +84,12 @@ scene('no Wi-Fi', async ({ page, phone, venue, capture }) => {
     seed: seeder => seedSampleLibrary(seeder, tvs),
   });
   await clickButton(page, 'Publish Dinner');
-  await waitForThumbnails(page);
   await capture('no-wifi');
 });
 
 scene('local network denied', async ({ page, phone, capture }) => {
   await phone.launchApp({ device: { isLocalNetworkAllowed: false }, seed: seedSampleLibrary });
   await clickButton(page, 'Publish Dinner');
-  await waitForThumbnails(page);
   await capture('permission-denied');
 });
 
@@ -121,7 +104,6 @@ scene('long names and a basic player', async ({ page, phone, venue, capture }) =
     },
   });
   await clickButton(page, `Publish ${name}`);
-  await waitForThumbnails(page);
   await capture('basic-player');
 
   await tv.powerOff();
