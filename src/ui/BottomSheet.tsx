@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useImperativeHandle, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
 import { SheetModal, type SheetModalProps } from './SheetModal';
 import { Text } from './Text';
@@ -60,24 +61,26 @@ export function BottomSheet({
       <View style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}>
         <View style={styles.handle} />
         {hasHeader && (
-          <View style={styles.header}>
-            <View style={styles.titles}>
-              <Text role="heading" variant={isNarrow ? 'title2' : 'title1'} numberOfLines={2}>
-                {title}
+          <HeaderRow
+            trailing={
+              <IconButton
+                icon={X}
+                accessibilityLabel="Close"
+                background="fill"
+                onPress={onCloseRequest ?? closeSheet}
+              />
+            }
+            style={styles.header}
+          >
+            <Text role="heading" variant={isNarrow ? 'title2' : 'title1'} numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="callout" color="textSecondary">
+                {subtitle}
               </Text>
-              {subtitle ? (
-                <Text variant="callout" color="textSecondary">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </View>
-            <IconButton
-              icon={X}
-              accessibilityLabel="Close"
-              background="fill"
-              onPress={onCloseRequest ?? closeSheet}
-            />
-          </View>
+            ) : null}
+          </HeaderRow>
         )}
         {isScrollable ? (
           <ScrollView
@@ -107,15 +110,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.borderStrong,
     opacity: HANDLE_OPACITY,
   },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.group,
-    paddingHorizontal: SPACING.margin,
-    paddingTop: SPACING.tiny,
-    paddingBottom: SPACING.tiny,
-  },
-  titles: { flex: 1 },
+  header: { gap: SPACING.group, paddingHorizontal: SPACING.margin, paddingVertical: SPACING.tiny },
   content: {
     flexGrow: 1,
     gap: SPACING.group,

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.padding,
     paddingVertical: SPACING.small,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACING.tiny },
   value: { maxWidth: '55%' },
 });

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { SPACING, TOUCH_TARGET_SIZE } from './tokens';
@@ -13,8 +14,10 @@ interface NavigationHeaderProps {
 
 export function NavigationHeader({ title, onBack }: NavigationHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <IconButton icon={ChevronLeft} accessibilityLabel="Back" background="fill" onPress={onBack} />
+    <HeaderRow
+      leading={<IconButton icon={ChevronLeft} accessibilityLabel="Back" background="fill" onPress={onBack} />}
+      style={styles.header}
+    >
       <Text
         role="heading"
         variant="title3"
@@ -25,16 +28,11 @@ export function NavigationHeader({ title, onBack }: NavigationHeaderProps): Reac
       >
         {title}
       </Text>
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.margin,
-    paddingVertical: SPACING.small,
-  },
-  title: { flex: 1, marginRight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.tiny },
+  header: { paddingHorizontal: SPACING.margin, paddingVertical: SPACING.small },
+  title: { marginRight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.tiny },
 });

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { SPACING } from './tokens';
@@ -26,40 +27,37 @@ export function PreviewHeader({
   children,
 }: PreviewHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <IconButton icon={ChevronLeft} accessibilityLabel="Back" color="onPreview" onPress={onBack} />
-      <View style={styles.titles}>
-        <Text role="heading" variant="title3" color="onPreview" numberOfLines={1}>
-          {title}
+    <HeaderRow
+      leading={<IconButton icon={ChevronLeft} accessibilityLabel="Back" color="onPreview" onPress={onBack} />}
+      trailing={children}
+      style={styles.header}
+    >
+      <Text role="heading" variant="title3" color="onPreview" numberOfLines={1}>
+        {title}
+      </Text>
+      <View style={styles.statusRow}>
+        {statusIcon}
+        <Text
+          variant="caption"
+          weight="medium"
+          color="onPreviewSecondary"
+          numberOfLines={1}
+          style={styles.status}
+        >
+          {status}
         </Text>
-        <View style={styles.statusRow}>
-          {statusIcon}
-          <Text
-            variant="caption"
-            weight="medium"
-            color="onPreviewSecondary"
-            numberOfLines={1}
-            style={styles.status}
-          >
-            {status}
-          </Text>
-        </View>
       </View>
-      {children}
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
     minHeight: HEADER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingVertical: SPACING.tiny,
     paddingLeft: SPACING.tiny,
     paddingRight: SPACING.control,
   },
-  titles: { flex: 1 },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   status: { flexShrink: 1 },
 });

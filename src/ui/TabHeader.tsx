@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { HeaderRow } from './HeaderRow';
 import { Text } from './Text';
 import { SPACING } from './tokens';
 
@@ -13,22 +14,14 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <Text role="heading" variant="display" style={styles.title}>
+    <HeaderRow trailing={children} style={styles.header}>
+      <Text role="heading" variant="display">
         {title}
       </Text>
-      {children}
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: HEADER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.group,
-    paddingHorizontal: SPACING.margin,
-  },
-  title: { flexGrow: 1 },
+  header: { minHeight: HEADER_HEIGHT, gap: SPACING.group, paddingHorizontal: SPACING.margin },
 });

@@ -18,6 +18,10 @@ import { DraftPicture } from '../menus/DraftPicture';
 import { useCarouselPosition } from './useCarouselPosition';
 
 const MAX_BOARD_WIDTH = 420;
+
+/** Leaves the fields in view on the smallest phones. */
+const NARROW_BOARD_WIDTH = 180;
+
 const DOT_SIZE = 6;
 const DOT_OPACITY = 0.45;
 const SELECTED_DOT_WIDTH = 16;
@@ -35,7 +39,8 @@ function getPreviewTitle(name: string): string {
 export function StyleCarousel({ draft, onChange }: StyleCarouselProps): ReactElement {
   const styles = useStyles();
   const triggerHaptic = useHaptics();
-  const width = Math.min(useLayout().contentWidth - 2 * SPACING.margin, MAX_BOARD_WIDTH);
+  const { contentWidth, isNarrow } = useLayout();
+  const width = isNarrow ? NARROW_BOARD_WIDTH : Math.min(contentWidth - 2 * SPACING.margin, MAX_BOARD_WIDTH);
   const itemInterval = (width * (1 + NEIGHBOR_SCALE)) / 2 + SPACING.group;
   const selectedIndex = STYLE_IDS.indexOf(draft.styleId);
 

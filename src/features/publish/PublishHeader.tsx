@@ -4,6 +4,7 @@ import type { MenuPayload } from '../../protocol/menuPayload';
 import { BoardFrame } from '../../ui/BoardFrame';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useLayout } from '../../ui/useLayout';
 import type { SheetText } from './getSheetText';
 import { PayloadPicture } from './PayloadPicture';
 
@@ -13,6 +14,7 @@ interface PublishHeaderProps extends SheetText {
 }
 
 export function PublishHeader({ payload, boardWidth, title, message }: PublishHeaderProps): ReactElement {
+  const { isNarrow } = useLayout();
   return (
     <View style={styles.header}>
       <View aria-hidden style={styles.board}>
@@ -20,7 +22,7 @@ export function PublishHeader({ payload, boardWidth, title, message }: PublishHe
           <PayloadPicture payload={payload} width={boardWidth} />
         </BoardFrame>
       </View>
-      <Text role="heading" variant="title1" align="center">
+      <Text role="heading" variant={isNarrow ? 'title2' : 'title1'} align="center">
         {title}
       </Text>
       {message !== null && (

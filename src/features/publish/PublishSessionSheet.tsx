@@ -55,8 +55,8 @@ export function PublishSessionSheet({
   }, [shouldStart]);
 
   const { isAvailable, isAccessDenied } = useNetworkStatus();
-  const { contentWidth, isLargeText } = useLayout();
-  const isCompact = !isAvailable || isAccessDenied || isLargeText;
+  const { contentWidth, isLargeText, isShort } = useLayout();
+  const isCompact = !isAvailable || isAccessDenied || isLargeText || (isShort && session.entries.length > 1);
   const heightFraction = BOARD_HEIGHT_FRACTION[isCompact ? 'compact' : 'regular'];
   const maxBoardWidth = Math.round(useWindowDimensions().height * heightFraction * BOARD_ASPECT_RATIO);
   const boardWidth = Math.min(contentWidth, maxBoardWidth);

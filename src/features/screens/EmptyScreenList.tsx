@@ -26,7 +26,7 @@ export function EmptyScreenList({
   onAddByAddress,
 }: EmptyScreenListProps): ReactElement {
   const styles = useStyles();
-  const { contentWidth, isShort } = useLayout();
+  const { contentWidth, isNarrow, isShort } = useLayout();
   const hasPicture = !isShort && !hasBanner;
   return (
     <View style={styles.content}>
@@ -38,7 +38,7 @@ export function EmptyScreenList({
       <View style={styles.statusRow}>
         {isScanning ? (
           <View style={styles.status}>
-            <ScanIndicator size={SCAN_INDICATOR_SIZE} />
+            <ScanIndicator size={isNarrow ? undefined : SCAN_INDICATOR_SIZE} />
             <Text variant="headline">Scanning…</Text>
           </View>
         ) : (

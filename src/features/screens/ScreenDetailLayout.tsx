@@ -31,7 +31,7 @@ export function ScreenDetailLayout({
 }: ScreenDetailLayoutProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { contentWidth, bottomPadding } = useLayout();
+  const { contentWidth, bottomPadding, isShort } = useLayout();
   const isOnline = screen.connection === 'online';
   const header = (
     <PreviewHeader
@@ -44,7 +44,7 @@ export function ScreenDetailLayout({
   return (
     <RouteContainer background="previewBackground" isScrollable={false} header={header}>
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <View style={[styles.tv, isOnline && styles.glow]}>
+        <View style={[styles.tv, isShort && styles.compactTv, isOnline && styles.glow]}>
           <ScreenThumbnail screen={screen} width={contentWidth} />
         </View>
         <View style={styles.panel}>{children}</View>
@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(colors => ({
     marginBottom: SPACING.section + SPACING.control,
     borderRadius: RADIUS.field,
   },
+  compactTv: { marginTop: SPACING.tiny, marginBottom: SPACING.padding },
   glow: { boxShadow: TV_GLOW },
   panel: {
     flexGrow: 1,

@@ -6,6 +6,7 @@ import { Button } from '../../../ui/Button';
 import { Switch } from '../../../ui/Switch';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useHasNarrowRows } from '../../../ui/useHasNarrowRows';
 import { useEditorSession } from '../EditorSessionContext';
 import type { FieldEditor } from '../fields/createFieldEditor';
 import type { ItemModel } from './createItemModel';
@@ -28,6 +29,7 @@ export const ItemOptions = memo(function ItemOptions({
   isFullScreen,
 }: ItemOptionsProps): ReactElement {
   const { showNotice } = useEditorSession();
+  const hasNarrowRows = useHasNarrowRows();
 
   function toggleSizes(): void {
     fieldEditor.finishEdit();
@@ -51,7 +53,7 @@ export const ItemOptions = memo(function ItemOptions({
         onPress={toggleSizes}
       />
       <DishPhotoButton model={model} imageId={imageId} />
-      <View style={styles.fullScreen}>
+      <View style={[styles.fullScreen, hasNarrowRows && styles.fullWidth]}>
         <Text aria-hidden variant="label" color={imageId ? 'textPrimary' : 'textSecondary'}>
           Full screen
         </Text>
@@ -69,4 +71,5 @@ export const ItemOptions = memo(function ItemOptions({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
   fullScreen: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control, marginLeft: 'auto' },
+  fullWidth: { width: '100%', justifyContent: 'space-between' },
 });
