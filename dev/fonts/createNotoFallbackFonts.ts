@@ -28,7 +28,7 @@ const COVERAGE: [NotoFontName, RegExp][] = [
 ];
 
 /** Every character of the Latin, Greek and Cyrillic blocks is in a bundled font. */
-const BEYOND_BUNDLED_FONTS = /[\u0590-\uFFFF]/;
+const UNBUNDLED_CHARACTER = /[\u0590-\uFFFF]/;
 
 /** Stands in for a phone's system fonts, which CanvasKit lacks. */
 export function createNotoFallbackFonts(
@@ -36,7 +36,7 @@ export function createNotoFallbackFonts(
 ): FallbackFonts {
   return {
     listFonts(text, locale) {
-      if (!BEYOND_BUNDLED_FONTS.test(text)) return [];
+      if (!UNBUNDLED_CHARACTER.test(text)) return [];
       const names = COVERAGE.filter(([, pattern]) => pattern.test(text)).map(([name]) => name);
       // Chinese and Japanese share ideographs but draw some of them differently.
       if (locale.startsWith('zh'))

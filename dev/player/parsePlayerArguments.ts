@@ -2,7 +2,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { DateTime } from 'luxon';
 import * as v from 'valibot';
-import { screenNameSchema } from '../../src/domain/screen';
+import { MAX_PORT, MAX_SCREEN_NAME_LENGTH, screenNameSchema } from '../../src/domain/screen';
 import { DEFAULT_PLAYER_PORT } from '../../src/protocol/constants';
 import type { PlayerOptions } from './startPlayer';
 
@@ -27,8 +27,6 @@ const ARGUMENT_OPTIONS = {
   'no-extended-menu': { type: 'boolean' },
 } as const;
 
-const MAX_PORT = 65535;
-
 function createOptionSchema(
   expectation: string,
   isValid: (value: string) => boolean,
@@ -48,7 +46,9 @@ const valuesSchema = v.partial(
     host: createOptionSchema('an IPv4 address', host => v.IPV4_REGEX.test(host)),
     // The id becomes a DNS label and part of a directory name.
     id: createOptionSchema('1 to 50 letters, digits, "-" or "_"', id => /^[\w-]{1,50}$/.test(id)),
-    name: createOptionSchema('1 to 30 characters', name => v.is(screenNameSchema, name.trim())),
+    name: createOptionSchema(`1 to ${MAX_SCREEN_NAME_LENGTH} characters`, name =>
+      v.is(screenNameSchema, name.trim()),
+    ),
     'data-directory': createOptionSchema('a path', directory => directory !== ''),
     'start-time': createOptionSchema('an ISO 8601 time', time => DateTime.fromISO(time).isValid),
   }),

@@ -1,28 +1,24 @@
 import type { DeviceState } from './deviceState';
 
 export interface DeviceModel extends Pick<DeviceState, 'safeAreaInsets' | 'keyboardHeight'> {
-  label: string;
   width: number;
   height: number;
 }
 
 export const DEVICE_MODELS = {
   small: {
-    label: 'Small',
     width: 320,
     height: 568,
     safeAreaInsets: { top: 20, bottom: 0 },
     keyboardHeight: 216,
   },
   phone: {
-    label: 'Phone',
     width: 390,
     height: 844,
     safeAreaInsets: { top: 54, bottom: 34 },
     keyboardHeight: 291,
   },
   tablet: {
-    label: 'Tablet',
     width: 820,
     height: 1180,
     safeAreaInsets: { top: 24, bottom: 20 },

@@ -48,7 +48,9 @@ function findUpcomingPage(
   const starts = payload.menu.pages.flatMap(({ timeWindow }, pageIndex) =>
     timeWindow ? [{ pageIndex, startTime: findVisibleStart(timeWindow, schedule, localTime) }] : [],
   );
-  const [firstStart] = starts.sort((a, b) => a.startTime.toMillis() - b.startTime.toMillis());
+  const [firstStart] = starts.sort(
+    (first, second) => first.startTime.toMillis() - second.startTime.toMillis(),
+  );
   return firstStart ? { kind: 'upcoming', ...firstStart } : { kind: 'blank' };
 }
 

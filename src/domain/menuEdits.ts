@@ -72,16 +72,9 @@ export function deletePage(menu: MenuDocument, pageId: string): MenuDocument {
 
 export function movePage(menu: MenuDocument, pageId: string, index: number): MenuDocument {
   const page = findPage(menu, pageId);
-  return page
-    ? replacePages(
-        menu,
-        insertRecords(
-          menu.pages.filter(other => other !== page),
-          [page],
-          index,
-        ),
-      )
-    : menu;
+  if (!page) return menu;
+  const otherPages = menu.pages.filter(other => other !== page);
+  return replacePages(menu, insertRecords(otherPages, [page], index));
 }
 
 export function insertItems(

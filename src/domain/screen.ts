@@ -4,9 +4,10 @@ import type { Schedule } from './schedule';
 import { createTextSchema } from './text';
 
 export const MAX_SCREEN_NAME_LENGTH = 30;
+export const MAX_PORT = 65535;
 
 export const screenNameSchema = createTextSchema(1, MAX_SCREEN_NAME_LENGTH);
-export const portSchema = createIntegerSchema(1, 65535);
+export const portSchema = createIntegerSchema(1, MAX_PORT);
 export const closedModeSchema = v.picklist(['slide', 'blank']);
 export const portraitRotationSchema = v.picklist([90, 270]);
 

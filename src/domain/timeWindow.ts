@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import * as v from 'valibot';
 import {
+  DAYS_PER_WEEK,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   parseTimeOfDay,
@@ -8,7 +9,7 @@ import {
   weekdaySchema,
 } from './weekTime';
 
-const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 
 /**
  * A weekly period in wall-clock time. `start` is inclusive and `end` exclusive. When `end` is earlier than
@@ -16,7 +17,7 @@ const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
  */
 export const timeWindowSchema = v.pipe(
   v.object({
-    weekdays: v.pipe(v.array(weekdaySchema), v.nonEmpty(), v.maxLength(7)),
+    weekdays: v.pipe(v.array(weekdaySchema), v.nonEmpty(), v.maxLength(DAYS_PER_WEEK)),
     start: timeOfDaySchema,
     end: timeOfDaySchema,
   }),
@@ -47,9 +48,9 @@ export function findNextWindowStart({ weekdays, start }: TimeWindow, localTime: 
   const getStartAfterDays = (days: number): DateTime => localTime.startOf('day').plus({ days }).set(time);
 
   const starts = weekdays.map(weekday => {
-    const dayCount = (weekday - localTime.weekday + 7) % 7;
+    const dayCount = (weekday - localTime.weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
     const candidate = getStartAfterDays(dayCount);
-    return candidate > localTime ? candidate : getStartAfterDays(dayCount + 7);
+    return candidate > localTime ? candidate : getStartAfterDays(dayCount + DAYS_PER_WEEK);
   });
   return DateTime.min(...starts) ?? localTime;
 }

@@ -3,7 +3,7 @@ import { createUniqueMenuName } from '../../src/domain/menuName';
 import { addTestImage } from '../factories/library';
 import { createMenuDraft } from '../factories/menus';
 
-/** What an owner does. `menu` and `item` are the ones that the command's `seed` selects. */
+/** The owner's actions. `menu` and `item` are the ones that the command's `seed` selects. */
 const COMMANDS = {
   createMenu: ({ library }) =>
     library.createMenu(createMenuDraft({ name: createUniqueMenuName('Menu', library.listOtherMenuNames()) })),

@@ -29,14 +29,14 @@ function createTextArbitrary(vocabulary, maxLength) {
     .map(words => [...words.join(' ')].slice(0, maxLength).join('').trim());
 }
 
-function createOptional(arbitrary, absentValue, presentShare) {
+function createOptionalArbitrary(arbitrary, absentValue, presentShare) {
   return fc
     .tuple(fc.integer({ min: 0, max: 99 }), arbitrary)
-    .map(([roll, value]) => (roll < 100 * presentShare ? value : absentValue));
+    .map(([percentile, value]) => (percentile < 100 * presentShare ? value : absentValue));
 }
 
 function createItemArbitrary({ vocabulary, photoShare, sizeShare, maxPriceCents }) {
-  const price = createOptional(fc.integer({ min: 0, max: maxPriceCents }), null, 0.9);
+  const price = createOptionalArbitrary(fc.integer({ min: 0, max: maxPriceCents }), null, 0.9);
   const label = fc.constantFrom('S', 'Large', 'W'.repeat(MAX_SIZE_LABEL_LENGTH));
   const sizes = fc.uniqueArray(fc.record({ label, priceCents: price }), {
     maxLength: MAX_SIZE_COUNT,
@@ -44,12 +44,12 @@ function createItemArbitrary({ vocabulary, photoShare, sizeShare, maxPriceCents 
   });
   return fc.record({
     name: createTextArbitrary(vocabulary, MAX_ITEM_NAME_LENGTH),
-    description: createOptional(createTextArbitrary(vocabulary, MAX_DESCRIPTION_LENGTH), '', 0.7),
+    description: createOptionalArbitrary(createTextArbitrary(vocabulary, MAX_DESCRIPTION_LENGTH), '', 0.7),
     priceCents: price,
-    sizes: createOptional(sizes, [], sizeShare),
-    tags: createOptional(fc.subarray([...DIETARY_TAGS]), [], 0.5),
-    soldOut: createOptional(fc.constant(true), false, 0.15),
-    imageId: createOptional(fc.constant(PHOTO_ID), null, photoShare),
+    sizes: createOptionalArbitrary(sizes, [], sizeShare),
+    tags: createOptionalArbitrary(fc.subarray([...DIETARY_TAGS]), [], 0.5),
+    soldOut: createOptionalArbitrary(fc.constant(true), false, 0.15),
+    imageId: createOptionalArbitrary(fc.constant(PHOTO_ID), null, photoShare),
   });
 }
 
@@ -64,8 +64,12 @@ export const pageDraftArbitrary = fc
   })
   .chain(profile =>
     fc.record({
-      title: createOptional(createTextArbitrary(profile.vocabulary, MAX_PAGE_TITLE_LENGTH), '', 0.85),
-      backgroundImageId: createOptional(fc.constant(PHOTO_ID), null, 0.25),
+      title: createOptionalArbitrary(
+        createTextArbitrary(profile.vocabulary, MAX_PAGE_TITLE_LENGTH),
+        '',
+        0.85,
+      ),
+      backgroundImageId: createOptionalArbitrary(fc.constant(PHOTO_ID), null, 0.25),
       items: fc.array(createItemArbitrary(profile), { maxLength: profile.maxItemCount, size: 'max' }),
       hasFullScreenItem: fc.boolean(),
     }),

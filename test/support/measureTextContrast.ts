@@ -64,13 +64,14 @@ function listLetterOffsets(box, coverage, width, scale) {
 
 /** Subtracts the background from partly covered pixels, and averages what remains. */
 function getMeanLetterColor(offsets, { slide, background, coverage }) {
-  const sumOver = getValue =>
+  const sumPixelValues = getValue =>
     offsets.reduce((sum, offset) => sum + getValue(offset, coverage[offset + ALPHA_CHANNEL] / 255), 0);
-  const totalAlpha = sumOver((_offset, alpha) => alpha);
+  const totalAlpha = sumPixelValues((_offset, alpha) => alpha);
   return [0, 1, 2].map(
     channel =>
-      sumOver((offset, alpha) => slide[offset + channel] - (1 - alpha) * background[offset + channel]) /
-      totalAlpha,
+      sumPixelValues(
+        (offset, alpha) => slide[offset + channel] - (1 - alpha) * background[offset + channel],
+      ) / totalAlpha,
   );
 }
 

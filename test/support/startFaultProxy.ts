@@ -6,7 +6,7 @@ const proxies = [];
 
 afterEach(() => Promise.all(proxies.splice(0).map(proxy => proxy.stop())));
 
-const answerWith =
+const createResponder =
   (status, body, headers = {}) =>
   ({ request, response }) =>
     request.resume().on('end', () => response.writeHead(status, headers).end(body));
@@ -37,12 +37,14 @@ export const FAULTS = {
   },
   /** The player handles the request, and its reply is lost. */
   dropReply: ({ request, forward }) => forward(() => request.socket.destroy()),
-  status400: answerWith(400, '{"error":"Invalid"}'),
-  status500: answerWith(500, 'Internal Server Error'),
-  redirect: context => answerWith(307, '', { Location: context.playerUrl + context.request.url })(context),
-  html: answerWith(200, '<!doctype html><title>Router login</title>', { 'Content-Type': 'text/html' }),
-  oversizedJson: context => answerWith(200, JSON.stringify({ padding: 'x'.repeat(10_000_000) }))(context),
-  createJsonReply: body => answerWith(200, JSON.stringify(body)),
+  status400: createResponder(400, '{"error":"Invalid"}'),
+  status500: createResponder(500, 'Internal Server Error'),
+  redirect: context =>
+    createResponder(307, '', { Location: context.playerUrl + context.request.url })(context),
+  html: createResponder(200, '<!doctype html><title>Router login</title>', { 'Content-Type': 'text/html' }),
+  oversizedJson: context =>
+    createResponder(200, JSON.stringify({ padding: 'x'.repeat(10_000_000) }))(context),
+  createJsonReply: body => createResponder(200, JSON.stringify(body)),
 };
 
 /** Starts an HTTP proxy on loopback in front of `player`. It is stopped after the test. */

@@ -21,11 +21,11 @@ function createInput(pages, payloadFields = {}) {
 
 /** Starts a loop whose images are the scenes' content keys. The first drawing of each takes `drawDurationMs`. */
 function startLoop(input, { clock = createFakeClock(START_TIME_MS), drawDurationMs = 0 } = {}) {
-  const tv = { clock, frames: [], errors: [], isDrawingBroken: false };
+  const tv = { clock, frames: [], errors: [], shouldDrawingFail: false };
   const drawnKeys = new Set();
 
   async function renderScene({ contentKey }) {
-    if (tv.isDrawingBroken) throw new Error('The photo did not load');
+    if (tv.shouldDrawingFail) throw new Error('The photo did not load');
     if (!drawnKeys.has(contentKey)) await new Promise(resolve => clock.startTimer(resolve, drawDurationMs));
     drawnKeys.add(contentKey);
     return contentKey;
@@ -131,11 +131,11 @@ test('identify swaps its colors once a second for six seconds', async () => {
 test('the shown slide stays until a slide that failed to draw succeeds', async () => {
   const tv = startLoop(createInput([createPage('Mains')]));
   await tv.clock.advanceTime(0);
-  tv.isDrawingBroken = true;
+  tv.shouldDrawingFail = true;
   tv.loop.setInput(createInput([createPage('Specials')]));
   await tv.clock.advanceTime(3000);
 
-  tv.isDrawingBroken = false;
+  tv.shouldDrawingFail = false;
   await tv.clock.advanceTime(3000);
 
   expect(listKindsAndTimes(tv)).toEqual([

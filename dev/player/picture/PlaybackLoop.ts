@@ -30,7 +30,7 @@ interface PlaybackDependencies {
   reportError(error: unknown): void;
 }
 
-interface Step {
+interface PlaybackStep {
   kind: SlideKind;
   scene: Scene;
   /** On `clock`. */
@@ -81,12 +81,12 @@ export class PlaybackLoop {
     const { clock, loadSlides, renderScene } = this.dependencies;
     const slides = input.appliedMenu ? await loadSlides(input.appliedMenu.payload) : [];
     while (!signal.aborted) {
-      const { kind, scene, endTimeMs } = getStep(input, slides, clock.getTime());
+      const { kind, scene, endTimeMs } = getPlaybackStep(input, slides, clock.getTime());
       await this.showScene(kind, scene, input);
       // The zero delay lets messages that arrived during drawing interrupt the loop.
       await this.waitForDuration(0, signal);
       if (!signal.aborted && clock.getTime() < endTimeMs) {
-        await renderScene(getStep(input, slides, endTimeMs).scene, input.scale);
+        await renderScene(getPlaybackStep(input, slides, endTimeMs).scene, input.scale);
       }
       await this.waitForDuration(endTimeMs - clock.getTime(), signal);
     }
@@ -126,7 +126,7 @@ export class PlaybackLoop {
   }
 }
 
-function getStep(input: PlaybackInput, slides: BoardSlide[], timeMs: number): Step {
+function getPlaybackStep(input: PlaybackInput, slides: BoardSlide[], timeMs: number): PlaybackStep {
   const { name, address, appliedMenu, clockOffsetMs } = input;
   if (!appliedMenu) {
     return { kind: 'waiting', scene: createWaitingScene(name, address), endTimeMs: timeMs + WAITING_STEP_MS };

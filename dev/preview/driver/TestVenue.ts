@@ -15,19 +15,16 @@ export interface TestVenue {
   directory: string;
   /** Starts a real player with a random id and advertises it over mDNS on loopback. */
   startTv(options?: TvOptions): Promise<StandInTv>;
-  /** Lets the app reach a loopback server that the caller started itself. */
-  allowPort(port: number): void;
   stop(): Promise<void>;
 }
 
 export async function startTestVenue(siteDirectory: string): Promise<TestVenue> {
   const directory = await mkdtemp(path.join(tmpdir(), 'menu-board-venue-'));
   const tvs: StandInTv[] = [];
-  const visiblePorts = new Set<number>();
   const server = await startPreviewServer({
     port: 0,
     tvs,
-    isPortVisible: port => visiblePorts.has(port),
+    isPortVisible: port => tvs.some(tv => tv.player.port === port),
     createSiteHandler: () => express.static(siteDirectory, { maxAge: '1h' }),
   });
 
@@ -40,10 +37,8 @@ export async function startTestVenue(siteDirectory: string): Promise<TestVenue> 
         dataDirectory: await mkdtemp(path.join(directory, 'tv-')),
       });
       tvs.push(tv);
-      visiblePorts.add(tv.player.port);
       return tv;
     },
-    allowPort: port => void visiblePorts.add(port),
     async stop() {
       await Promise.all([server.stop(), ...tvs.map(tv => tv.powerOff())]);
       await rm(directory, { recursive: true, force: true });

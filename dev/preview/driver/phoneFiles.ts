@@ -24,7 +24,7 @@ export async function uploadDocuments(page: Page, sourceDirectory: string): Prom
   }
 }
 
-/** Copies the text files of one directory in the phone's documents into the same place under `destinationRoot`. */
+/** Copies the text files of one directory in the phone's documents to the same relative path under `destinationRoot`. */
 export async function downloadTextDocuments(
   page: Page,
   directory: string,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
-/** The shape of a component made by `forwardRef`. */
+/** The type of a component made by `forwardRef`. */
 interface ForwardRefComponent {
   render(props: TextProps, ref: unknown): ReactNode;
 }

@@ -31,11 +31,11 @@ async function getNameSize(pageDraft, settings) {
 }
 
 describe('auto-fit', () => {
-  test('the size of a lone item is capped', async () => {
+  test('the size of a single item is capped', async () => {
     expect(await getNameSize({ items: createItems(1) })).toBe(84);
   });
 
-  test('a lone item is centered', async () => {
+  test('a single item is centered', async () => {
     const [name] = listTextsByRole(await layoutSlides({ items: createItems(1) }), 'name');
 
     expect(getCenter(name).x).toBeCloseTo(960);
@@ -261,7 +261,7 @@ describe('photos', () => {
 
   test.each([
     ['follows the list', [FULL_SCREEN_ITEM, ...createItems(2)], ['list', 'fullScreen']],
-    ['replaces the list of a lone item', [FULL_SCREEN_ITEM], ['fullScreen']],
+    ['replaces the list of a single item', [FULL_SCREEN_ITEM], ['fullScreen']],
     ['is left out when sold out', [{ ...FULL_SCREEN_ITEM, soldOut: true }], ['list']],
     ['is left out without a photo', [{ ...FULL_SCREEN_ITEM, imageId: null }], ['list']],
   ])('the full-screen slide %s', async (_case, items, expectedKinds) => {

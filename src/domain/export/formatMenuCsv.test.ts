@@ -10,7 +10,7 @@ const PRICE_FORMATS = ['en-GB GBP', 'de-DE EUR', 'fr-FR EUR', 'ja-JP JPY', 'ar-K
   .map(pair => pair.split(' '))
   .map(([locale, currency]) => ({ locale, currency }));
 
-const AWKWARD_TEXTS = [
+const EDGE_CASE_TEXTS = [
   '=1+1',
   "'=1",
   "'",
@@ -35,7 +35,7 @@ const AWKWARD_TEXTS = [
 function createTextArbitrary(maxLength) {
   return fc
     .oneof(
-      fc.constantFrom(...AWKWARD_TEXTS),
+      fc.constantFrom(...EDGE_CASE_TEXTS),
       fc.string({ unit: 'binary', maxLength }),
       fc.string({ maxLength }),
     )

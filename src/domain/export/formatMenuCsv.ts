@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
+import { getBoardStrings } from '../boardStrings/getBoardStrings';
 import { formatPriceInput } from '../formatPrice';
-import { ITEM_DEFAULTS, MAX_SIZE_COUNT, type DietaryTag, type ItemDraft } from '../menuItem';
+import { ITEM_DEFAULTS, MAX_SIZE_COUNT, type ItemDraft } from '../menuItem';
 import type { PageDraft } from '../page';
 import { getPriceConventions, type PriceFormat } from '../priceFormat';
 import { FORMULA_START, MENU_CSV_COLUMNS } from './menuCsvFormat';
@@ -8,14 +9,8 @@ import { FORMULA_START, MENU_CSV_COLUMNS } from './menuCsvFormat';
 /** Without it, Excel reads a UTF-8 file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-const TAG_NAMES: Record<DietaryTag, string> = {
-  vegetarian: 'Vegetarian',
-  vegan: 'Vegan',
-  glutenFree: 'Gluten free',
-  dairyFree: 'Dairy free',
-  nuts: 'Contains nuts',
-  spicy: 'Spicy',
-};
+/** The headers are in English, so the tags are too. */
+const TAG_NAMES = getBoardStrings('en').tags;
 
 function formatItemCells(draft: ItemDraft, priceFormat: PriceFormat): string[] {
   const { name, description, priceCents, sizes, tags, soldOut } = { ...ITEM_DEFAULTS, ...draft };

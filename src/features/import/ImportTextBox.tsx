@@ -1,7 +1,7 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { TextRange } from '../../domain/import/splitSourceLines';
+import type { TextRange } from '../../domain/import/findLineRange';
 import { FieldOutline } from '../../ui/FieldOutline';
 import { IconButton } from '../../ui/IconButton';
 import { TextInput } from '../../ui/TextInput';

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { countItems, type ImportResult, type SourceLine } from '../../domain/import/importResult';
 import { parseMenuImport } from '../../domain/import/parseMenuImport';
-import { findLineRange, type TextRange } from '../../domain/import/splitSourceLines';
+import { findLineRange, type TextRange } from '../../domain/import/findLineRange';
 import type { ColumnRole, ColumnRoleOverrides } from '../../domain/import/table/importColumn';
 import { usePriceFormat } from '../usePriceFormat';
 import { useImportSource, type ImportSource } from './useImportSource';

@@ -37,7 +37,7 @@ export function createProber({ client, registry, repository, onAnswer }: ProberD
   let probeCount = 0;
   const lastStaleProbeIndexes = new Map<string, number>();
 
-  async function isStillAt(playerId: string, address: PlayerAddress): Promise<boolean> {
+  async function isAnsweringAt(playerId: string, address: PlayerAddress): Promise<boolean> {
     // A known duplicate never takes over while the first TV is online, so the saved host does not alternate.
     if (registry.getPlayer(playerId)?.duplicateAddress) return true;
     const result = await client.getInfo(address, { timeoutMs: MOVE_CHECK_TIMEOUT_MS });
@@ -50,7 +50,11 @@ export function createProber({ client, registry, repository, onAnswer }: ProberD
     onAnswer();
     const { address } = reply.route;
     const knownAddress = registry.getAddress(playerId);
-    if (knownAddress && !isSameAddress(knownAddress, address) && (await isStillAt(playerId, knownAddress))) {
+    if (
+      knownAddress &&
+      !isSameAddress(knownAddress, address) &&
+      (await isAnsweringAt(playerId, knownAddress))
+    ) {
       registry.updatePlayer(playerId, { duplicateAddress: address });
       return false;
     }

@@ -53,16 +53,23 @@ describe('scanning', () => {
     expect(listEngines(discovery)).toEqual(['system']);
   });
 
+  test('nothing is discovered in the background', async () => {
+    const { services, addPlayer, getPlayer } = await startDiscovering();
+    services.appLifecycle.setForeground(false);
+
+    const tv = addPlayer();
+
+    expect(getPlayer(tv.id)).toBeUndefined();
+  });
+
   test('a TV that appears in the background is found on return to the foreground', async () => {
     const { services, addPlayer, getPlayer } = await startDiscovering();
     services.appLifecycle.setForeground(false);
     const tv = addPlayer();
-    const playerInBackground = getPlayer(tv.id);
 
     services.appLifecycle.setForeground(true);
     await flushPromises();
 
-    expect(playerInBackground).toBeUndefined();
     expect(getPlayer(tv.id).isOnline).toBe(true);
   });
 

@@ -153,7 +153,7 @@ describe('the phone’s network', () => {
     expect(network.isAvailable.getValue()).toBe(false);
   });
 
-  test('a network change discards that answer', async () => {
+  test('a network change ends the availability that a hotspot TV’s answer gave', async () => {
     const { services, network } = await startWithSavedScreen();
     services.networkStatus.setState(CELLULAR_STATE);
     await network.refreshPlayers();

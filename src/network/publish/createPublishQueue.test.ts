@@ -97,19 +97,28 @@ test('a retry straight after stopping starts a new job', async () => {
   expect(outcomes).toEqual([{ status: 'done' }]);
 });
 
-test('progress names each step and never decreases', async () => {
+async function listStatesOfPhotoPublish() {
   const { network, menuId, tv, addPhoto } = await startWithMenu();
   await addPhoto();
   tv.intercept = request => void request.onUploadProgress?.(2);
   const states = [];
   network.runs.subscribe(() => states.push(network.runs.getValue().get(tv.id).state));
-
   await network.publishMenu(menuId, [tv.id]);
+  return states;
+}
 
-  const fractions = states.flatMap(state => state.progress?.fraction ?? []);
+test('progress names each step', async () => {
+  const states = await listStatesOfPhotoPublish();
+
   const steps = states.map(state => state.progress?.step ?? state.status);
   expect(steps).toEqual(['queued', 'connecting', 'image', 'image', 'menu', 'done']);
-  expect(fractions).toEqual([...fractions].sort());
+});
+
+test('progress never decreases', async () => {
+  const states = await listStatesOfPhotoPublish();
+
+  const fractions = states.flatMap(state => state.progress?.fraction ?? []);
+  expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
 });
 
 test('publishing again sends no image', async () => {

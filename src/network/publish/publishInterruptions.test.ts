@@ -18,18 +18,27 @@ test('losing Wi-Fi ends the job at once, and a retry works when it returns', asy
   expect((await publish()).status).toBe('done');
 });
 
-test('a job that the app was killed during is failed at launch and can be retried', async () => {
-  const { services, menuId, startPausedPublish, getShownMenu } = await createPublishScenario();
-  await startPausedPublish();
+describe('a job that the app was killed during', () => {
+  async function restartDuringPublish() {
+    const scenario = await createPublishScenario();
+    await scenario.startPausedPublish();
+    const { fileSystem } = scenario.services;
+    return { ...scenario, ...(await startTestRuntime(createLoopbackServices({ fileSystem }))) };
+  }
 
-  const { library, network } = await startTestRuntime(
-    createLoopbackServices({ fileSystem: services.fileSystem }),
-  );
-  const jobsAtLaunch = library.listPublishJobs();
-  await network.publishMenu(menuId, [SCREEN_ID]);
+  test('is failed at launch', async () => {
+    const { library, menuId } = await restartDuringPublish();
 
-  expect(jobsAtLaunch).toMatchObject([{ menuId, state: 'failed', error: 'interrupted' }]);
-  expect(getShownMenu().name).toBe('Dinner');
+    expect(library.listPublishJobs()).toMatchObject([{ menuId, state: 'failed', error: 'interrupted' }]);
+  });
+
+  test('can be retried', async () => {
+    const { network, menuId, getShownMenu } = await restartDuringPublish();
+
+    await network.publishMenu(menuId, [SCREEN_ID]);
+
+    expect(getShownMenu().name).toBe('Dinner');
+  });
 });
 
 test('a double tap sends the menu once', async () => {

@@ -2,7 +2,7 @@ import { findDietaryTag } from '../vocabulary/dietaryTags';
 import type { ColumnRole } from './importColumn';
 import type { HeaderRole } from './parseHeader';
 import type { ColumnProfile } from './profileColumn';
-import { selectBestColumn } from './selectPriceColumns';
+import { selectBestColumn } from './selectBestColumn';
 
 /** Roles by column index. */
 export type RoleMap = Map<number, ColumnRole>;

@@ -45,8 +45,8 @@ function isHeadingName(row: TableRow, { columns, hasHeadingRows }: Table): boole
   const hasRole = (role: ColumnRole): boolean => columns.some(column => column.role === role);
   if (hasRole('section')) return false;
   const name = getFirstValue(row);
-  const isSetApart = hasRole('price') && (hasHeadingRows || row.isAfterEmptyRow);
-  return isSetApart || isUpperCase(name) || name.endsWith(':') || isSectionTitle(name);
+  const isSeparated = hasRole('price') && (hasHeadingRows || row.isAfterEmptyRow);
+  return isSeparated || isUpperCase(name) || name.endsWith(':') || isSectionTitle(name);
 }
 
 /** Returns what an item row of another program's table really is: an item, a heading, a total or a note. */

@@ -27,14 +27,7 @@ function createTable(allRows: TableRow[], priceFormat: PriceFormat): Table {
     : detectColumns(headerRow?.cells ?? [], rows, priceFormat);
   const singleValueRows = rows.filter(row => countValues(row) === 1);
   const hasHeadingRows = singleValueRows.length > 1 && singleValueRows[0] === rows[0];
-  return {
-    titleRows,
-    headerRow,
-    rows,
-    columns,
-    hasHeadingRows,
-    isAppExport,
-  };
+  return { titleRows, headerRow, rows, columns, hasHeadingRows, isAppExport };
 }
 
 function isConsistentTable(

@@ -42,7 +42,7 @@ export function parseTable(table: Table, priceFormat: PriceFormat): ParsedMenu {
   }
 
   const sections = new Map<string, ParsedSection>();
-  const openSection = (title: string, pageNumber: string, source: SourceLine): ParsedSection => {
+  const getOrCreateSection = (title: string, pageNumber: string, source: SourceLine): ParsedSection => {
     const key = `${pageNumber}\n${toWordKey(title) || title}`;
     const section = sections.get(key) ?? { title, items: [], source };
     sections.set(key, section);
@@ -56,12 +56,12 @@ export function parseTable(table: Table, priceFormat: PriceFormat): ParsedMenu {
 
   for (const entry of groupProducts(classifyRows(table, priceFormat), table, reportSkip)) {
     if (entry.kind === 'heading') {
-      currentTitle = openSection(entry.title, entry.pageNumber, entry.source).title;
+      currentTitle = getOrCreateSection(entry.title, entry.pageNumber, entry.source).title;
     } else {
       const { sectionTitle, pageNumber } = entry.fields;
       if (shouldFillDown && sectionTitle !== '') currentTitle = sectionTitle;
       const title = table.isAppExport ? sectionTitle : sectionTitle || currentTitle;
-      openSection(title, pageNumber, entry.source).items.push(createItem(entry, table.isAppExport));
+      getOrCreateSection(title, pageNumber, entry.source).items.push(createItem(entry, table.isAppExport));
     }
   }
   return { sections: [...sections.values()], skippedLines };

@@ -1,5 +1,5 @@
 import type { PriceFormat } from '../../priceFormat';
-import { getMedian, getShare, isMajority } from '../statistics';
+import { getMedian, isMajority } from '../statistics';
 import { getAmountCents } from '../text/findAmounts';
 import { parseTagList } from '../vocabulary/dietaryTags';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
@@ -44,7 +44,7 @@ function classifyContent(values: string[], priceFormat: PriceFormat): ColumnCont
   }
   if (isMajority(values, isSizeLabel)) return 'sizes';
   if (isMajority(values, value => CODE.test(value) || !hasLetter(value))) return 'codes';
-  return getShare(values.flatMap(parseTagList), tag => tag !== undefined) > 0.5 ? 'tags' : 'text';
+  return isMajority(values.flatMap(parseTagList), tag => tag !== undefined) ? 'tags' : 'text';
 }
 
 /** Summarizes a column from its header and a sample of its non-empty values. */

@@ -1,15 +1,8 @@
 import type { ColumnProfile } from './profileColumn';
+import { selectBestColumn } from './selectBestColumn';
 
 /** A size seldom costs more than this multiple of the next smaller one. A price usually does, of its cost. */
 const MAX_SIZE_PRICE_RATIO = 2.2;
-
-/** Returns the best match among the columns of one role. A column with values beats one without. */
-export function selectBestColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
-  const isEmpty = (column: ColumnProfile): number => Number(column.content === 'empty');
-  return [...columns].sort(
-    (first, second) => isEmpty(first) - isEmpty(second) || first.meaning.rank - second.meaning.rank,
-  )[0];
-}
 
 function selectByHeader(columns: ColumnProfile[]): ColumnProfile[] {
   const sizeColumns = columns.filter(

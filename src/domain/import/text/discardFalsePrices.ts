@@ -4,7 +4,7 @@ import { getAmountCents } from './findAmounts';
 import { listLinePrices, type TextLine } from './textLine';
 
 const OUTLIER_RATIO = 10;
-const SIZE_HEADER_REACH = 6;
+const SIZE_HEADER_LOOKAHEAD = 6;
 const MIN_OWN_LINE_SHARE = 0.5;
 const LONG_FINAL_NUMBER = /(?:^|[^\t$£€¥] )\d{4,}$/;
 const FINAL_INTEGER = /[^\t$£€¥:–-] \d+$/;
@@ -23,11 +23,11 @@ function isOutlier(line: TextLine, medianCents: number): boolean {
 }
 
 /** "Chicken 65", which is a name if its price is on a line of its own. */
-function endsInInteger(line: TextLine): boolean {
+function hasTrailingInteger(line: TextLine): boolean {
   return line.kind === 'item' && listLinePrices(line).length === 1 && FINAL_INTEGER.test(line.text);
 }
 
-function isLonePrice(line: TextLine | undefined): boolean {
+function isStandalonePrice(line: TextLine | undefined): boolean {
   const prices = line?.kind === 'prices' ? listLinePrices(line) : [];
   return prices.length === 1 && prices[0]?.label === '';
 }
@@ -50,13 +50,13 @@ function isFalseSizeHeader(line: TextLine, linesBelow: TextLine[]): boolean {
 export function discardFalsePrices(lines: TextLine[]): TextLine[] {
   const pricedLines = lines.filter(line => line.entries.length > 0);
   const medianCents = getMedian(pricedLines.flatMap(listLinePrices).map(getAmountCents));
-  const hasPricesOnOwnLines = getShare(pricedLines, isLonePrice) >= MIN_OWN_LINE_SHARE;
+  const hasPricesOnOwnLines = getShare(pricedLines, isStandalonePrice) >= MIN_OWN_LINE_SHARE;
 
   return lines.map((line, index) => {
-    if (isFalseSizeHeader(line, lines.slice(index + 1, index + 1 + SIZE_HEADER_REACH)))
+    if (isFalseSizeHeader(line, lines.slice(index + 1, index + 1 + SIZE_HEADER_LOOKAHEAD)))
       return { ...line, kind: 'text', sizeHeader: null };
     if (line.entries.length === 0) return line;
-    const isName = endsInInteger(line) && (hasPricesOnOwnLines || isLonePrice(lines[index + 1]));
+    const isName = hasTrailingInteger(line) && (hasPricesOnOwnLines || isStandalonePrice(lines[index + 1]));
     if (isName || isAddOn(line, lines[index - 1])) return { ...line, kind: 'text', entries: [] };
     const isNotice = isOutlier(line, medianCents) || PRICE_IN_SENTENCE.test(line.text);
     return isNotice ? { ...line, kind: 'notice', entries: [] } : line;

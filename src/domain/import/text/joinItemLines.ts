@@ -1,10 +1,9 @@
 import { joinSourceLines } from '../splitSourceLines';
-
 import { startsInLowerCase } from '../vocabulary/letterCase';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
 import { detectBlockLayout, selectItemLines } from './selectItemLines';
 import { listLinePrices, type TextLine } from './textLine';
-import { isDescriptionLike } from './textShape';
+import { isDescriptionLike } from './lineHeuristics';
 
 /** Returns one item line with the text and prices of all of `lines`. */
 function mergeLines(firstLine: TextLine, otherLines: TextLine[]): TextLine {

@@ -5,7 +5,7 @@ import { classifyLineText, type LineContent } from './classifyLineText';
 import { cleanLine } from './cleanLine';
 import { isNotice } from './isNotice';
 import type { TextLine } from './textLine';
-import { isEvidentHeading } from './textShape';
+import { isExplicitHeading } from './lineHeuristics';
 
 /** A longer line is not analyzed. This bounds the work on each line, so the total is linear in the input. */
 export const MAX_LINE_LENGTH = 600;
@@ -79,7 +79,7 @@ export function readTextLines(sourceLines: SourceLine[], priceFormat: PriceForma
     if (line === null) return [];
 
     if (line.sizeHeader) columnCount = line.sizeHeader.labels.length;
-    if (line.kind === 'text' && isEvidentHeading(line)) columnCount = 0;
+    if (line.kind === 'text' && isExplicitHeading(line)) columnCount = 0;
     return applyRuleBelow(line, sourceLines[index + 1]?.text ?? '').flatMap(splitInlineHeading);
   });
 }

@@ -1,7 +1,7 @@
 import { getShare, isMajority } from '../statistics';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
 import type { TextLine } from './textLine';
-import { isDescriptionLike, isEvidentHeading } from './textShape';
+import { isDescriptionLike, isExplicitHeading } from './lineHeuristics';
 
 /** How a text lays out the items whose price is on a line of its own. */
 interface BlockLayout {
@@ -11,7 +11,7 @@ interface BlockLayout {
 
 /** A name and up to three lines of description. */
 const MAX_LINES_ABOVE_PRICE = 4;
-const MIN_EVIDENT_DESCRIPTION_SHARE = 0.25;
+const MIN_EXPLICIT_DESCRIPTION_SHARE = 0.25;
 
 /** Returns the text lines directly above `lines[index]`, nearest last. */
 function listTextLinesAbove(lines: TextLine[], index: number): TextLine[] {
@@ -37,7 +37,7 @@ export function detectBlockLayout(lines: TextLine[]): BlockLayout {
   return {
     hasDescriptionsAbovePrices:
       getShare(blocks, block => endsInDescription(block, isDescriptionLike)) >=
-        MIN_EVIDENT_DESCRIPTION_SHARE ||
+        MIN_EXPLICIT_DESCRIPTION_SHARE ||
       isMajority(blocks, block => endsInDescription(block, (text, name) => text.length > name.length)),
     hasBlankLinesBetweenItems: isMajority(blocks.slice(1), block =>
       block.some(line => line.isAfterBlankLine),
@@ -55,13 +55,13 @@ export function selectItemLines(lines: TextLine[], index: number, layout: BlockL
   // Two short lines are either a heading and a name, or a name and a description.
   const upperLine = block[nameIndex - 1];
   if (!upperLine || nameIndex < block.length - 1) return block.slice(nameIndex);
-  const isUpperLineSetApart =
+  const isUpperLineSeparated =
     (nameLine.isAfterBlankLine && !lines[index]?.isAfterBlankLine) ||
     (upperLine.isAfterBlankLine && !layout.hasBlankLinesBetweenItems && nameIndex === 1);
   const isNameAndDescription =
     layout.hasDescriptionsAbovePrices &&
-    !isUpperLineSetApart &&
+    !isUpperLineSeparated &&
     !isSectionTitle(upperLine.text) &&
-    !isEvidentHeading(nameLine);
+    !isExplicitHeading(nameLine);
   return block.slice(isNameAndDescription ? nameIndex - 1 : nameIndex);
 }

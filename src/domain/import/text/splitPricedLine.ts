@@ -27,7 +27,7 @@ function splitSinglePrice(head: string, tail: string, prices: Amount[]): LineEnt
   return createEntry([head, tail], prices);
 }
 
-function splitSizes(head: string, gaps: string[], tail: string, prices: Amount[]): LineEntry {
+function splitSizePrices(head: string, gaps: string[], tail: string, prices: Amount[]): LineEntry {
   const [name, firstLabel] = splitTrailingLabel(head);
   const hasTrailingLabels = isSizeLabel(tail);
   return hasTrailingLabels
@@ -57,7 +57,7 @@ export function splitPricedLine(text: string, prices: Amount[]): LineEntry[] {
   if (gaps.length === 0) return [splitSinglePrice(head, tail, prices)];
   if (gaps.every(gap => !hasLetter(gap) && !isSizeLabel(gap)))
     return [createEntry([head, ...gaps, tail], prices)];
-  if (gaps.every(isSizeLabel)) return [splitSizes(head, gaps, tail, prices)];
+  if (gaps.every(isSizeLabel)) return [splitSizePrices(head, gaps, tail, prices)];
 
   const hasNamesInGaps = gaps.every(gap => gap === '' || startsInLowerCase(gap) === startsInLowerCase(head));
   if (hasNamesInGaps && head !== '' && tail === '') return splitItems([head, ...gaps], prices);

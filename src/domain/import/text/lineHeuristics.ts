@@ -34,7 +34,7 @@ export function isTitleLike(text: string): boolean {
 }
 
 /** Returns whether the line's own form makes it a heading, whatever surrounds it. */
-export function isEvidentHeading({ text, hasHeadingMarkup, tags }: TextLine): boolean {
+export function isExplicitHeading({ text, hasHeadingMarkup, tags }: TextLine): boolean {
   if (hasHeadingMarkup || isSectionTitle(text)) return hasLetter(text);
   return tags.length === 0 && isUpperCase(text) && !isDescriptionLike(text);
 }

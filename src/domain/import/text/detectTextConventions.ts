@@ -2,10 +2,10 @@ import { getShare, isMajority } from '../statistics';
 import { isTitleCase, isUpperCase } from '../vocabulary/letterCase';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
 import type { TextLine } from './textLine';
-import { isDescriptionLike, isEvidentHeading } from './textShape';
+import { isDescriptionLike, isExplicitHeading } from './lineHeuristics';
 
 /** The conventions of the whole text, which settle lines that could be read either way. */
-export interface TextStyle {
+export interface TextConventions {
   hasPrices: boolean;
   hasDescriptionsBelow: boolean;
   hasBlankLinesBeforeDescriptions: boolean;
@@ -20,7 +20,7 @@ export interface TextStyle {
 const MIN_DESCRIBED_ITEM_SHARE = 0.45;
 
 function isPlainText(line: TextLine | undefined): line is TextLine {
-  return line?.kind === 'text' && !isEvidentHeading(line);
+  return line?.kind === 'text' && !isExplicitHeading(line);
 }
 
 export function isUpperCaseDescription(line: TextLine | undefined): boolean {
@@ -33,7 +33,7 @@ export function isUpperCaseDescription(line: TextLine | undefined): boolean {
   );
 }
 
-export function detectTextStyle(lines: TextLine[]): TextStyle {
+export function detectTextConventions(lines: TextLine[]): TextConventions {
   const linesBelowItems = lines.flatMap((line, index) => (line.kind === 'item' ? [lines[index + 1]] : []));
   const descriptions = linesBelowItems.filter(isPlainText);
   const hasDescriptionsBelow =
