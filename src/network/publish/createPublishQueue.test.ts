@@ -175,6 +175,17 @@ test('sending hours alone keeps the assignment of another menu', async () => {
   expect(library.getScreen(tv.id).assignedMenuId).toBe(lunchId);
 });
 
+test('publishing a menu while its hours are being sent assigns it', async () => {
+  const { library, network, menuId, tv } = await startWithMenu();
+  await network.publishMenu(menuId, [tv.id]);
+  library.updateScreen(tv.id, { assignedMenuId: library.createMenu(createMenuDraft({ name: 'Lunch' })) });
+  void network.publishDisplaySettings(tv.id);
+
+  await network.publishMenu(menuId, [tv.id]);
+
+  expect(library.getScreen(tv.id).assignedMenuId).toBe(menuId);
+});
+
 test('an /info reply from before a publish does not replace the report that follows it', async () => {
   const { network, menuId, tv, getPlayer } = await startWithMenu();
   const staleInfo = { id: tv.id, name: tv.name, proto: 1, menuVersion: null, images: [], state: 'open' };

@@ -108,7 +108,10 @@ export function createPublishQueue(dependencies: PublishQueueDependencies): Publ
   function enqueueRequest(request: PublishRequest, verifyImage: ImageVerifier): Promise<PublishOutcome> {
     const [lastJob, lastOutcome] =
       [...unfinishedJobs].findLast(([job]) => job.screenId === request.screenId) ?? [];
-    const isRepeated = lastJob?.abortReason === null && isEqual(lastJob.payload, request.payload);
+    const isRepeated =
+      lastJob?.abortReason === null &&
+      lastJob.content === request.content &&
+      isEqual(lastJob.payload, request.payload);
     if (isRepeated && lastOutcome) return lastOutcome;
 
     const job: Job = { ...request, id: createId(), controller: new AbortController(), abortReason: null };
