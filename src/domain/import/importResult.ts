@@ -29,7 +29,9 @@ export type SkipReason =
   | 'tooManySizes'
   | 'descriptionTooLong'
   | 'titleTooLong'
-  | 'unknownTag';
+  | 'unknownTag'
+  // The line is imported as a description, but it could be an item without a price.
+  | 'ambiguousDescription';
 
 export interface SkippedLine extends SourceLine {
   reason: SkipReason;

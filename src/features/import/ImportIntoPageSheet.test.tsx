@@ -86,6 +86,14 @@ describe('the review', () => {
     expect(screen.getByLabelText('Menu text')).toHaveProp('selection', { start: 6, end: 13 });
   });
 
+  test('a description that could be an item can be fixed', async () => {
+    await openSheet();
+
+    await reviewMenuText('Tea 2\nFlat white\nLatte 3');
+
+    expect(screen.getByRole('button', { name: 'Fix line 2, Flat white' })).toBeOnTheScreen();
+  });
+
   test('every skipped line can be shown', async () => {
     await openSheet();
     await reviewMenuText(`Pie 9${'\nwww.example.com'.repeat(5)}`);

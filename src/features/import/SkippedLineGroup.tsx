@@ -18,7 +18,7 @@ interface SkippedLineGroupProps {
   onFix?: (line: SkippedLine) => void;
 }
 
-/** The lines that are left out, in whole or in part, for one reason. */
+/** The lines that are left out, in whole or in part, or are ambiguous, for one reason. */
 export function SkippedLineGroup({ reason, lines, onFix }: SkippedLineGroupProps): ReactElement {
   const styles = useStyles();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);

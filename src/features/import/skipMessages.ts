@@ -30,6 +30,11 @@ export const SKIP_MESSAGES: Record<SkipReason, SkipMessage> = {
     'lines weren’t understood',
     'Anything you don’t fix is left out.',
   ),
+  ambiguousDescription: createProblem(
+    'line was read as a description',
+    'lines were read as descriptions',
+    'Add a price if it’s an item, or it describes the item above.',
+  ),
   extraCells: createProblem(
     'row has too many cells',
     'rows have too many cells',

@@ -2,7 +2,8 @@ import { MENU_CSV_COLUMNS } from '../../export/menuCsvFormat';
 import type { PriceFormat } from '../../priceFormat';
 import type { SourceLine } from '../importResult';
 import { getShare, isMajority } from '../statistics';
-import { isMarkdownTableRule } from '../text/readTextLines';
+import { findAmounts } from '../text/findAmounts';
+import { isMarkdownTableRule, MAX_LINE_LENGTH } from '../text/readTextLines';
 import { detectColumns } from './detectColumns';
 import { isPriceCell } from './parsePriceCell';
 import { readRows } from './readRows';
@@ -63,12 +64,22 @@ function isMarkdownDocument(lines: SourceLine[]): boolean {
   );
 }
 
+/** Several lines with a price, such as "Stout £5.80", make the table one section of a typed menu. */
+function hasItemsAboveTable({ titleRows }: Table, priceFormat: PriceFormat): boolean {
+  const isItem = ({ cells: [text = '', ...otherCells] }: TableRow): boolean =>
+    otherCells.length === 0 &&
+    text.length <= MAX_LINE_LENGTH &&
+    findAmounts(text, priceFormat).some(amount => amount.isExplicit);
+  return titleRows.filter(isItem).length > 1;
+}
+
 function isDelimiter(delimiter: string, lines: SourceLine[], priceFormat: PriceFormat): boolean {
   const delimitedLines = lines.filter(line => line.text.includes(delimiter));
   if (delimitedLines.length === 0) return false;
   if (delimiter === '|' && isMarkdownDocument(lines)) return false;
 
   const table = createTable(readRows(lines, delimiter), priceFormat);
+  if (hasItemsAboveTable(table, priceFormat)) return false;
   const hasCommasInNumbers =
     delimiter === ',' && isMajority(delimitedLines, line => NUMBER_WITH_COMMA.test(line.text));
   const hasKnownHeader = table.headerRow !== null && isKnownHeader(table.headerRow, priceFormat);

@@ -5,7 +5,7 @@ import { splitNameAndDescription } from './splitNameAndDescription';
 import { listLinePrices, type TextLine } from './textLine';
 import { isDescriptionLike, isExplicitHeading, isTitleLike } from './lineHeuristics';
 
-type LineRole = 'heading' | 'item' | 'description' | 'sizeHeader' | 'skipped';
+export type LineRole = 'heading' | 'item' | 'description' | 'sizeHeader' | 'skipped';
 
 interface LineContext {
   conventions: TextConventions;

@@ -8,7 +8,7 @@ export type LineContent = Pick<TextLine, 'kind' | 'entries' | 'sizeHeader'>;
 
 /** What stands in place of the price of an item that has no fixed one. */
 const PRICE_NOTE =
-  /[ \t(](?:[Mm]arket [Pp]rice|MARKET PRICE|MP|M\.P\.|POA|SQ|S\/M|[Aa]sk us|Tagespreis|[Pp]rix du marché)\)?$/;
+  /[ \t(](?:[$£€] ?)?(?:[Mm]arket [Pp]rice|MARKET PRICE|MP|M\.P\.|POA|TB[ACD]|tb[acd]|SQ|S\/M|[Aa]sk us|Tagespreis|[Pp]rix du marché)\)?$/;
 const FINAL_NUMBERS = /(?: \d+(?:[.,]\d\d?)?){2,}$/;
 
 /** Under a header of `columnCount` sizes, single spaces separate the prices too: "Biryani 140 240". */

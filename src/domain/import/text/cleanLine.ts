@@ -21,6 +21,8 @@ const ITEM_CODE = /^\(?[A-Z]{0,2}\d{1,3}[a-z]?[.)](?![\d-])\s*(?=\S)/;
 const SEPARATED_ITEM_CODE = /^[A-Z]{0,2}\d{1,3}[a-z]?(?: ?[-–:] |\t)(?=\D+\d)/;
 /** "#5", "23a" and "a)". */
 const OTHER_ITEM_CODE = /^(?:#\d{1,3}[.:]?|\d{1,3}[a-e](?= [A-Z])|[a-z]\))\s+/;
+/** Phone keyboards add a space after a period: "Toast 2. 50". */
+const SPACED_DECIMAL_POINT = /(?<=\S[ \t][$£€]?\d\d?)\. (?=\d\d$)/;
 const FIELD_SEPARATOR = /\||(?: ?[.·_・]){3,}|\.\.|…+|-{2,}| {3,}|(?<=\d) {2}(?=\d)|\u3000/g;
 
 function normalizeSeparators(text: string): string {
@@ -46,7 +48,7 @@ export function cleanLine(lineText: string): CleanLine {
     listText,
   );
   return {
-    text: text.replace(/ ?[:：]$/, ''),
+    text: text.replace(/ ?[:：]$/, '').replace(SPACED_DECIMAL_POINT, '.'),
     hasListMarker: text !== listText,
     hasHeadingMarkup:
       MARKDOWN_HEADING.test(markedText) ||

@@ -1,4 +1,4 @@
-import { getShare, isMajority } from '../statistics';
+import { isMajority } from '../statistics';
 import { isTitleCase, isUpperCase } from '../vocabulary/letterCase';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
 import type { TextLine } from './textLine';
@@ -19,6 +19,12 @@ export interface TextConventions {
 
 const MIN_DESCRIBED_ITEM_SHARE = 0.45;
 
+/** Returns whether enough of `items` have a description for that to be the text's convention. */
+export function isDescriptionUsual<Item>(items: Item[], hasDescription: (item: Item) => boolean): boolean {
+  const describedCount = items.filter(hasDescription).length;
+  return describedCount > 1 && describedCount / items.length >= MIN_DESCRIBED_ITEM_SHARE;
+}
+
 function isPlainText(line: TextLine | undefined): line is TextLine {
   return line?.kind === 'text' && !isExplicitHeading(line);
 }
@@ -36,8 +42,7 @@ export function isUpperCaseDescription(line: TextLine | undefined): boolean {
 export function detectTextConventions(lines: TextLine[]): TextConventions {
   const linesBelowItems = lines.flatMap((line, index) => (line.kind === 'item' ? [lines[index + 1]] : []));
   const descriptions = linesBelowItems.filter(isPlainText);
-  const hasDescriptionsBelow =
-    descriptions.length > 1 && getShare(linesBelowItems, isPlainText) >= MIN_DESCRIBED_ITEM_SHARE;
+  const hasDescriptionsBelow = isDescriptionUsual(linesBelowItems, isPlainText);
   const firstItemIndex = lines.findIndex(line => line.kind === 'item');
   const firstHeading = lines[firstItemIndex - 1];
   return {

@@ -38,7 +38,7 @@ function createAmountPattern(priceFormat: PriceFormat): RegExp {
   // In "Combo 2 $12" and "Combo 2 kr 95" the mark belongs to the number after it.
   const suffix = `[ \\t]?${mark}(?!\\d| \\d[\\d.,]*(?![\\d.,]| ?${mark}))`;
   const start = `(?:${mark}[ \\t]?|(?<![${LATIN_LETTER}\\d]|\\d[.,]))`;
-  return new RegExp(`${start}${number}(?:${suffix}|(?![${LATIN_LETTER}]))`, 'giu');
+  return new RegExp(`${start}${number}(?:${suffix}|(?![${LATIN_LETTER}])|(?=(?:pp|ea)\\b))`, 'giu');
 }
 
 function getAmountPattern(priceFormat: PriceFormat): RegExp {

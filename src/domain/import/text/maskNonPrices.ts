@@ -16,7 +16,8 @@ const NON_PRICE_PATTERNS = {
   clockTime: /\d{1,2}:\d\d|\d{1,2}(?:\.\d\d)?(?: ?[-–] ?\d{1,2}(?:\.\d\d)?)? ?(?:am|pm|uhr|h)\b/gi,
   range: /(?<![\d$£€¥.,])\d+[-–]\d+(?![\d.,])/g,
   rangeInSentence: /(?<![\d$£€¥.,])\d+ [-–] \d+(?=, | [a-z]{4})/g,
-  ordinal: /(?:\b(?:no|nr|n°|nº|serves|feeds|since|est|page|of)\.? ?|#)\d+(?![.,]?\d)/gi,
+  ordinal: /(?:\b(?:no|nr|n°|nº|serves|feeds|since|est|page|kw|of)\.? ?|#)\d+(?![.,]?\d)/gi,
+  multibuyCount: /(?<![\d$£€¥.,])\d+(?= for (?:[$£€]\d|\d+[.,]\d\d))/g,
   setMenuNumber: /\b(?:men[uüúy]|combo|set|for|für|pour|para) \d(?=[ \t].*\d)/gi,
 };
 

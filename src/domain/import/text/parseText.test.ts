@@ -15,6 +15,12 @@ describe('one line', () => {
     ['Pie £14 with mash', 'Pie | with mash | 1400'],
     ['Burger 12 (add bacon 2.50)', 'Burger | add bacon 2.50 | 1200'],
     ['Fish &amp; chips 15', 'Fish & chips | 1500'],
+    ['Roast £16pp', 'Roast | pp | 1600'],
+    ['Pie 12.95*', 'Pie | 1295'],
+    ['Toast 2. 50', 'Toast | 250'],
+    ['Wings 6 for £6 / 12 for £11', 'Wings | 6 for 600, 12 for 1100'],
+    ['Hake £ market price', 'Hake | £ market price | null'],
+    ['Pie £TBC', 'Pie | £TBC | null'],
     ['Lobster MP', 'Lobster | MP | null'],
     ['Dal (VG, GF) 11', 'Dal | 1100 | vegan | glutenFree'],
     ['Dal 11 V', 'Dal | 1100 | vegetarian'],
@@ -128,6 +134,24 @@ describe('several lines', () => {
     ],
   ])('reads %s', (_name, lines, expectedSummary) => {
     expect(summarizePages(importLines(lines))).toEqual(expectedSummary);
+  });
+
+  test('a calendar week is not a price', () => {
+    const result = importLines(['Mittagstisch KW 3', 'Suppe 4,50'], 'de-DE EUR');
+
+    expect(summarizePages(result)).toEqual(['# Mittagstisch KW 3', 'Suppe | 450']);
+  });
+
+  test('typed items above tab-separated columns are kept', () => {
+    const lines = ['Stout £5.80', 'Cider 5.40', 'WINE\tGlass\tBottle', 'Merlot\t6\t21', 'Rioja\t7\t24'];
+
+    expect(summarizePages(importLines(lines))).toEqual([
+      'Stout | 580',
+      'Cider | 540',
+      '# WINE',
+      'Merlot | Glass 600, Bottle 2100',
+      'Rioja | Glass 700, Bottle 2400',
+    ]);
   });
 
   test('decimal commas do not make a text a table', () => {

@@ -6,6 +6,7 @@ import { startsInLowerCase } from '../vocabulary/letterCase';
 import { assignLineRoles } from './assignLineRoles';
 import { createLineItems } from './createLineItems';
 import { discardFalsePrices } from './discardFalsePrices';
+import { findAmbiguousDescriptions } from './findAmbiguousDescriptions';
 import { joinItemLines } from './joinItemLines';
 import { readLeadingPrices } from './readLeadingPrices';
 import { readTextLines } from './readTextLines';
@@ -30,7 +31,10 @@ export function parseText(sourceLines: SourceLine[], priceFormat: PriceFormat): 
   const lines = joinItemLines(readLeadingPrices(singleLines, priceFormat));
   const roles = assignLineRoles(lines);
   const sections: ParsedSection[] = [];
-  const skippedLines: SkippedLine[] = [];
+  const skippedLines = findAmbiguousDescriptions(lines, roles).map((line): SkippedLine => ({
+    ...line.source,
+    reason: 'ambiguousDescription',
+  }));
   let columnLabels: string[] = [];
 
   const startSection = (title: string, source: SourceLine): ParsedSection => {

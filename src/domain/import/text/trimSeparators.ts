@@ -1,4 +1,4 @@
-const LEADING_SEPARATORS = /^(?:[\s,;:|/•·=)\]–—：、，／]|[-.](?!\w)|(?:or|oder|ou) )+/;
+const LEADING_SEPARATORS = /^(?:[\s,;:|/•·*†=)\]–—：、，／]|[-.](?!\w)|(?:or|oder|ou) )+/;
 const TRAILING_SEPARATORS = /(?:[\s,;:|•·=@+([–—：、，-]|\s[/.])+$/;
 
 /** Removes the punctuation that separates a field from a price, and parentheses around the whole field. */

@@ -9,7 +9,7 @@ export const UNIT_PATTERN = [
 ].join('|');
 
 const QUANTITY = new RegExp(
-  `^(?:\\d+(?:[.,/]\\d+)? ?(?:${UNIT_PATTERN}|l|in|["”″]|'')\\.?|0[.,]\\d\\d?|½|1/2)$`,
+  `^(?:\\d+(?:[.,/]\\d+)? ?(?:${UNIT_PATTERN}|l|in|for|["”″]|'')\\.?|0[.,]\\d\\d?|½|1/2)$`,
   'i',
 );
 
