@@ -17,7 +17,7 @@ export const browserPhotoPicker: PhotoPicker = {
       const type = file.type === 'image/png' ? file.type : 'image/jpeg';
       const content = isScaled ? await canvas.convertToBlob({ type, quality: RESIZE_QUALITY }) : file;
       const path = await writeTemporaryFile(content);
-      return { status: 'picked', path, width: canvas.width, height: canvas.height };
+      return { status: 'picked', path };
     } catch {
       return { status: 'failed' };
     }

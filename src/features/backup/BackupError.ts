@@ -2,10 +2,11 @@ export type BackupFailure = 'foreign' | 'damaged' | 'newerVersion' | 'tooLarge' 
 
 /** An expected failure of a backup or a restore. Any other error is a failed file operation. */
 export class BackupError extends Error {
-  readonly failure: BackupFailure;
-
-  constructor(failure: BackupFailure, message: string) {
+  constructor(
+    readonly failure: BackupFailure,
+    message: string,
+  ) {
     super(message);
-    this.failure = failure;
+    this.name = 'BackupError';
   }
 }

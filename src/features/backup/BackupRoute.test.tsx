@@ -52,13 +52,21 @@ test('the page says what a backup would hold', async () => {
 });
 
 describe('saving', () => {
-  test('a saved backup is confirmed and dated', async () => {
+  test('a saved backup is confirmed', async () => {
     const { services } = await renderBackupPage();
     services.documentPicker.saveDocument.mockResolvedValue('saved');
 
     await pressButton('Save a backup');
 
     expect(screen.getByText('Backup saved')).toBeOnTheScreen();
+  });
+
+  test('a saved backup shows as the last backup', async () => {
+    const { services } = await renderBackupPage();
+    services.documentPicker.saveDocument.mockResolvedValue('saved');
+
+    await pressButton('Save a backup');
+
     expect(screen.getByText(/^\d+ Jan, \d+:\d\d [ap]m$/)).toBeOnTheScreen();
   });
 
@@ -80,7 +88,7 @@ describe('saving', () => {
     expect(screen.getByText('Couldn’t save the backup')).toBeOnTheScreen();
   });
 
-  test('a lost photo is reported', async () => {
+  test('a missing photo is reported', async () => {
     const { services, library } = await renderBackupPage(1);
     await services.fileSystem.deletePath(library.getImagePath(library.exportData().images[0].id));
     services.documentPicker.saveDocument.mockResolvedValue('saved');

@@ -7,8 +7,8 @@ import { ListRow } from '../../ui/ListRow';
 import { formatClockTime, formatDate } from '../../ui/timeText';
 import { useCurrentTime } from '../../ui/useCurrentTime';
 import { useDeviceLocale } from '../../ui/useDeviceLocale';
-import { formatContents, formatPhotoSummary } from './backupWording';
-import { listUsedImages, sumImageBytes } from './selectBackupData';
+import { listUsedImages, sumImageBytes } from './backupImages';
+import { formatContents, formatPhotoSummary } from './summaryText';
 
 /** Returns "3 Jan, 4:12 pm". */
 function formatDateAndTime(timestamp: string, currentTimeMs: number, is24HourClock: boolean): string {

@@ -10,12 +10,13 @@ import { useRecentMenus } from '../menus/useRecentMenus';
 
 const MAX_FAN_WIDTH = 400;
 
-/** Back to front. `width` and `shift` are fractions of the fan's width. A starter fills in for a missing menu. */
-const BOARDS: { menuIndex: number; starterId: StarterId; width: number; shift: number; tilt: string }[] = [
-  { menuIndex: 1, starterId: 'bar', width: 0.54, shift: -0.19, tilt: '-9deg' },
-  { menuIndex: 2, starterId: 'restaurant', width: 0.54, shift: 0.19, tilt: '9deg' },
-  { menuIndex: 0, starterId: 'pub', width: 0.66, shift: 0, tilt: '0deg' },
-];
+/** Back to front. `width` and `offset` are fractions of the fan's width. A starter fills in for a missing menu. */
+const BOARDS: { menuIndex: number; starterId: StarterId; width: number; offset: number; rotation: string }[] =
+  [
+    { menuIndex: 1, starterId: 'bar', width: 0.54, offset: -0.19, rotation: '-9deg' },
+    { menuIndex: 2, starterId: 'restaurant', width: 0.54, offset: 0.19, rotation: '9deg' },
+    { menuIndex: 0, starterId: 'pub', width: 0.66, offset: 0, rotation: '0deg' },
+  ];
 const FAN_HEIGHT_PER_WIDTH = 0.76 / BOARD_ASPECT_RATIO;
 
 function renderPicture(menu: MenuDocument | undefined, starterId: StarterId, width: number): ReactElement {
@@ -32,13 +33,13 @@ export function BoardFan(): ReactElement {
   const fanWidth = Math.min(useLayout().contentWidth, MAX_FAN_WIDTH);
   return (
     <View aria-hidden style={[styles.fan, { width: fanWidth, height: fanWidth * FAN_HEIGHT_PER_WIDTH }]}>
-      {BOARDS.map(({ menuIndex, starterId, width, shift, tilt }) => (
+      {BOARDS.map(({ menuIndex, starterId, width, offset, rotation }) => (
         <View
           key={menuIndex}
           style={[
             styles.board,
             menuIndex > 0 && styles.rearBoard,
-            { transform: [{ translateX: shift * fanWidth }, { rotate: tilt }] },
+            { transform: [{ translateX: offset * fanWidth }, { rotate: rotation }] },
           ]}
         >
           {renderPicture(menus[menuIndex], starterId, Math.round(width * fanWidth))}

@@ -10,8 +10,8 @@ import { Message } from '../../ui/Message';
 import { formatDate } from '../../ui/timeText';
 import { useCurrentTime } from '../../ui/useCurrentTime';
 import { useSheet } from '../../ui/useSheet';
-import { formatContents } from './backupWording';
 import type { BackupContents } from './readBackupContents';
+import { formatContents } from './summaryText';
 
 interface RestoreDialogProps {
   backup: BackupContents;

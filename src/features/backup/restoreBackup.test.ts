@@ -69,7 +69,7 @@ test('a photo whose bytes contain zip signatures is restored', async () => {
   expect(listImageFiles(target.services.fileSystem)).toEqual(listImageFiles(services.fileSystem));
 });
 
-test('an item whose photo was lost is restored without it', async () => {
+test('an item whose photo file is missing is restored without it', async () => {
   const source = await openPublishedLibrary();
   await source.services.fileSystem.deletePath(source.library.getImagePath(source.imageId));
 

@@ -62,12 +62,12 @@ test('a photo that only undo refers to is left out', async () => {
 test.each([
   ['missing', (fileSystem, path) => fileSystem.deletePath(path)],
   ['altered', (fileSystem, path) => fileSystem.writeText(path, 'other bytes')],
-])('a photo whose file is %s is counted as lost', async (_state, breakFile) => {
+])('a photo whose file is %s is counted as omitted', async (_state, breakFile) => {
   const { services, library, imageId } = await openPublishedLibrary();
   await breakFile(services.fileSystem, library.getImagePath(imageId));
   services.documentPicker.saveDocument.mockResolvedValue('saved');
 
-  expect(await saveBackup(services, library)).toEqual({ lostImageCount: 1 });
+  expect(await saveBackup(services, library)).toEqual({ omittedImageCount: 1 });
 });
 
 test('a full disk is reported before anything is written', async () => {

@@ -21,10 +21,11 @@ import {
   MAX_MANIFEST_BYTES,
   type BackupManifest,
 } from './backupFormat';
+import { listUsedImages, sumImageBytes } from './backupImages';
+import { createWorkingDirectory } from './createWorkingDirectory';
 import { createZipWriter } from './createZipWriter';
 import { processInSequence, type ProgressOptions } from './processInSequence';
-import { listUsedImages, selectBackupData, sumImageBytes } from './selectBackupData';
-import { createWorkingDirectory } from './createWorkingDirectory';
+import { selectBackupData } from './selectBackupData';
 
 /** An upper bound on a photo's two headers and its data descriptor. */
 const ENTRY_OVERHEAD_BYTES = 300;
@@ -85,12 +86,12 @@ async function exportBackupFile(
   }
 }
 
-/** Writes the backup and lets the owner choose where it goes. Resolves with the number of lost photos. */
+/** Writes the backup and lets the owner choose where it goes. Resolves with the number of omitted photos. */
 export async function saveBackup(
   services: BackupServices,
   library: Library,
   options: ProgressOptions = {},
-): Promise<{ lostImageCount: number }> {
+): Promise<{ omittedImageCount: number }> {
   const createdAt = formatTimestamp(services.clock.getTime());
   const libraryData = library.exportData();
   const images = listUsedImages(libraryData);
@@ -101,7 +102,7 @@ export async function saveBackup(
     const data = selectBackupData({ ...libraryData, settings }, imageIds);
     await exportBackupFile(services, library, { data, createdAt }, options);
     library.updateSettings({ lastBackupAt: createdAt });
-    return { lostImageCount: images.length - imageIds.size };
+    return { omittedImageCount: images.length - imageIds.size };
   } finally {
     releaseImages();
   }

@@ -4,11 +4,11 @@ import { deleteTemporaryPath } from '../../services/deleteTemporaryPath';
 import type { FileSystem } from '../../services/FileSystem';
 import { BackupError } from './BackupError';
 import { MANIFEST_ENTRY_NAME, MAX_BACKUP_BYTES, MAX_IMAGE_BYTES } from './backupFormat';
+import { sumImageBytes } from './backupImages';
+import { createWorkingDirectory } from './createWorkingDirectory';
 import { openZipReader, type ZipReader } from './openZipReader';
 import { processInSequence, type ProgressOptions } from './processInSequence';
 import { readBackupContents, type BackupContents } from './readBackupContents';
-import { sumImageBytes } from './selectBackupData';
-import { createWorkingDirectory } from './createWorkingDirectory';
 import { LOCAL_HEADER_LENGTH } from './zipRecords';
 
 /** A backup that has passed every check. Its images wait in `directory`, each named by its id. */

@@ -5,7 +5,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useLibrary } from '../../store/LibraryContext';
 import { useHaptics } from '../../ui/useHaptics';
 import { BackupError } from './BackupError';
-import { getLostPhotosNotice, getSaveNotice, RESTORE_NOTICES, type Notice } from './backupWording';
+import { getOmittedPhotosNotice, getSaveNotice, RESTORE_NOTICES, type Notice } from './backupNotices';
 import { pickBackup } from './pickBackup';
 import type { ProgressOptions } from './processInSequence';
 import { restoreBackup } from './restoreBackup';
@@ -79,9 +79,9 @@ export function useBackupFlow(): BackupFlow {
     state,
     startBackup: () =>
       void runTask('saving', async options => {
-        const { lostImageCount } = await saveBackup(services, library, options);
-        return lostImageCount > 0
-          ? { status: 'notice', notice: getLostPhotosNotice(lostImageCount) }
+        const { omittedImageCount } = await saveBackup(services, library, options);
+        return omittedImageCount > 0
+          ? { status: 'notice', notice: getOmittedPhotosNotice(omittedImageCount) }
           : { status: 'succeeded', message: 'Backup saved' };
       }),
     startRestore: () =>

@@ -7,16 +7,16 @@ import { getPreviewLabel, renderEditor, typeText } from '../../../test/renderEdi
 const PICKED_PATH = '/cache/picked.jpg';
 
 /** The compressor returns its input, so that the import needs no real time. */
-function offerPhoto({ services }, bytes) {
+function providePhoto({ services }, bytes) {
   services.imageCompressor.compressImage.mockImplementation(async path => path);
   services.photoPicker.pickPhoto.mockImplementation(async () => {
     await services.fileSystem.writeBytes(PICKED_PATH, bytes);
-    return { status: 'picked', path: PICKED_PATH, width: 400, height: 300 };
+    return { status: 'picked', path: PICKED_PATH };
   });
 }
 
 /** Returns the function that lets the pending compression finish. */
-function holdCompression({ services }) {
+function deferCompression({ services }) {
   let resolveCompression;
   services.imageCompressor.compressImage.mockReturnValue(
     new Promise(resolve => (resolveCompression = resolve)),
@@ -33,7 +33,7 @@ describe('a background photo', () => {
 
   beforeEach(async () => {
     app = await renderEditor();
-    offerPhoto(app, await createJpeg());
+    providePhoto(app, await createJpeg());
     await pressButton(/^Page settings/);
   });
 
@@ -54,12 +54,19 @@ describe('a background photo', () => {
     expect(getBackgroundId()).toBe(imageId);
   });
 
-  test('shows progress, and reaches its own page after the owner has moved on', async () => {
-    const finishCompression = holdCompression(app);
+  test('shows progress while it is compressed', async () => {
+    deferCompression(app);
+
+    await pressButton('Choose background photo');
+
+    expect(screen.getByRole('progressbar', { name: 'Adding photo…' })).toBeOnTheScreen();
+  });
+
+  test('reaches its own page after the owner has moved on', async () => {
+    const finishCompression = deferCompression(app);
     await pressButton('Choose background photo');
     await pressButton('Done');
     await pressControl('tab', 'Desserts');
-    expect(screen.getByRole('progressbar', { name: 'Adding photo…' })).toBeOnTheScreen();
 
     await finishCompression();
 
@@ -102,9 +109,9 @@ describe('a background photo', () => {
 
   test('after a refused file the owner can choose another', async () => {
     const jpegBytes = await createJpeg();
-    offerPhoto(app, createHeicBytes());
+    providePhoto(app, createHeicBytes());
     await pressButton('Choose background photo');
-    offerPhoto(app, jpegBytes);
+    providePhoto(app, jpegBytes);
 
     await pressButton('Choose another photo');
 
@@ -115,7 +122,7 @@ describe('a background photo', () => {
 describe('a dish photo', () => {
   async function renderWithFullScreenSteak() {
     const app = await renderEditor();
-    offerPhoto(app, await createJpeg());
+    providePhoto(app, await createJpeg());
     await pressButton(/^Steak/);
     await pressButton('Add photo');
     await pressControl('switch', 'Full screen');
@@ -166,8 +173,8 @@ describe('a dish photo', () => {
 
   test('that finishes after its form was reopened shows in that form', async () => {
     const app = await renderEditor();
-    offerPhoto(app, await createJpeg());
-    const finishCompression = holdCompression(app);
+    providePhoto(app, await createJpeg());
+    const finishCompression = deferCompression(app);
     await pressButton(/^Steak/);
     await pressButton('Add photo');
     await pressButton('Done');
@@ -180,7 +187,7 @@ describe('a dish photo', () => {
 
   test('survives a save while its item has no name', async () => {
     const app = await renderEditor();
-    offerPhoto(app, await createJpeg());
+    providePhoto(app, await createJpeg());
     await pressButton('Add item');
     await pressButton('Add photo');
     await app.advanceTime(500);

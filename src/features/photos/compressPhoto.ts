@@ -1,3 +1,4 @@
+import { deleteTemporaryPath } from '../../services/deleteTemporaryPath';
 import type { CompressionOptions } from '../../services/ImageCompressor';
 import type { Services } from '../../services/Services';
 import { PhotoError } from './PhotoError';
@@ -40,7 +41,7 @@ async function runCompressionStep(
   try {
     return stripJpegMetadata(await fileSystem.readBytes(outputPath));
   } finally {
-    await fileSystem.deletePath(outputPath);
+    await deleteTemporaryPath(fileSystem, outputPath);
   }
 }
 

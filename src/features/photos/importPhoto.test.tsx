@@ -18,12 +18,7 @@ const PICKED_PATH = '/cache/picked.jpg';
 function createServices(pickedBytes) {
   const services = createFakeServices();
   services.fileSystem.files.set(PICKED_PATH, pickedBytes);
-  services.photoPicker.pickPhoto.mockResolvedValue({
-    status: 'picked',
-    path: PICKED_PATH,
-    width: 1,
-    height: 1,
-  });
+  services.photoPicker.pickPhoto.mockResolvedValue({ status: 'picked', path: PICKED_PATH });
   return { ...services, imageCompressor: createSharpImageCompressor(services.fileSystem) };
 }
 
@@ -65,18 +60,27 @@ describe('a 4032 x 3024 JPEG with EXIF orientation 6', () => {
   });
 });
 
-test('a rotated JPEG that the compressor returns unchanged is stored upright without EXIF', async () => {
-  const services = createServices(await createRotatedJpeg(400, 300));
-  services.imageCompressor.compressImage.mockResolvedValue(PICKED_PATH);
+describe('a rotated JPEG that the compressor returns unchanged', () => {
+  let bytes, size;
 
-  const { bytes, size } = await runImport(services);
+  beforeAll(async () => {
+    const services = createServices(await createRotatedJpeg(400, 300));
+    services.imageCompressor.compressImage.mockResolvedValue(PICKED_PATH);
 
-  expect(size).toEqual({ width: 300, height: 400 });
-  expect([await readPixel(bytes, 290, 10), await readPixel(bytes, 10, 390)].map(isRed)).toEqual([
-    true,
-    false,
-  ]);
-  expect((await sharp(bytes).metadata()).exif).toBeUndefined();
+    ({ bytes, size } = await runImport(services));
+  });
+
+  test('is stored upright', async () => {
+    expect(size).toEqual({ width: 300, height: 400 });
+    expect([await readPixel(bytes, 290, 10), await readPixel(bytes, 10, 390)].map(isRed)).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  test('has no EXIF', async () => {
+    expect((await sharp(bytes).metadata()).exif).toBeUndefined();
+  });
 });
 
 test('a black logo on a transparent PNG is flattened on white', async () => {
@@ -142,6 +146,15 @@ test('a full disk is reported before the compressor runs', async () => {
 
   expect((await runImport(services)).result).toEqual({ status: 'failed', reason: 'diskFull' });
   expect(services.imageCompressor.compressImage).not.toHaveBeenCalled();
+});
+
+test('a temporary file that cannot be deleted does not fail the import', async () => {
+  const services = createServices(await createJpeg());
+  services.fileSystem.deletePath = () => Promise.reject(new Error('EBUSY'));
+  services.imageCompressor.compressImage.mockResolvedValue('/cache/compressed.jpg');
+  services.fileSystem.files.set('/cache/compressed.jpg', await createJpeg());
+
+  expect((await runImport(services)).result).toEqual({ status: 'stored' });
 });
 
 test('a disk that fills during the import is reported as full', async () => {

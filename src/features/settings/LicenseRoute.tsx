@@ -15,8 +15,8 @@ export function LicenseRoute({ navigation, route }: RouteProps<'License'>): Reac
       header={<NavigationHeader title={name} onBack={navigation.goBack} />}
       contentStyle={styles.content}
     >
-      {paragraphIndexes.map((paragraphIndex, position) => (
-        <Text key={position} variant="callout" selectable>
+      {paragraphIndexes.map((paragraphIndex, index) => (
+        <Text key={index} variant="callout" selectable>
           {licenses.paragraphs[paragraphIndex]}
         </Text>
       ))}

@@ -1,4 +1,5 @@
 import { launchImageLibrary, type ImagePickerResponse } from 'react-native-image-picker';
+import { deleteTemporaryPath } from '../deleteTemporaryPath';
 import type { PhotoPicker, PhotoPickResult } from '../PhotoPicker';
 import { convertUriToPath } from './fileUri';
 import { nativeFileSystem } from './nativeFileSystem';
@@ -15,7 +16,7 @@ function readResponse({ didCancel, errorCode, assets }: ImagePickerResponse): Ph
   const { uri, width = 0, height = 0 } = assets?.[0] ?? {};
   // A photo that cannot be loaded, such as one in iCloud while offline, has no error code and no size.
   if (!uri?.startsWith('file:') || width <= 0 || height <= 0) return { status: 'failed' };
-  return { status: 'picked', path: convertUriToPath(uri), width, height };
+  return { status: 'picked', path: convertUriToPath(uri) };
 }
 
 async function listTemporaryFiles(): Promise<string[]> {
@@ -40,7 +41,7 @@ async function pickPhoto(maxDimension: number): Promise<PhotoPickResult> {
   );
   if (result.status === 'picked') retainedPaths.push(result.path);
   const orphanedPaths = (await listTemporaryFiles()).filter(path => !retainedPaths.includes(path));
-  await Promise.allSettled(orphanedPaths.map(nativeFileSystem.deletePath));
+  await Promise.all(orphanedPaths.map(path => deleteTemporaryPath(nativeFileSystem, path)));
   return result;
 }
 

@@ -2,9 +2,7 @@ import { formatCount } from '../../ui/wording';
 import type { BackupFailure } from './BackupError';
 import { MAX_BACKUP_BYTES } from './backupFormat';
 
-const BYTES_PER_MEGABYTE = 1e6;
 const BYTES_PER_GIGABYTE = 1e9;
-const SMALLEST_MEGABYTES = 0.1;
 
 export interface Notice {
   title: string;
@@ -16,32 +14,32 @@ type ReportedFailure = Exclude<BackupFailure, 'cancelled'> | 'unexpected';
 
 const SIZE_LIMIT_TEXT = `${MAX_BACKUP_BYTES / BYTES_PER_GIGABYTE} GB`;
 
-const NOTHING_CHANGED = 'Nothing on this phone has changed.';
+const UNCHANGED_TEXT = 'Nothing on this phone has changed.';
 
 export const RESTORE_NOTICES: Record<ReportedFailure, Notice> = {
   foreign: {
     title: 'That isn’t a backup',
-    message: `Choose a zip file saved by Menu Board. Its name starts with “menu-board-backup”. ${NOTHING_CHANGED}`,
+    message: `Choose a zip file saved by Menu Board. Its name starts with “menu-board-backup”. ${UNCHANGED_TEXT}`,
   },
   damaged: {
     title: 'That backup is damaged',
-    message: `Part of it is missing or altered. Download it again, or choose another one. ${NOTHING_CHANGED}`,
+    message: `Part of it is missing or altered. Download it again, or choose another one. ${UNCHANGED_TEXT}`,
   },
   newerVersion: {
     title: 'Update Menu Board first',
-    message: `That backup was saved by a newer version of the app. ${NOTHING_CHANGED}`,
+    message: `That backup was saved by a newer version of the app. ${UNCHANGED_TEXT}`,
   },
   tooLarge: {
     title: 'That file is too large',
-    message: `A backup is never more than ${SIZE_LIMIT_TEXT}. Choose another file. ${NOTHING_CHANGED}`,
+    message: `A backup is never more than ${SIZE_LIMIT_TEXT}. Choose another file. ${UNCHANGED_TEXT}`,
   },
   noSpace: {
     title: 'This phone is too full',
-    message: `Free up some space, then restore again. ${NOTHING_CHANGED}`,
+    message: `Free up some space, then restore again. ${UNCHANGED_TEXT}`,
   },
   unexpected: {
     title: 'Couldn’t restore that backup',
-    message: `Check that the file has finished downloading and the phone has free space. ${NOTHING_CHANGED}`,
+    message: `Check that the file has finished downloading and the phone has free space. ${UNCHANGED_TEXT}`,
   },
 };
 
@@ -64,21 +62,9 @@ export function getSaveNotice(failure: ReportedFailure): Notice {
   };
 }
 
-export function getLostPhotosNotice(lostImageCount: number): Notice {
+export function getOmittedPhotosNotice(omittedImageCount: number): Notice {
   return {
-    title: `Saved without ${formatCount(lostImageCount, 'photo')}`,
+    title: `Saved without ${formatCount(omittedImageCount, 'photo')}`,
     message: 'Photos that are no longer on this phone were left out. Everything else is in the backup.',
   };
-}
-
-/** Returns "6 menus, 4 screens", which wraps only at the comma. */
-export function formatContents(menuCount: number, screenCount: number): string {
-  const counts = [formatCount(menuCount, 'menu'), formatCount(screenCount, 'screen')];
-  return counts.map(count => count.replace(' ', '\u00a0')).join(', ');
-}
-
-/** Returns "12 (5.4 MB)", or "None". */
-export function formatPhotoSummary(imageCount: number, byteCount: number): string {
-  if (imageCount === 0) return 'None';
-  return `${imageCount} (${Math.max(byteCount / BYTES_PER_MEGABYTE, SMALLEST_MEGABYTES).toFixed(1)} MB)`;
 }
