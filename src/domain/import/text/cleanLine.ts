@@ -1,5 +1,6 @@
 import { normalizeText } from '../../text';
 import { stripEmphasis, stripHtml } from '../stripMarkup';
+import { normalizeDecimalMark } from './normalizeDecimalMark';
 
 export interface CleanLine {
   /** Plain text in which a tab separates fields. */
@@ -21,8 +22,6 @@ const ITEM_CODE = /^\(?[A-Z]{0,2}\d{1,3}[a-z]?[.)](?![\d-])\s*(?=\S)/;
 const SEPARATED_ITEM_CODE = /^[A-Z]{0,2}\d{1,3}[a-z]?(?: ?[-–:] |\t)(?=\D+\d)/;
 /** "#5", "23a" and "a)". */
 const OTHER_ITEM_CODE = /^(?:#\d{1,3}[.:]?|\d{1,3}[a-e](?= [A-Z])|[a-z]\))\s+/;
-/** Phone keyboards add a space after a period: "Toast 2. 50". */
-const SPACED_DECIMAL_POINT = /(?<=\S[ \t][$£€]?\d\d?)\. (?=\d\d$)/;
 const FIELD_SEPARATOR = /\||(?: ?[.·_・]){3,}|\.\.|…+|-{2,}| {3,}|(?<=\d) {2}(?=\d)|\u3000/g;
 
 function normalizeSeparators(text: string): string {
@@ -48,7 +47,7 @@ export function cleanLine(lineText: string): CleanLine {
     listText,
   );
   return {
-    text: text.replace(/ ?[:：]$/, '').replace(SPACED_DECIMAL_POINT, '.'),
+    text: normalizeDecimalMark(text.replace(/ ?[:：]$/, '')),
     hasListMarker: text !== listText,
     hasHeadingMarkup:
       MARKDOWN_HEADING.test(markedText) ||

@@ -32,9 +32,10 @@ function isStandalonePrice(line: TextLine | undefined): boolean {
   return prices.length === 1 && prices[0]?.label === '';
 }
 
-/** "add bacon 2", below "Burger 12". */
+/** "add bacon 2", below "Burger 12". In a text in lower case, only "+" marks an extra. */
 function isAddOn(line: TextLine, previousLine: TextLine | undefined): boolean {
-  return ADD_ON.test(line.text) && previousLine !== undefined && !startsInLowerCase(previousLine.text);
+  if (previousLine === undefined || !ADD_ON.test(line.text)) return false;
+  return line.text.startsWith('+') || !startsInLowerCase(previousLine.text);
 }
 
 /** "Maki (6 pieces / 6 biter)" is a name or a heading, unless items with several prices follow. */

@@ -18,6 +18,7 @@ test.each([
   ['starts in lower case', ['Pie 9', 'buttery mash', 'Tart 7']],
   ['lists ingredients', ['Pie 9', 'Leek, ham', 'Tart 7']],
   ['starts with "With"', ['Pie 9', 'With mash', 'Tart 7']],
+  ['is an extra', ['Pie 9', '+ Gravy 1', 'Tart 7']],
   ['is indented', ['Pie 9', '  Buttery mash', 'Tart 7']],
   ['is bulleted', ['Pie 9', '- Buttery mash', 'Tart 7']],
   ['continues a list', ['Pie 9', 'Leek, ham and', 'Stilton', 'Tart 7']],

@@ -6,7 +6,7 @@ import type { TextLine } from './textLine';
 
 const MAX_TITLE_WORD_COUNT = 5;
 const MAX_NAME_WORD_COUNT = 7;
-const DESCRIPTION_START = /^(?:\(|(?:with|served|mit|avec|con|com|met|med) )/i;
+const DESCRIPTION_START = /^(?:[(+]|(?:with|served|mit|avec|con|com|met|med) )/i;
 
 /** Words in parentheses, such as a translation or a quantity, do not count. */
 function countWords(text: string): number {

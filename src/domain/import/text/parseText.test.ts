@@ -18,6 +18,9 @@ describe('one line', () => {
     ['Roast £16pp', 'Roast | pp | 1600'],
     ['Pie 12.95*', 'Pie | 1295'],
     ['Toast 2. 50', 'Toast | 250'],
+    ['Toast £2:50', 'Toast | 250'],
+    ['Toast £2-50', 'Toast | 250'],
+    ["Bravas 4'50 €", 'Bravas | 450'],
     ['Wings 6 for £6 / 12 for £11', 'Wings | 6 for 600, 12 for 1100'],
     ['Hake £ market price', 'Hake | £ market price | null'],
     ['Pie £TBC', 'Pie | £TBC | null'],
@@ -104,6 +107,11 @@ describe('several lines', () => {
       ['Pie | Leek, ham | 900', 'Tart | Plum | 700'],
     ],
     ['an extra below its item', ['Burger 12', 'add bacon 2'], ['Burger | add bacon 2 | 1200']],
+    [
+      'extras below a description',
+      ['Avocado 19', 'feta, lemon', '+ egg 3', '+ bacon 5'],
+      ['Avocado | feta, lemon · + egg 3 · + bacon 5 | 1900'],
+    ],
     ['a size on each line', ['Fries', 'Small 3', 'Large 4'], ['Fries | Small 300, Large 400']],
     [
       'sizes as column headers',
