@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { MenuDocument } from '../domain/menuDocument';
 
-const MAX_UNDO_STEP_COUNT = 100;
+export const MAX_UNDO_STEP_COUNT = 100;
 
 export type HistoryDirection = 'undo' | 'redo';
 
