@@ -150,7 +150,11 @@ const VENDORED_LIBRARIES: NativeLibrary[] = [
     spdxId: 'BSD-3-Clause',
     notice: 'Copyright (c) 2003-2004, Apple Computer, Inc. All rights reserved.',
   },
-  { name: 'NextLevelSessionExporter', spdxId: 'MIT', notice: 'Copyright (c) 2016-present patrick piemonte.' },
+  {
+    name: 'NextLevel Session Exporter',
+    spdxId: 'MIT',
+    notice: 'Copyright (c) 2016-present patrick piemonte.',
+  },
   { name: 'RxDNSSD', spdxId: 'Apache-2.0', notice: 'Copyright (C) 2022 Andriy Druk.' },
 ];
 

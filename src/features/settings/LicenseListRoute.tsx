@@ -30,7 +30,7 @@ export function LicenseListRoute({ navigation }: RouteProps<'LicenseList'>): Rea
                 <ListRow
                   key={name}
                   title={name}
-                  value={spdxId}
+                  subtitle={spdxId}
                   onPress={() => navigation.navigate('License', { name })}
                 />
               ))}
