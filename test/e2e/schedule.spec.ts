@@ -14,6 +14,16 @@ async function scrollWheel(page, name, rowCount, expectedText) {
   await expect(wheel).toHaveAttribute('aria-valuetext', expectedText);
 }
 
+/** Turns on the opening hours of Front Bar and shows the wheels of today's closing time. */
+async function openClosingTime(page) {
+  await page.getByRole('tab', { name: 'Screens' }).click();
+  await page.getByRole('button', { name: /^Front Bar/ }).click();
+  await page.getByRole('button', { name: /^Opening hours/ }).click();
+  await page.getByRole('switch', { name: 'Open and close automatically' }).click();
+  await page.getByRole('button', { name: /today$/ }).click();
+  await page.getByRole('button', { name: /^Closes/ }).click();
+}
+
 test('acceptance 10: with hours of 09:00 to 09:02, the TV shows the closed slide at 09:02', async ({
   page,
   phone,
@@ -26,12 +36,7 @@ test('acceptance 10: with hours of 09:00 to 09:02, the TV shows the closed slide
     device: { clockOffsetMs: START_TIME_MS - Date.now() },
     seed: seeder => seeder.publishMenu(seeder.library.createMenu(createMenuDraft()), tv),
   });
-  await page.getByRole('tab', { name: 'Screens' }).click();
-  await page.getByRole('button', { name: /^Front Bar/ }).click();
-  await page.getByRole('button', { name: /^Opening hours/ }).click();
-  await page.getByRole('switch', { name: 'Open and close automatically' }).click();
-  await page.getByRole('button', { name: /today$/ }).click();
-  await page.getByRole('button', { name: /^Closes/ }).click();
+  await openClosingTime(page);
   await scrollWheel(page, 'Closes hour', 4, '9');
   await scrollWheel(page, 'Closes minute', 2, '02');
   await scrollWheel(page, 'Closes am or pm', -1, 'am');
@@ -48,4 +53,14 @@ test('acceptance 10: with hours of 09:00 to 09:02, the TV shows the closed slide
 
   await expect(picture).toHaveAttribute('data-slide-kind', 'closed');
   expect(device.getTime()).toBeGreaterThanOrEqual(CLOSING_TIME_MS);
+});
+
+test('the minute wheel scrolls back from 00 to 59', async ({ page, phone, venue }) => {
+  const tv = await venue.startTv({ name: 'Front Bar' });
+  await phone.launchApp({ seed: seeder => seeder.addScreen(tv) });
+  await openClosingTime(page);
+
+  await scrollWheel(page, 'Closes minute', -1, '59');
+
+  await expect(page.getByRole('button', { name: 'Closes, 5:59 pm' })).toBeVisible();
 });
