@@ -33,7 +33,7 @@ export const SKIP_MESSAGES: Record<SkipReason, SkipMessage> = {
   ambiguousDescription: createProblem(
     'line was read as a description',
     'lines were read as descriptions',
-    'Add a price if it’s an item, or it describes the item above.',
+    'If it’s an item, give it a price.',
   ),
   extraCells: createProblem(
     'row has too many cells',
