@@ -60,7 +60,7 @@ interface SortableListProps {
 
 /** The library's `ScaleDecorator` does the same with two worklets a row, which are slow to mount. */
 function LiftedRow({ isLifted, children }: { isLifted: boolean; children: ReactNode }): ReactElement {
-  const transitionStyle = useTransitionStyle('transform');
+  const transitionStyle = useTransitionStyle(['transform']);
   return <Animated.View style={[transitionStyle, isLifted && styles.lifted]}>{children}</Animated.View>;
 }
 
