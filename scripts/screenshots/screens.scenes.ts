@@ -103,6 +103,13 @@ scene('detail with notices', async ({ page, phone, venue, capture }) => {
   await capture('wrong-clock');
   await page.getByRole('button', { name: 'Forget' }).scrollIntoViewIfNeeded();
   await capture('portrait-rotation');
+
+  await page.getByRole('button', { name: /^Change menu/ }).click();
+  await capture('assign-long-names');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Forget' }).click();
+  await capture('forget-long-names');
 });
 
 scene('empty without Wi-Fi', async ({ page, phone, capture }) => {

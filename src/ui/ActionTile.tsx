@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, ICON_SIZE } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -17,6 +17,8 @@ interface ActionTileProps {
   /** Makes the tile one choice of several, in place of a button. */
   isSelected?: boolean;
   isDestructive?: boolean;
+  /** Puts the icon beside the text, for tiles that are stacked at full width. */
+  isRow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,11 +30,13 @@ export function ActionTile({
   subtitle,
   isSelected,
   isDestructive = false,
+  isRow = false,
   style,
 }: ActionTileProps): ReactElement {
   const styles = useStyles();
   const unselectedColor = isDestructive ? 'danger' : 'textPrimary';
   const color = isSelected ? 'onPrimary' : unselectedColor;
+  const align = isRow ? undefined : 'center';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -40,34 +44,40 @@ export function ActionTile({
       aria-checked={isSelected}
       accessibilityHint={subtitle}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selected, style]}
+      style={[styles.tile, isRow ? styles.row : styles.column, isSelected && styles.selected, style]}
     >
       <Icon icon={icon} size={ICON_SIZE.tile} color={color} />
-      <Text variant="label" color={color} align="center" style={styles.label}>
-        {label}
-      </Text>
-      {subtitle !== undefined && (
-        <Text variant="caption" weight="medium" color="textSecondary" align="center" numberOfLines={2}>
-          {subtitle}
+      <View style={isRow ? styles.rowText : styles.text}>
+        <Text variant="label" color={color} align={align} numberOfLines={1} adjustsFontSizeToFit>
+          {label}
         </Text>
-      )}
+        {subtitle !== undefined && (
+          <Text variant="caption" weight="medium" color="textSecondary" align={align} numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  tile: {
+  column: {
     flexGrow: 1,
     flexBasis: 0,
     minHeight: TILE_HEIGHT,
-    alignItems: 'center',
-    gap: SPACING.hairline,
+    gap: SPACING.small,
     paddingHorizontal: SPACING.small,
     paddingVertical: SPACING.margin - SPACING.hairline,
+  },
+  row: { flexDirection: 'row', gap: SPACING.padding, padding: SPACING.padding },
+  tile: {
+    alignItems: 'center',
     borderRadius: RADIUS.group,
     backgroundColor: colors.surface,
     boxShadow: SHADOW.group,
   },
   selected: { backgroundColor: colors.primary },
-  label: { marginTop: SPACING.tiny },
+  text: { alignSelf: 'stretch', gap: SPACING.hairline },
+  rowText: { flex: 1 },
 }));

@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { RADIUS, SPACING } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
+import { useLayout } from './useLayout';
 
 const BANNER_ICON_SIZE = 22;
 
@@ -20,10 +21,11 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, action, children }: BannerProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   useAnnouncement(title);
   return (
     <View style={styles.banner}>
-      {icon && <Icon icon={icon} size={BANNER_ICON_SIZE} color="accentText" />}
+      {icon && !isLargeText && <Icon icon={icon} size={BANNER_ICON_SIZE} color="accentText" />}
       <View style={styles.content}>
         <Text role="heading" variant="headline">
           {title}

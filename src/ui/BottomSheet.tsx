@@ -8,6 +8,7 @@ import { SheetModal, type SheetModalProps } from './SheetModal';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { RADIUS, SPACING } from './tokens';
+import { useHasNarrowRows } from './useHasNarrowRows';
 import { useKeyboardHeight } from './useKeyboardHeight';
 import { useLayout } from './useLayout';
 import { useSheet } from './useSheet';
@@ -55,6 +56,12 @@ export function BottomSheet({
   const keyboardHeight = useKeyboardHeight();
   const { bottomPadding, isNarrow } = useLayout();
   const paddingBottom = Math.max(bottomPadding, keyboardHeight + SPACING.group);
+  const hasNarrowRows = useHasNarrowRows();
+  const subtitleText = subtitle ? (
+    <Text variant="callout" color="textSecondary">
+      {subtitle}
+    </Text>
+  ) : null;
 
   return (
     <SheetModal ref={sheetRef} accessibilityLabel={title} onClose={onClose} onCloseRequest={onCloseRequest}>
@@ -75,13 +82,10 @@ export function BottomSheet({
             <Text role="heading" variant={isNarrow ? 'title2' : 'title1'} numberOfLines={2}>
               {title}
             </Text>
-            {subtitle ? (
-              <Text variant="callout" color="textSecondary">
-                {subtitle}
-              </Text>
-            ) : null}
+            {!hasNarrowRows && subtitleText}
           </HeaderRow>
         )}
+        {hasNarrowRows && subtitleText && <View style={styles.wideSubtitle}>{subtitleText}</View>}
         {isScrollable ? (
           <ScrollView
             key={contentKey}
@@ -111,6 +115,7 @@ const useStyles = createThemedStyles(colors => ({
     opacity: HANDLE_OPACITY,
   },
   header: { gap: SPACING.group, paddingHorizontal: SPACING.margin, paddingVertical: SPACING.tiny },
+  wideSubtitle: { marginTop: -SPACING.tiny, paddingHorizontal: SPACING.margin, paddingBottom: SPACING.tiny },
   content: {
     flexGrow: 1,
     gap: SPACING.group,

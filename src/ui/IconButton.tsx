@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const DISABLED_OPACITY = 0.35;
 
-interface IconButtonProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'onPressOut'> {
+interface IconButtonProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'onPressOut' | 'haptic'> {
   icon: LucideIcon;
   accessibilityLabel: string;
   background?: 'transparent' | 'fill' | 'previewFill';
@@ -27,7 +27,7 @@ export function IconButton({
   isIconFilled,
   isDisabled,
   style,
-  ...pressHandlers
+  ...touchableProps
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
@@ -36,7 +36,7 @@ export function IconButton({
       aria-label={accessibilityLabel}
       isDisabled={isDisabled}
       feedback={background === 'transparent' ? 'dim' : 'scale'}
-      {...pressHandlers}
+      {...touchableProps}
       style={[styles.button, { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
     >
       <Icon icon={icon} color={color} isFilled={isIconFilled} />

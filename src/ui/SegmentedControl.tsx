@@ -7,6 +7,7 @@ import { createThemedStyles } from './theme';
 import { RADIUS, SHADOW, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
 import { useHaptics } from './useHaptics';
+import { useLayout } from './useLayout';
 
 const SEGMENT_INSET = 3;
 
@@ -25,6 +26,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const triggerHaptic = useHaptics();
+  const { isLargeText } = useLayout();
 
   function selectValue(newValue: Value): void {
     if (newValue === value) return;
@@ -44,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            style={styles.target}
+            style={[styles.target, isLargeText && styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.icon && <Icon icon={option.icon} size={ICON_SIZE.small} color={color} />}
@@ -62,6 +64,7 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createThemedStyles(colors => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.field, backgroundColor: colors.fill },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_SIZE, padding: SEGMENT_INSET },
+  equalTarget: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -5,6 +5,8 @@ import { Adjustable } from './Adjustable';
 import { SliderTrack, THUMB_SIZE } from './SliderTrack';
 import { Text } from './Text';
 import { SPACING, TOUCH_TARGET_SIZE } from './tokens';
+import { MAX_COMPACT_FONT_SCALE } from './typography';
+import { useLayout } from './useLayout';
 
 const ROW_HEIGHT = 52;
 const LABEL_WIDTH = 76;
@@ -23,6 +25,8 @@ interface SliderProps {
 
 /** A row with a label, a slider and its value in percent. */
 export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: SliderProps): ReactElement {
+  const fontScale = Math.min(useLayout().fontScale, MAX_COMPACT_FONT_SCALE);
+
   function adjustValue(direction: 1 | -1): void {
     onChange(Math.min(max, Math.max(min, value + direction * step)));
     onChangeEnd?.();
@@ -30,7 +34,12 @@ export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: 
 
   return (
     <View style={styles.row}>
-      <Text aria-hidden weight="medium" style={styles.label}>
+      <Text
+        aria-hidden
+        weight="medium"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={{ minWidth: LABEL_WIDTH * fontScale }}
+      >
         {label}
       </Text>
       <Adjustable
@@ -58,7 +67,15 @@ export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: 
         </View>
         <SliderTrack fraction={(value - min) / (max - min)} />
       </Adjustable>
-      <Text aria-hidden variant="callout" color="textSecondary" align="right" isTabular style={styles.value}>
+      <Text
+        aria-hidden
+        variant="callout"
+        color="textSecondary"
+        align="right"
+        isTabular
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={{ minWidth: VALUE_WIDTH * fontScale }}
+      >
         {value}%
       </Text>
     </View>
@@ -67,8 +84,6 @@ export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: 
 
 const styles = StyleSheet.create({
   row: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.group },
-  label: { minWidth: LABEL_WIDTH },
   control: { flex: 1 },
   slider: { height: TOUCH_TARGET_SIZE },
-  value: { minWidth: VALUE_WIDTH },
 });

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { FieldError } from './FieldError';
 import { FieldOutline } from './FieldOutline';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { createThemedStyles } from './theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from './tokens';
-import { FONT_FAMILY, MAX_FONT_SCALE } from './typography';
+import { FONT_FAMILY } from './typography';
 import { useFieldFocus } from './useFieldFocus';
+import { useLayout } from './useLayout';
 
 const HORIZONTAL_PADDING = 14;
 const LABEL_HEIGHT = 16;
@@ -29,10 +30,10 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const { isFocused, focusHandlers } = useFieldFocus(inputProps);
   // The input fills the box, under the label, so that the whole box is its touch target.
-  const paddingTop = SPACING.control + LABEL_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const paddingTop = SPACING.control + LABEL_HEIGHT * fontScale;
   return (
     <View style={style}>
       <View style={styles.box}>

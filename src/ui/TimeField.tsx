@@ -5,6 +5,7 @@ import { createThemedStyles } from './theme';
 import { formatClockTime } from './timeText';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from './tokens';
 import { Touchable } from './Touchable';
+import { MAX_COMPACT_FONT_SCALE } from './typography';
 import { useDeviceLocale } from './useDeviceLocale';
 
 interface TimeFieldProps {
@@ -40,7 +41,14 @@ export function TimeField({
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant={variant}>{timeText}</Text>
+      <Text
+        variant={variant}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {timeText}
+      </Text>
       <FieldOutline isFocused={isActive} isInvalid={isInvalid} />
     </Touchable>
   );

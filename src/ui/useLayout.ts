@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
+import { MAX_FONT_SCALE } from './typography';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
 const MIN_REGULAR_CONTENT_WIDTH = 320;
@@ -11,6 +12,8 @@ interface Layout {
   contentWidth: number;
   /** The space to leave under a control at the bottom edge. */
   bottomPadding: number;
+  /** The factor by which body text is enlarged, for sizes that must follow it. */
+  fontScale: number;
   /** True above 130% text size, where side-by-side layouts stack. */
   isLargeText: boolean;
   /** True on the narrowest phones, where rows and titles need a compact form. */
@@ -26,6 +29,7 @@ export function useLayout(): Layout {
   return {
     contentWidth,
     bottomPadding: Math.max(insets.bottom, SPACING.padding),
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isLargeText: fontScale > LARGE_TEXT_FONT_SCALE,
     isNarrow: contentWidth < MIN_REGULAR_CONTENT_WIDTH,
     isShort: height < MIN_REGULAR_WINDOW_HEIGHT,

@@ -64,6 +64,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: ROW_RADIUS,
     backgroundColor: colors.surface,
   },
-  lineNumber: { minWidth: LINE_NUMBER_WIDTH },
+  lineNumber: { minWidth: LINE_NUMBER_WIDTH, paddingRight: SPACING.tiny },
   excerpt: { flex: 1 },
 }));

@@ -12,6 +12,7 @@ import { createThemedStyles } from '../../ui/theme';
 import { BOARD_ASPECT_RATIO, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useHaptics } from '../../ui/useHaptics';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 import { useLayout } from '../../ui/useLayout';
 import { CarouselItem, NEIGHBOR_SCALE } from './CarouselItem';
 import { DraftPicture } from '../menus/DraftPicture';
@@ -19,8 +20,8 @@ import { useCarouselPosition } from './useCarouselPosition';
 
 const MAX_BOARD_WIDTH = 420;
 
-/** Leaves the fields in view on the smallest phones. */
-const NARROW_BOARD_WIDTH = 180;
+/** Leaves the fields in view on the smallest phones and with large text. */
+const COMPACT_WIDTH_FRACTION = 0.62;
 
 const DOT_SIZE = 6;
 const DOT_OPACITY = 0.45;
@@ -39,8 +40,11 @@ function getPreviewTitle(name: string): string {
 export function StyleCarousel({ draft, onChange }: StyleCarouselProps): ReactElement {
   const styles = useStyles();
   const triggerHaptic = useHaptics();
-  const { contentWidth, isNarrow } = useLayout();
-  const width = isNarrow ? NARROW_BOARD_WIDTH : Math.min(contentWidth - 2 * SPACING.margin, MAX_BOARD_WIDTH);
+  const { contentWidth } = useLayout();
+  const preferredWidth = useHasNarrowRows()
+    ? Math.round(contentWidth * COMPACT_WIDTH_FRACTION)
+    : contentWidth - 2 * SPACING.margin;
+  const width = Math.min(preferredWidth, MAX_BOARD_WIDTH);
   const itemInterval = (width * (1 + NEIGHBOR_SCALE)) / 2 + SPACING.group;
   const selectedIndex = STYLE_IDS.indexOf(draft.styleId);
 

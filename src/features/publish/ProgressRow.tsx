@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { PublishState } from '../../network/publish/publishRun';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import { Button } from '../../ui/Button';
@@ -10,6 +9,7 @@ import { Checkbox } from '../../ui/Checkbox';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { getTvPictureWidth } from '../../ui/TvFrame';
+import { useLayout } from '../../ui/useLayout';
 import { MenuWipe } from './MenuWipe';
 import { PublishRowContent, ROW_THUMBNAIL_WIDTH } from './PublishRowContent';
 import { getStateText } from './rowText';
@@ -38,6 +38,7 @@ export function ProgressRow({
   isNetworkAvailable,
   onRetry,
 }: ProgressRowProps): ReactElement {
+  const { fontScale } = useLayout();
   const isActive = state?.status === 'queued' || state?.status === 'sending';
   const progress = state?.status === 'sending' ? state.progress : null;
   const transferFraction = progress && progress.step !== 'connecting' ? progress.fraction : null;
@@ -71,7 +72,7 @@ export function ProgressRow({
               color="textSecondary"
               align="right"
               isTabular
-              style={styles.percent}
+              style={{ minWidth: PERCENT_WIDTH * fontScale }}
             >
               {transferFraction === null ? '' : `${Math.round(transferFraction * 100)}%`}
             </Text>
@@ -92,5 +93,3 @@ export function ProgressRow({
     />
   );
 }
-
-const styles = StyleSheet.create({ percent: { minWidth: PERCENT_WIDTH } });

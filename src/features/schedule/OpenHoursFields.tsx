@@ -2,20 +2,17 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../../ui/FieldError';
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { IconNote, NOTE_LINE_HEIGHT } from '../../ui/IconNote';
 import { TimeField } from '../../ui/TimeField';
 import { TimePicker } from '../../ui/TimePicker';
 import { SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
+import { useLayout } from '../../ui/useLayout';
 import { describeOvernight } from './scheduleText';
 
 const FIELD_LABELS = { open: 'Opens', close: 'Closes' };
 const FIELD_NAMES = ['open', 'close'] as const;
-const NOTE_ICON_SIZE = 16;
-
-/** Reserved for the note or the error, so that the wheels do not move under the owner's finger. */
-const NOTE_HEIGHT = 26;
 
 type FieldName = keyof typeof FIELD_LABELS;
 
@@ -31,6 +28,10 @@ export function OpenHoursFields({ weekday, times, onChange }: OpenHoursFieldsPro
   const overnightNote = describeOvernight(weekday, times.open, times.close);
   useAnnouncement(overnightNote);
 
+  // The height of the note or the error is reserved, so that the wheels do not move during a scroll.
+  const noteLineCount = useHasNarrowRows() ? 2 : 1;
+  const noteHeight = SPACING.control + noteLineCount * NOTE_LINE_HEIGHT * useLayout().fontScale;
+
   return (
     <View>
       <View style={styles.fields}>
@@ -45,16 +46,9 @@ export function OpenHoursFields({ weekday, times, onChange }: OpenHoursFieldsPro
           />
         ))}
       </View>
-      <View style={styles.noteArea}>
+      <View style={{ minHeight: noteHeight }}>
         <FieldError message={hasEqualTimes ? 'Opening and closing times can’t be the same.' : null} />
-        {overnightNote && (
-          <View style={styles.note}>
-            <Icon icon={Moon} size={NOTE_ICON_SIZE} />
-            <Text variant="footnote" style={styles.noteText}>
-              {overnightNote}
-            </Text>
-          </View>
-        )}
+        {overnightNote && <IconNote icon={Moon}>{overnightNote}</IconNote>}
       </View>
       <TimePicker
         key={activeField}
@@ -68,7 +62,4 @@ export function OpenHoursFields({ weekday, times, onChange }: OpenHoursFieldsPro
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', gap: SPACING.control },
-  noteArea: { minHeight: NOTE_HEIGHT },
-  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small, marginTop: SPACING.control },
-  noteText: { flex: 1 },
 });

@@ -25,7 +25,7 @@ export function OpeningHoursRow({ screenId, onPress }: OpeningHoursRowProps): Re
   const { schedule } = useDisplaySettings(screenId);
   const localTime = useLocalTime(schedule.timezone);
   const { is24HourClock } = useDeviceLocale();
-  const isNarrow = useHasNarrowRows();
+  const hasNarrowRows = useHasNarrowRows();
   if (schedule.days.length === 0) return <ListRow title={TITLE} value="Always open" onPress={onPress} />;
 
   const isOpen = localTime && getScheduleState(schedule, localTime) === 'open';
@@ -50,7 +50,7 @@ export function OpeningHoursRow({ screenId, onPress }: OpeningHoursRowProps): Re
           {closedDaysText}
         </Text>
       </View>
-      {!isNarrow && <WeekSummary days={schedule.days} currentWeekday={localTime?.weekday} />}
+      {!hasNarrowRows && <WeekSummary days={schedule.days} currentWeekday={localTime?.weekday} />}
       <Icon icon={ChevronRight} size={ICON_SIZE.small} color="textSecondary" />
     </Touchable>
   );

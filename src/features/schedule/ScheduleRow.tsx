@@ -58,7 +58,12 @@ export function ScheduleRow({
         {span ? (
           <ScheduleBar span={span} axis={axis} trackWidth={trackWidth} label={hoursText} isToday={isToday} />
         ) : (
-          <Text variant="footnote" color="textSecondary" style={styles.closedLabel}>
+          <Text
+            variant="footnote"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.closedLabel}
+          >
             {hoursText}
           </Text>
         )}

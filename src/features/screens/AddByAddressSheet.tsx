@@ -70,6 +70,8 @@ export function AddByAddressSheet({
     else setError(result.status);
   }
 
+  const hostMessage = error === null || error === 'invalidPort' ? null : ERROR_MESSAGES[error];
+  const portMessage = error === 'invalidPort' ? ERROR_MESSAGES[error] : null;
   return (
     <BottomSheet
       ref={sheetRef}
@@ -96,7 +98,8 @@ export function AddByAddressSheet({
             label="Address"
             placeholder={EXAMPLE_HOST}
             value={fields.host}
-            isInvalid={error !== null && error !== 'invalidPort'}
+            isInvalid={hostMessage !== null}
+            error={isLargeText ? hostMessage : null}
             inputMode="decimal"
             {...autoFocusProps}
             onChangeText={host => changeFields({ host })}
@@ -107,14 +110,14 @@ export function AddByAddressSheet({
             label="Port"
             placeholder="Optional"
             value={fields.port}
-            isInvalid={error === 'invalidPort'}
+            isInvalid={portMessage !== null}
             inputMode="numeric"
             onChangeText={port => changeFields({ port })}
             onSubmitEditing={connectToTv}
             style={!isLargeText && styles.port}
           />
         </View>
-        <FieldError message={error && ERROR_MESSAGES[error]} />
+        <FieldError message={isLargeText ? portMessage : (hostMessage ?? portMessage)} />
       </View>
       {discardDialog}
     </BottomSheet>

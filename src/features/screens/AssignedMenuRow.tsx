@@ -25,7 +25,7 @@ interface AssignedMenuRowProps {
 export function AssignedMenuRow({ screen, onPress }: AssignedMenuRowProps): ReactElement {
   const currentTime = useCurrentTime();
   const { contentWidth } = useLayout();
-  const isNarrow = useHasNarrowRows();
+  const hasNarrowRows = useHasNarrowRows();
   const { assignedMenu, publishedMenu, isOutOfDate } = screen;
   if (!assignedMenu) {
     const subtitle = publishedMenu ? `The TV keeps playing ${publishedMenu.name}` : undefined;
@@ -45,10 +45,10 @@ export function AssignedMenuRow({ screen, onPress }: AssignedMenuRowProps): Reac
       onPress={onPress}
       style={styles.row}
     >
-      {!isNarrow && <MenuThumbnail menuId={assignedMenu.id} width={thumbnailWidth} />}
+      {!hasNarrowRows && <MenuThumbnail menuId={assignedMenu.id} width={thumbnailWidth} />}
       <View style={styles.text}>
         <View style={styles.nameRow}>
-          <Text variant="title3" numberOfLines={1} style={styles.name}>
+          <Text variant="title3" numberOfLines={hasNarrowRows ? 2 : 1} style={styles.name}>
             {assignedMenu.name}
           </Text>
           <Text variant="label" color="textSecondary">

@@ -26,8 +26,8 @@ export function EmptyScreenList({
   onAddByAddress,
 }: EmptyScreenListProps): ReactElement {
   const styles = useStyles();
-  const { contentWidth, isNarrow, isShort } = useLayout();
-  const hasPicture = !isShort && !hasBanner;
+  const { contentWidth, isLargeText, isNarrow, isShort } = useLayout();
+  const hasPicture = !isShort && !isLargeText && !hasBanner;
   return (
     <View style={styles.content}>
       {hasPicture && <SampleTv width={contentWidth - SPACING.margin} />}

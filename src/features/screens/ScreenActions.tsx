@@ -30,7 +30,6 @@ export function ScreenActions({ screen, isIdentifying, onIdentify }: ScreenActio
   const network = usePlayerNetwork();
   const { isLargeText } = useLayout();
   const [openSheet, setOpenSheet] = useState<'rename' | 'forget' | null>(null);
-  const tileStyle = isLargeText && styles.stackedTile;
   const playingNote = screen.publishedMenu ? ` The TV keeps playing ${screen.publishedMenu.name}.` : '';
 
   function forgetScreen(): void {
@@ -46,14 +45,14 @@ export function ScreenActions({ screen, isIdentifying, onIdentify }: ScreenActio
         label="Rename"
         subtitle={screen.name}
         onPress={() => setOpenSheet('rename')}
-        style={tileStyle}
+        isRow={isLargeText}
       />
       <ActionTile
         icon={Lightbulb}
         label="Identify"
         subtitle={isIdentifying ? 'Connecting…' : 'Flash its name'}
         onPress={onIdentify}
-        style={tileStyle}
+        isRow={isLargeText}
       />
       <ActionTile
         icon={CircleMinus}
@@ -61,7 +60,7 @@ export function ScreenActions({ screen, isIdentifying, onIdentify }: ScreenActio
         subtitle="Take off the list"
         isDestructive
         onPress={() => setOpenSheet('forget')}
-        style={tileStyle}
+        isRow={isLargeText}
       />
       {openSheet === 'rename' && (
         <RenameSheet
@@ -89,5 +88,4 @@ export function ScreenActions({ screen, isIdentifying, onIdentify }: ScreenActio
 const styles = StyleSheet.create({
   tiles: { gap: SPACING.control },
   row: { flexDirection: 'row' },
-  stackedTile: { flexBasis: 'auto' },
 });

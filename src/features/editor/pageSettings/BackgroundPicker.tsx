@@ -114,6 +114,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.control,
     borderRadius: TILE_RADIUS,
   },
-  chooseTile: { flexGrow: 0, backgroundColor: colors.fill },
+  chooseTile: { flexGrow: 0, paddingVertical: SPACING.small, backgroundColor: colors.fill },
   noneTile: { borderWidth: OUTLINE_WIDTH, borderColor: colors.track },
 }));

@@ -6,6 +6,7 @@ import { Icon, ICON_SIZE } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { MAX_COMPACT_FONT_SCALE } from '../../../ui/typography';
 import { useLayout } from '../../../ui/useLayout';
 import { formatCount } from '../../../ui/wording';
 import { useEditorSession, useEditorState, usePageQuery } from '../EditorSessionContext';
@@ -41,16 +42,22 @@ export function PageSummary({ pageId }: { pageId: string }): ReactElement | null
         <View style={styles.icon}>
           <Icon icon={SlidersHorizontal} size={ICON_SIZE.small} />
         </View>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={1} style={isLargeText && styles.title}>
           Page settings
         </Text>
         <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.facts}>
-          {facts.join(' · ')}
+          {isLargeText ? null : facts.join(' · ')}
         </Text>
         <Icon icon={ChevronRight} size={ICON_SIZE.tiny} color="textSecondary" />
       </Touchable>
-      {page.itemCount > 0 && !isLargeText && (
-        <Text aria-hidden variant="caption" weight="medium" color="textSecondary">
+      {page.itemCount > 0 && (
+        <Text
+          aria-hidden
+          variant="caption"
+          weight="medium"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           Sold out
         </Text>
       )}
@@ -62,5 +69,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control, paddingRight: SPACING.margin },
   button: { flex: 1, minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
   icon: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
+  title: { flexShrink: 1 },
   facts: { flexShrink: 1, marginLeft: SPACING.control, marginRight: SPACING.tiny },
 });

@@ -68,6 +68,7 @@ export function FullScreenPreview(): ReactElement {
             accessibilityLabel="Previous slide"
             background="previewFill"
             color="onPreview"
+            haptic="selection"
             onPress={() => stepSlide(-1)}
             style={rotation}
           />
@@ -77,6 +78,7 @@ export function FullScreenPreview(): ReactElement {
             accessibilityLabel="Next slide"
             background="previewFill"
             color="onPreview"
+            haptic="selection"
             onPress={() => stepSlide(1)}
             style={rotation}
           />
