@@ -1,8 +1,11 @@
-import { createBackupBytes, openPublishedLibrary } from '../../../test/factories/backups';
+import { readFileSync } from 'node:fs';
+import { unzipSync } from 'fflate';
+import { createBackupBytes, openPublishedLibrary, readJsonEntry } from '../../../test/factories/backups';
 import { addTestImage, openLibraryWithMenu, openTestLibrary } from '../../../test/factories/library';
 import { createMenuDraft } from '../../../test/factories/menus';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { provideDocument } from '../../../test/support/provideDocument';
+import { serializeLibraryData } from '../../store/libraryData';
 import { pickBackup } from './pickBackup';
 import { restoreBackup } from './restoreBackup';
 
@@ -46,6 +49,25 @@ test('a fresh install gets the same menus, screens, hours and settings', async (
   const { library } = await restoreOnFreshInstall(await createBackupBytes(source.services, source.library));
 
   expect(library.exportData()).toEqual(source.library.exportData());
+});
+
+describe('a backup of format 1', () => {
+  const bytes = new Uint8Array(readFileSync('test/fixtures/backup-format-1.zip'));
+
+  test('restores every value', async () => {
+    const { library } = await restoreOnFreshInstall(bytes);
+
+    const restoredData = JSON.parse(serializeLibraryData(library.exportData()));
+    expect(restoredData).toEqual(readJsonEntry(bytes, 'library.json'));
+  });
+
+  test('restores its photo', async () => {
+    const { services, library } = await restoreOnFreshInstall(bytes);
+
+    const [image] = library.exportData().images;
+    const restoredBytes = await services.fileSystem.readBytes(library.getImagePath(image.id));
+    expect([...restoredBytes]).toEqual([...unzipSync(bytes)[`images/${image.id}.jpg`]]);
+  });
 });
 
 test('a restore replaces the menus that were on the phone', async () => {
