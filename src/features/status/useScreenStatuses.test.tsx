@@ -5,6 +5,7 @@ import { createFakePlayers } from '../../../test/fakes/createFakePlayers';
 import { CELLULAR_STATE, createFakeServices } from '../../../test/fakes/fakeServices';
 import { createTestApp } from '../../../test/renderApp';
 import { OFFLINE_TIMEOUT_MS } from '../../network/presence/createPlayerRegistry';
+import { POLL_INTERVAL_MS } from '../../network/presence/createPresenceMonitor';
 import { useMenuStatus } from './useMenuStatus';
 import { useScreenStatus } from './useScreenStatuses';
 
@@ -22,13 +23,22 @@ async function renderStatus() {
   await app.network.publishMenu(menuId, [tv.id]);
   const onRender = jest.fn();
 
-  function Status() {
-    const { connection, scheduleState } = useScreenStatus(tv.id);
+  function MenuStatus() {
     onRender(useMenuStatus(menuId));
+    return null;
+  }
+
+  function ScreenStatus() {
+    const { connection, scheduleState } = useScreenStatus(tv.id);
     return <Text>{`${connection} ${scheduleState}`}</Text>;
   }
 
-  await app.renderElement(<Status />);
+  await app.renderElement(
+    <>
+      <MenuStatus />
+      <ScreenStatus />
+    </>,
+  );
   return { ...app, tv, menuId, onRender };
 }
 
@@ -63,4 +73,15 @@ test('of many edits, only the first causes a render', async () => {
   for (const name of ['R', 'Ri', 'Rib']) act(() => library.updateItem(menuId, itemId, { name }));
 
   expect(onRender.mock.calls).toEqual([[expect.objectContaining({ isOutOfDate: true })]]);
+});
+
+test('a TV that closes does not render the status of its menu again', async () => {
+  const { advanceTime, onRender, tv } = await renderStatus();
+  onRender.mockClear();
+
+  tv.state = 'closed';
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(screen.getByText('online closed')).toBeOnTheScreen();
+  expect(onRender).not.toHaveBeenCalled();
 });
