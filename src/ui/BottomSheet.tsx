@@ -17,6 +17,9 @@ const HANDLE_WIDTH = 36;
 const HANDLE_HEIGHT = 4;
 const HANDLE_OPACITY = 0.45;
 
+/** More than any phone has. On a tablet, a taller sheet would be half empty. */
+const MAX_FULL_HEIGHT = 900;
+
 interface BottomSheetProps extends Omit<SheetModalProps, 'accessibilityLabel'> {
   /** Also names the sheet for screen readers. */
   title: string;
@@ -56,6 +59,7 @@ export function BottomSheet({
   const keyboardHeight = useKeyboardHeight();
   const { bottomPadding, isNarrow } = useLayout();
   const paddingBottom = Math.max(bottomPadding, keyboardHeight + SPACING.group);
+  const fullHeight = Math.min(maxHeight, MAX_FULL_HEIGHT + keyboardHeight);
   const hasNarrowRows = useHasNarrowRows();
   const subtitleText = subtitle ? (
     <Text variant="callout" color="textSecondary">
@@ -65,7 +69,7 @@ export function BottomSheet({
 
   return (
     <SheetModal ref={sheetRef} accessibilityLabel={title} onClose={onClose} onCloseRequest={onCloseRequest}>
-      <View style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}>
+      <View style={[{ maxHeight, paddingBottom }, isFullHeight && { height: fullHeight }]}>
         <View style={styles.handle} />
         {hasHeader && (
           <HeaderRow

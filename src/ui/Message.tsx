@@ -4,6 +4,9 @@ import { Text } from './Text';
 import { SPACING } from './tokens';
 import { useLayout } from './useLayout';
 
+/** Keeps lines short enough to read on a tablet. */
+const MAX_TEXT_WIDTH = 460;
+
 interface MessageProps {
   picture?: ReactNode;
   title: string;
@@ -29,5 +32,5 @@ export function Message({ picture, title, message }: MessageProps): ReactElement
 const styles = StyleSheet.create({
   message: { alignItems: 'center', gap: SPACING.control, paddingVertical: SPACING.group },
   picture: { marginBottom: SPACING.group },
-  text: { alignSelf: 'stretch', paddingHorizontal: SPACING.control },
+  text: { width: '100%', maxWidth: MAX_TEXT_WIDTH, paddingHorizontal: SPACING.control },
 });

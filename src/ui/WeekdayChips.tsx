@@ -19,7 +19,7 @@ interface WeekdayChipsProps {
 
 export function WeekdayChips({ selectedWeekdays, onChange, fixedWeekday }: WeekdayChipsProps): ReactElement {
   const styles = useStyles();
-  const { contentWidth } = useLayout();
+  const { contentWidth, isWide } = useLayout();
   const isOneRow = contentWidth >= WEEKDAYS.length * TOUCH_TARGET_SIZE;
 
   function toggleWeekday(toggledWeekday: number): void {
@@ -27,12 +27,12 @@ export function WeekdayChips({ selectedWeekdays, onChange, fixedWeekday }: Weekd
   }
 
   return (
-    <View style={isOneRow ? styles.row : styles.wrappedRows}>
+    <View style={isOneRow ? [styles.row, isWide && styles.wideRow] : styles.wrappedRows}>
       {WEEKDAYS.map(weekday => {
         const name = getWeekdayName(weekday);
-        const label = name.slice(0, 2);
+        const label = name.slice(0, isWide ? 3 : 2);
         return weekday === fixedWeekday ? (
-          <View key={weekday} aria-hidden style={styles.fixedDay}>
+          <View key={weekday} aria-hidden style={[styles.fixedDay, isWide && styles.wideDay]}>
             <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {label}
             </Text>
@@ -45,7 +45,7 @@ export function WeekdayChips({ selectedWeekdays, onChange, fixedWeekday }: Weekd
             isSelected={selectedWeekdays.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
             maxFontScale={MAX_COMPACT_FONT_SCALE}
-            style={styles.chip}
+            style={[styles.chip, isWide && styles.wideDay]}
           />
         );
       })}
@@ -55,8 +55,10 @@ export function WeekdayChips({ selectedWeekdays, onChange, fixedWeekday }: Weekd
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
+  wideRow: { gap: SPACING.control },
   wrappedRows: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.control },
   chip: { paddingHorizontal: SPACING.small },
+  wideDay: { flex: 1 },
   fixedDay: {
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,

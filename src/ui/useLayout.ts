@@ -5,6 +5,7 @@ import { MAX_FONT_SCALE } from './typography';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
 const MIN_REGULAR_CONTENT_WIDTH = 320;
+const MIN_WIDE_CONTENT_WIDTH = 520;
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface Layout {
@@ -18,6 +19,8 @@ interface Layout {
   isLargeText: boolean;
   /** True on the narrowest phones, where rows and titles need a compact form. */
   isNarrow: boolean;
+  /** True on tablets. */
+  isWide: boolean;
   /** True where a decorative picture would push the controls out of view. */
   isShort: boolean;
 }
@@ -26,12 +29,14 @@ export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const contentWidth = Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SPACING.margin;
+  const isWide = contentWidth >= MIN_WIDE_CONTENT_WIDTH;
   return {
     contentWidth,
-    bottomPadding: Math.max(insets.bottom, SPACING.padding),
+    bottomPadding: Math.max(insets.bottom, isWide ? SPACING.section : SPACING.padding),
     fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isLargeText: fontScale > LARGE_TEXT_FONT_SCALE,
     isNarrow: contentWidth < MIN_REGULAR_CONTENT_WIDTH,
+    isWide,
     isShort: height < MIN_REGULAR_WINDOW_HEIGHT,
   };
 }

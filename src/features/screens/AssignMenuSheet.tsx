@@ -15,6 +15,7 @@ import { useScreenStatus } from '../status/useScreenStatuses';
 import { MenuOption } from './MenuOption';
 
 const COLUMN_COUNT = 2;
+const WIDE_COLUMN_COUNT = 3;
 const COLUMN_GAP = 14;
 const INITIAL_ROW_COUNT = 4;
 /** In viewports. Every mounted option renders a thumbnail. */
@@ -32,7 +33,9 @@ export function AssignMenuSheet({ screenId, onPublish, onClose }: AssignMenuShee
   const { sheetRef, closeSheet } = useSheet();
   const screen = useScreenStatus(screenId);
   const isPublishable = useNetworkStatus().isAvailable && screen?.isCompatible;
-  const optionWidth = Math.floor((useLayout().contentWidth - COLUMN_GAP) / COLUMN_COUNT);
+  const { contentWidth, isWide } = useLayout();
+  const columnCount = isWide ? WIDE_COLUMN_COUNT : COLUMN_COUNT;
+  const optionWidth = Math.floor((contentWidth - (columnCount - 1) * COLUMN_GAP) / columnCount);
   const menus = useLibraryQuery(queries =>
     sortByLastEdit(queries.listMenus()).map(({ id, name }) => ({ id, name })),
   );
@@ -73,8 +76,10 @@ export function AssignMenuSheet({ screenId, onPublish, onClose }: AssignMenuShee
       onClose={onClose}
     >
       <FlatList
+        // A mounted list cannot change its number of columns.
+        key={columnCount}
         data={[...menus, null].map(menu => ({ key: menu?.id ?? 'none', menu }))}
-        numColumns={COLUMN_COUNT}
+        numColumns={columnCount}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}
         columnWrapperStyle={styles.row}
@@ -98,5 +103,5 @@ const styles = StyleSheet.create({
   // The list takes over the sheet's padding, so that it does not clip the selection ring.
   sheetContent: { paddingHorizontal: 0, paddingTop: 0 },
   grid: { paddingHorizontal: SPACING.margin, paddingTop: SPACING.padding },
-  row: { justifyContent: 'space-between', paddingBottom: SPACING.padding },
+  row: { gap: COLUMN_GAP, paddingBottom: SPACING.padding },
 });

@@ -30,6 +30,9 @@ const useStyles = createThemedStyles(colors => ({
     height: FOOT.height,
     borderBottomLeftRadius: FOOT.radius,
     borderBottomRightRadius: FOOT.radius,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.boardOutline,
     backgroundColor: colors.tvBezel,
   },
 }));
