@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.control,
     paddingHorizontal: SPACING.margin - OUTLINE_WIDTH,
-    paddingVertical: SPACING.tiny,
+    paddingVertical: SPACING.small,
     borderRadius: RADIUS.round,
     borderWidth: OUTLINE_WIDTH,
   },

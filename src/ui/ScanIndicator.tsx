@@ -23,8 +23,8 @@ export function ScanIndicator({ size = DEFAULT_SIZE }: { size?: number }): React
     <View aria-hidden style={{ width: size, height: size }}>
       <Animated.View style={[styles.rings, !isMotionReduced && PULSE]}>
         <View style={[styles.circle, { inset: 0, opacity: OUTER_OPACITY }]} />
-        <View style={[styles.circle, { inset: size / 6, opacity: MIDDLE_OPACITY }]} />
       </Animated.View>
+      <View style={[styles.circle, { inset: size / 6, opacity: MIDDLE_OPACITY }]} />
       <View style={[styles.circle, { inset: size / 3 }]} />
     </View>
   );

@@ -30,7 +30,7 @@ interface StarterGridProps {
 
 export function StarterGrid({ selectedId, onSelect }: StarterGridProps): ReactElement {
   const triggerHaptic = useHaptics();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isShort } = useLayout();
   return (
     <>
       <View role="radiogroup" aria-label="Starter menus" style={styles.grid}>
@@ -44,7 +44,7 @@ export function StarterGrid({ selectedId, onSelect }: StarterGridProps): ReactEl
               triggerHaptic('selection');
               onSelect(starterId);
             }}
-            style={isLargeText ? styles.halfTile : styles.thirdTile}
+            style={isLargeText ? styles.halfTile : [styles.thirdTile, !isShort && styles.tallTile]}
           />
         ))}
       </View>
@@ -58,5 +58,6 @@ export function StarterGrid({ selectedId, onSelect }: StarterGridProps): ReactEl
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.control },
   thirdTile: { minWidth: '30%' },
+  tallTile: { paddingVertical: SPACING.large },
   halfTile: { minWidth: '45%' },
 });

@@ -48,7 +48,7 @@ export function AssignedMenuRow({ screen, onPress }: AssignedMenuRowProps): Reac
       {!hasNarrowRows && <MenuThumbnail menuId={assignedMenu.id} width={thumbnailWidth} />}
       <View style={styles.text}>
         <View style={styles.nameRow}>
-          <Text variant="title3" numberOfLines={hasNarrowRows ? 2 : 1} style={styles.name}>
+          <Text variant="title3" numberOfLines={2} style={styles.name}>
             {assignedMenu.name}
           </Text>
           <Text variant="label" color="textSecondary">

@@ -8,6 +8,7 @@ import { BottomSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';
 import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
+import { SPACING } from '../../../ui/tokens';
 import { useSheet } from '../../../ui/useSheet';
 import { formatCount } from '../../../ui/wording';
 import { ITEM_LIMIT_MESSAGE } from '../../limitWording';
@@ -76,4 +77,4 @@ export const MoveItemButton = memo(function MoveItemButton({
   );
 });
 
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', marginTop: SPACING.group } });
