@@ -54,6 +54,16 @@ describe('adding', () => {
     expect(screen.getByText('This page has no room for the last 2 items.')).toBeOnTheScreen();
   });
 
+  test('the review of a long menu shows its later pages on request', async () => {
+    await openSheet([createPage('')]);
+    await reviewMenuText(`${'Pie 9\n'.repeat(60)}SIDES\nChips 3`);
+    expect(screen.queryByText('Chips')).not.toBeOnTheScreen();
+
+    await pressButton('Show 1 more page');
+
+    expect(screen.getByText('Chips')).toBeOnTheScreen();
+  });
+
   test('items past the 30th go on a new page', async () => {
     const { listPageSizes } = await openSheet([createPage('Mains', 29)]);
 

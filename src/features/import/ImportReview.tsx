@@ -6,6 +6,7 @@ import { IconCircle } from '../../ui/IconCircle';
 import { Message } from '../../ui/Message';
 import { formatCount } from '../../ui/wording';
 import { ColumnList } from './ColumnList';
+import { countInitialPages } from './countInitialPages';
 import { groupExtraPages } from './extraMenus';
 import { ExtraPagesChoice } from './ExtraPagesChoice';
 import { ReviewPage, type LabeledPage } from './ReviewPage';
@@ -35,8 +36,9 @@ function labelExtraPages(extraPages: ImportedPage[]): LabeledPage[] {
 /** Shows what an import would add, after everything that it would leave out. */
 export function ImportReview({ flow, pages, extraPages, children }: ImportReviewProps): ReactElement {
   const { skippedLines, columns } = flow.result;
-  const [visiblePageCount, setVisiblePageCount] = useState(PAGE_COUNT_STEP);
+  const [addedPageCount, setAddedPageCount] = useState(0);
   const allPages = flow.shouldKeepExtraPages ? [...pages, ...labelExtraPages(extraPages)] : pages;
+  const visiblePageCount = countInitialPages(allPages) + addedPageCount;
   const nextPageCount = Math.min(allPages.length - visiblePageCount, PAGE_COUNT_STEP);
   const skipGroups = (Object.keys(SKIP_MESSAGES) as SkipReason[])
     .map(reason => ({ reason, lines: skippedLines.filter(line => line.reason === reason) }))
@@ -67,7 +69,7 @@ export function ImportReview({ flow, pages, extraPages, children }: ImportReview
           size="small"
           variant="secondary"
           label={`Show ${formatCount(nextPageCount, 'more page')}`}
-          onPress={() => setVisiblePageCount(visiblePageCount + nextPageCount)}
+          onPress={() => setAddedPageCount(addedPageCount + nextPageCount)}
         />
       )}
       {flow.itemCount === 0 && !columns && (
