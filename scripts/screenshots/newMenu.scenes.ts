@@ -17,6 +17,14 @@ Sticky toffee pudding 7.50
 Apple crumble small 5 large 7
 Lemon tart 7`;
 
+const DOUBTFUL_PRICES = `Pork pie £450
+Scone was £3 now £2.50
+Toast 1.5O
+Tea 2.20
+
+COFFEE S M L
+Mocha 3.70 4.20`;
+
 const TILL_EXPORT = `Token,Item Name,Variation Name,SKU,Description,Categories,Price,Default Unit Cost,Archived
 T1,Flat white,Small,101,Double shot,Coffee,3.40,0.62,N
 T2,Flat white,Large,102,Double shot,Coffee,3.90,0.80,N
@@ -67,6 +75,9 @@ scene('pasted text', async ({ page, phone, capture }) => {
   await capture('review');
   await clickButton(page, /^Fix line 4/);
   await capture('fix');
+  await enterText(page, 'Menu text', DOUBTFUL_PRICES);
+  await clickButton(page, /^Review/);
+  await capture('review-prices');
 });
 
 scene('files', async ({ page, phone, capture }) => {

@@ -8,6 +8,13 @@ const COMMON_ABBREVIATIONS = [
   ...'円 元 圓 원 đ vnđ บาท रु रू ريال درهم جنيه رس دإ دك جم'.split(' '),
 ];
 
+/** Words that count as a currency only after an amount. Before one they can end a name: "Moscow Buck 9". */
+const CURRENCY_WORDS =
+  'euros?|quid|bucks|dollars|rupees|kroner|kronor|francs|franken|pesos|reais|pavos|balles';
+
+/** A regular expression alternation of the words for a hundredth of a currency. */
+export const CENT_WORD_PATTERN = 'cents?|pence|centimes|c[eé]ntimos|¢';
+
 const CURRENCY_SYMBOL = /^(?:[a-z]{0,3}\p{Sc}|\p{Sc}[a-z]{2,3})$/u;
 
 function toCurrencyKey(text: string): string {
@@ -22,6 +29,12 @@ export function listCurrencyAbbreviations(priceFormat: PriceFormat): string[] {
   const sample = getPriceConventions(priceFormat).currencyFormatter.format(1);
   const ownMark = sample.replace(/\p{Nd}(?:.*\p{Nd})?/u, '');
   return [...COMMON_ABBREVIATIONS, toCurrencyKey(priceFormat.currency), toCurrencyKey(ownMark)];
+}
+
+/** Returns a regular expression alternation of the words that can follow an amount, as in "3 quid". */
+export function getCurrencyWordPattern({ currency }: PriceFormat): string {
+  // With another currency, "2 pounds" is a weight.
+  return currency === 'GBP' ? `${CURRENCY_WORDS}|pounds?` : CURRENCY_WORDS;
 }
 
 /** Returns whether `text` is a currency symbol, code or abbreviation, such as "€", "A$", "CHF" or "kr.". */

@@ -1,4 +1,4 @@
-import { isCurrencyMark } from './currencyMarks';
+import { CENT_WORD_PATTERN, getCurrencyWordPattern, isCurrencyMark } from './currencyMarks';
 import { MAX_PRICE_CENTS } from './menuItem';
 import { getPriceConventions, type PriceConventions, type PriceFormat } from './priceFormat';
 
@@ -14,6 +14,9 @@ const MAX_PRICE_TEXT_LENGTH = 40;
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xed0, 0xf20, 0x1040, 0x17e0];
 
 const PRICE_PARTS = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,:/][-–—=]{1,2}|[.,])?(\D*)$/u;
+const CENT_AMOUNT = new RegExp(`^(\\d\\d?) ?(?:p|c|ct|${CENT_WORD_PATTERN})$`, 'i');
+/** The raised digits of "14⁹⁰" are cents or footnotes. Normalization would make the amount 1490. */
+const RAISED_DIGIT = /\d[.,]?[⁰¹²³⁴-⁹]/;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}$/;
 
 function convertDigit(digit: string): string {
@@ -34,11 +37,16 @@ export function normalizePriceText(text: string): string {
     .trim();
 }
 
-/** Rewrites "3€50", "80p" and "45k" as plain amounts. */
-function expandShorthand(text: string): string {
+/** Rewrites "3€50", "3 quid", "3 euros 50", "80p" and "45k" as plain amounts. */
+function expandShorthand(text: string, priceFormat: PriceFormat): string {
+  if (/^\D?[\d.,]+$/.test(text)) return text;
+  const currencyWord = `(?:${getCurrencyWordPattern(priceFormat)})`;
   return text
-    .replace(/^(\d+) ?€ ?(\d\d)$/, '$1.$2')
-    .replace(/^(\d\d?) ?(?:p|c|ct|¢)$/, (_, cents: string) => `0.${cents.padStart(2, '0')}`)
+    .replace(new RegExp(`^(\\d+) ?(?:€|${currencyWord}) ?(\\d\\d)$`, 'i'), '$1.$2')
+    .replace(/^(\d+)€(\d)$/, '$1.$2')
+    .replace(new RegExp(`(?<=\\d) ?${currencyWord}$`, 'i'), '')
+    .replace(/^(£\d+\.\d\d)p$/, '$1')
+    .replace(CENT_AMOUNT, (_, cents: string) => `0.${cents.padStart(2, '0')}`)
     .replace(
       /(?<![\d.,])(\d+)(?:[.,](\d))?[kK]$/,
       (_, thousands: string, hundreds = '0') => `${thousands}${hundreds}00`,
@@ -76,8 +84,10 @@ export function parsePrice(text: string, priceFormat: PriceFormat): PriceResult 
   const normalizedText = normalizePriceText(text);
   if (normalizedText === '') return { isValid: true, priceCents: null };
   if (normalizedText.length > MAX_PRICE_TEXT_LENGTH) return { isValid: false, error: 'malformed' };
+  if (RAISED_DIGIT.test(text)) return { isValid: false, error: 'ambiguous' };
 
-  const [, prefix = '', amount, suffix = ''] = PRICE_PARTS.exec(expandShorthand(normalizedText)) ?? [];
+  const [, prefix = '', amount, suffix = ''] =
+    PRICE_PARTS.exec(expandShorthand(normalizedText, priceFormat)) ?? [];
   const hasOnlyCurrencyMarks = [prefix, suffix].every(
     affix => affix.trim() === '' || isCurrencyMark(affix, priceFormat),
   );

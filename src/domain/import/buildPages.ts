@@ -1,6 +1,7 @@
 import { MAX_PAGE_TITLE_LENGTH } from '../page';
 import { isWithinLength } from '../text';
 import { buildItems, type ReportSkip } from './buildItems';
+import { findUnusualPrices } from './findUnusualPrices';
 import type { ImportResult, SkippedLine } from './importResult';
 import type { ParsedMenu } from './parsedMenu';
 import { splitPage } from './splitPage';
@@ -10,14 +11,15 @@ function sortDistinctLines(skippedLines: SkippedLine[]): SkippedLine[] {
   return [...linesByKey.values()].sort((first, second) => first.lineNumber - second.lineNumber);
 }
 
-/** Applies the item and page limits to a parsed menu. */
-export function buildPages(menu: ParsedMenu, shouldKeepEmptyPages: boolean): Omit<ImportResult, 'columns'> {
+/** Applies the item and page limits to a parsed menu. The app's own export keeps its empty pages. */
+export function buildPages(menu: ParsedMenu, isAppExport: boolean): Omit<ImportResult, 'columns'> {
   const skippedLines = [...menu.skippedLines];
   const reportSkip: ReportSkip = (source, reason) => skippedLines.push({ ...source, reason });
+  if (!isAppExport) findUnusualPrices(menu.sections).forEach(source => reportSkip(source, 'unusualPrice'));
 
   const pages = menu.sections.flatMap(section => {
     const items = buildItems(section.items, reportSkip);
-    if (items.length === 0 && !shouldKeepEmptyPages) {
+    if (items.length === 0 && !isAppExport) {
       if (section.items.length === 0) reportSkip(section.source, 'emptyHeading');
       return [];
     }

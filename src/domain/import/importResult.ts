@@ -30,7 +30,12 @@ export type SkipReason =
   | 'descriptionTooLong'
   | 'titleTooLong'
   | 'unknownTag'
-  // The line is imported as a description, but it could be an item without a price.
+  // The line is imported, but its price or size could be wrong.
+  | 'unusualPrice'
+  | 'extraAmount'
+  | 'unknownSize'
+  // The line is imported as a heading or a description, but it could be an item.
+  | 'mistypedPrice'
   | 'ambiguousDescription';
 
 export interface SkippedLine extends SourceLine {

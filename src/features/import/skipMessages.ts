@@ -30,6 +30,26 @@ export const SKIP_MESSAGES: Record<SkipReason, SkipMessage> = {
     'lines weren’t understood',
     'Anything you don’t fix is left out.',
   ),
+  unusualPrice: createProblem(
+    'price looks unusual',
+    'prices look unusual',
+    'It’s zero or far above the rest. Unless you fix it, it’s added as it is.',
+  ),
+  extraAmount: createProblem(
+    'line has more than one amount',
+    'lines have more than one amount',
+    'Check its price below, or remove the amounts that don’t apply.',
+  ),
+  mistypedPrice: createProblem(
+    'line may have a mistyped price',
+    'lines may have mistyped prices',
+    'If it’s an item, write its price like 2.50.',
+  ),
+  unknownSize: createProblem(
+    'line doesn’t match the size columns',
+    'lines don’t match the size columns',
+    'Write each size before its price, or the sizes have no names.',
+  ),
   ambiguousDescription: createProblem(
     'line was read as a description',
     'lines were read as descriptions',
@@ -48,7 +68,7 @@ export const SKIP_MESSAGES: Record<SkipReason, SkipMessage> = {
   ambiguousPrice: createProblem(
     'price could mean two amounts',
     'prices could mean two amounts',
-    'Write it like 1250 or 1.25, or the item has no price.',
+    'Write it like 12.50 or 1250, or the item has no price.',
   ),
   invalidPrice: createProblem(
     'price wasn’t understood',

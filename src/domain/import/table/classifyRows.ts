@@ -10,7 +10,7 @@ import { hasLetter, listWordKeys, toWordKey } from '../vocabulary/wordKey';
 import type { ColumnRole } from './importColumn';
 import { getPriceLabel } from './parseHeader';
 import { readRowFields, type RowFields } from './readRowFields';
-import { listPriceSlots, readRowPrices } from './readRowPrices';
+import { listPriceSlots, readRowPrices, removeUnusedPrices } from './readRowPrices';
 import { countValues, findHandleIndex, type Table, type TableRow } from './table';
 
 export type ItemRow = TableRow & { kind: 'item'; fields: RowFields; prices: ParsedPrice[] };
@@ -88,6 +88,7 @@ export function classifyRows(fullTable: Table, priceFormat: PriceFormat): Classi
     const source = fields.name === '' ? row.source : { ...row.source, itemName: fields.name };
     const prices = readRowPrices({ ...row, source }, slots, priceFormat);
     const itemRow: ItemRow = { ...row, kind: 'item', source, fields, prices };
-    return table.isAppExport ? reclassifyExportedRow(itemRow) : reclassifyRow(itemRow, table, handleIndex);
+    if (table.isAppExport) return reclassifyExportedRow(itemRow);
+    return reclassifyRow({ ...itemRow, prices: removeUnusedPrices(prices) }, table, handleIndex);
   });
 }

@@ -7,7 +7,7 @@ import { isMarkdownTableRule, MAX_LINE_LENGTH } from '../text/readTextLines';
 import { detectColumns } from './detectColumns';
 import { isPriceCell } from './parsePriceCell';
 import { readRows } from './readRows';
-import { hasPriceCell, isKnownHeader, splitTableRows } from './splitTableRows';
+import { hasPriceCell, isKnownHeader, MAX_TITLE_ROW_COUNT, splitTableRows } from './splitTableRows';
 import { countValues, listColumnValues, type Table, type TableRow } from './table';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -15,6 +15,9 @@ const SAMPLE_LINE_COUNT = 200;
 const MIN_PRICED_ROW_SHARE = 0.6;
 /** An unquoted "4,50" or "1,250" that does not start a cell of its own. */
 const NUMBER_WITH_COMMA = /(?<![\d,"]|\d\.)\d+,\d/;
+/** The separators of "Coffee 2, 50", "Coffee 2;50" and "Tea 2.50, 3.00" are punctuation in a typed price. */
+const PUNCTUATED_PRICE =
+  /^[^,;]*[^\d\s,;] [$£€]?\d\d?(?:(?:, |;)\d\d(?: ?€)?$|\.\d\d(?: [a-z]+)?[,;] [$£€]?\d)/;
 
 function createTable(allRows: TableRow[], priceFormat: PriceFormat): Table {
   const { titleRows, headerRow, rows } = splitTableRows(allRows, priceFormat);
@@ -78,12 +81,19 @@ function isDelimiter(delimiter: string, lines: SourceLine[], priceFormat: PriceF
   if (delimitedLines.length === 0) return false;
   if (delimiter === '|' && isMarkdownDocument(lines)) return false;
 
-  const table = createTable(readRows(lines, delimiter), priceFormat);
+  const rows = readRows(lines, delimiter);
+  // Most rows below a table's title have several cells. Checking this first saves profiling the columns of prose.
+  const delimitedRowCount = rows.filter(row => row.cells.length > 1).length;
+  if (delimitedRowCount * 2 < rows.length - MAX_TITLE_ROW_COUNT - 1) return false;
+
+  const table = createTable(rows, priceFormat);
   if (hasItemsAboveTable(table, priceFormat)) return false;
-  const hasCommasInNumbers =
-    delimiter === ',' && isMajority(delimitedLines, line => NUMBER_WITH_COMMA.test(line.text));
+  const isInsidePrices = isMajority(
+    delimitedLines,
+    ({ text }) => PUNCTUATED_PRICE.test(text) || (delimiter === ',' && NUMBER_WITH_COMMA.test(text)),
+  );
   const hasKnownHeader = table.headerRow !== null && isKnownHeader(table.headerRow, priceFormat);
-  return (hasKnownHeader || !hasCommasInNumbers) && isConsistentTable(table, priceFormat);
+  return (hasKnownHeader || !isInsidePrices) && isConsistentTable(table, priceFormat);
 }
 
 /** Returns the table that `lines` hold, or null if they are free text. The first lines decide. */

@@ -24,7 +24,7 @@ export const HEADER_KEYS = {
     'kategorie, kategorien, warengruppe, gruppe, rubrik, catégorie, catégories, rubrique, famille',
     'categoría, categorías, sección, familia, grupo, categorie, sezione, reparto, secção, seção, groep',
     'kategori, kategoria, kategória, κατηγορία, категория, раздел, категорія, カテゴリ, カテゴリー, 分类, 카테고리',
-    'type, product type, typ, tipo, product category, group, group name, department, collection, heading, page, menu',
+    'type, product type, typ, tipo, product category, group, group name, department, dept, collection, heading, page, menu',
   ),
   size: listWordKeys(
     'variation name, variation, variant, variant name, size, size name, portion, serving, option, option value',
@@ -74,6 +74,6 @@ export const NON_PRICE_WORDS = new Set(
     'kostprijs, inköpspris, innkjøpspris, koszt, zakupu, себестоимость, закупки, 原価',
     'sku, plu, id, ref, code, barcode, ean, gtin, upc, no, nr, number, nummer, artikelnummer, código, codice',
     'weight, grams, g, kg, gewicht, poids, peso, waga, vikt, вес, qty, quantity, stock, menge, bestand, cantidad',
-    'calories, kcal, kj, abv, rate, position, order, year, vintage, date, points, rating',
+    'calories, kcal, kj, abv, rate, position, order, year, vintage, date, points, rating, revenue, turnover, umsatz',
   ),
 );

@@ -20,6 +20,8 @@ export interface HeaderMeaning {
 }
 
 const MAX_HEADER_LENGTH = 80;
+/** In English, "gross" is the price with tax and not the German size. */
+const GROSS_PRICE = /gross\W*price|price\W*gross/i;
 const PRICE_RANKS = { plain: 0, qualified: 1, secondary: 2 };
 
 const MEANINGS_BY_KEY = new Map(
@@ -46,7 +48,7 @@ export function getPriceLabel(header: string, priceFormat: PriceFormat): string 
   const words = splitWords(header).filter(word => !isPriceWord(word));
   const label = words.join(' ');
   const isQualifierOnly = words.every(word => PRICE_QUALIFIERS.has(toWordKey(word)) || /^\d$/.test(word));
-  return isQualifierOnly && !isSizeLabel(label) ? '' : label;
+  return isQualifierOnly && (!isSizeLabel(label) || GROSS_PRICE.test(header)) ? '' : label;
 }
 
 /** "Body (HTML)" and "Option1 Value" match without their note or number. */
@@ -58,7 +60,9 @@ function parsePriceHeader(header: string, priceFormat: PriceFormat): HeaderMeani
   const words = toWordKey(splitWords(header).join(' ')).split(' ');
   const label = getPriceLabel(header, priceFormat);
   if (isSizeLabel(label)) return { kind: 'sizePrice', rank: 0 };
-  if (words.some(word => NON_PRICE_WORDS.has(word))) return { kind: 'nonPrice', rank: 0 };
+  // "Gross sales" is a total, unlike "Sales price".
+  if (words.some(word => NON_PRICE_WORDS.has(word)) || (words.at(-1) === 'sales' && !words.includes('price')))
+    return { kind: 'nonPrice', rank: 0 };
   if (!words.some(word => PRICE_WORDS.has(word)) && !isCurrencyMark(header, priceFormat))
     return { kind: 'unknown', rank: 0 };
   if (label === '') return { kind: /\d$/.test(header) ? 'sizePrice' : 'price', rank: PRICE_RANKS.plain };

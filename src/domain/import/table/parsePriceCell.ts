@@ -1,18 +1,20 @@
 import { parsePrice } from '../../parsePrice';
 import type { PriceFormat } from '../../priceFormat';
+import { normalizeSpreadsheetNumbers } from '../normalizeSpreadsheetNumbers';
 import { findPrices } from '../text/findPrices';
 import { splitPricedLine, type LineEntry } from '../text/splitPricedLine';
 
 /** What exports write for an item without a fixed price. */
 const NO_PRICE = /^(?:|variable|open price|n\/?a|null|none|[-–—])$/i;
-/** Zeros past the second decimal, as databases write them: "4.5000". */
-const PADDED_DECIMALS = /(?<=\d[.,]\d\d)0{2,}$/;
+/** "2 50" is one price or two. */
+const SPLIT_PRICE = /^[$£€]?\d\d? \d\d(?: ?€)?$/;
 const MAX_PRICE_LIST_LENGTH = 120;
 
 /** Reads a cell that holds no price, one price, or a list such as "Small 3.00 / Large 3.50". */
 export function parsePriceCell(cell: string, priceFormat: PriceFormat): LineEntry['prices'] {
   if (NO_PRICE.test(cell)) return [];
-  const result = parsePrice(cell.replace(PADDED_DECIMALS, ''), priceFormat);
+  if (SPLIT_PRICE.test(cell)) return [{ label: '', result: { isValid: false, error: 'ambiguous' } }];
+  const result = parsePrice(normalizeSpreadsheetNumbers(cell), priceFormat);
   if (result.isValid || cell.length > MAX_PRICE_LIST_LENGTH) return [{ label: '', result }];
 
   const prices = findPrices(cell, priceFormat);

@@ -159,3 +159,21 @@ test('a role override replaces the detected role', () => {
 
   expect(summarizePages(result)).toEqual(['Pie | 310']);
 });
+
+test.each([
+  ['"price_cents" holds cents', ['name,price_cents', 'Tea,250'], 'Tea | 250'],
+  ['"Price (p)" holds pence', ['Item,Price (p)', 'Egg,5'], 'Egg | 5'],
+  ['a gross price is not a size', ['Item,Net price,Gross price', 'Tea,2.00,2.40'], 'Tea | 240'],
+  ['a sales total is not a price', ['Item,Qty sold,Gross sales', 'Tea,120,240.00'], 'Tea | null'],
+  ['an unused price column of 0.00 is not a size', ['Name,Price 1,Price 2', 'Tea,2.00,0.00'], 'Tea | 200'],
+  ['"2 50" is not two sizes', ['Name,Price', 'Tea,2 50'], 'Tea | null'],
+  ['"Regular." is the default variation', ['Name,Variation,Price', 'Tea,Regular.,2.00'], 'Tea | 200'],
+])('%s', (_name, lines, expectedItem) => {
+  expect(summarizePages(importLines(lines))).toEqual([expectedItem]);
+});
+
+test('a till with "Description" and "Dept" columns gives names and pages', () => {
+  const result = importLines(['PLU,Description,Dept,Price', '0001,Latte,Hot drinks,3.20']);
+
+  expect(summarizePages(result)).toEqual(['# Hot drinks', 'Latte | 320']);
+});

@@ -3,14 +3,14 @@ import type { ReportSkip } from '../buildItems';
 import type { SkippedLine, SourceLine } from '../importResult';
 import type { ParsedItem, ParsedMenu, ParsedSection } from '../parsedMenu';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
-import { toWordKey } from '../vocabulary/wordKey';
+import { listWordKeys, toWordKey } from '../vocabulary/wordKey';
 import { classifyRows } from './classifyRows';
 import { groupProducts, type Product } from './groupProducts';
 import { parseHeader } from './parseHeader';
 import { findHandleIndex, listColumnValues, type Table } from './table';
 
 /** What Square and Shopify call the only variation of an item. */
-const DEFAULT_VARIATION = /^(?:regular|default title|default|standard|normal)$/i;
+const DEFAULT_VARIATION_KEYS = listWordKeys('regular, default title, default, standard, normal');
 /** Excel's delimiter hint. */
 const SEPARATOR_HINT = /^sep=/i;
 
@@ -24,7 +24,7 @@ function hasMergedSectionCells(table: Table): boolean {
 
 function createItem({ fields, prices, source }: Product, isAppExport: boolean): ParsedItem {
   const hasDefaultVariation =
-    !isAppExport && prices.length === 1 && DEFAULT_VARIATION.test(prices[0]?.label ?? '');
+    !isAppExport && prices.length === 1 && DEFAULT_VARIATION_KEYS.includes(toWordKey(prices[0]?.label ?? ''));
   const { name, description, tags, soldOut } = fields;
   const itemPrices = hasDefaultVariation ? prices.map(price => ({ ...price, label: '' })) : prices;
   return { name, description, prices: itemPrices, tags, soldOut, source };

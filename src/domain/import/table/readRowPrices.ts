@@ -1,3 +1,4 @@
+import { CENT_WORD_PATTERN } from '../../currencyMarks';
 import type { PriceFormat } from '../../priceFormat';
 import type { ParsedPrice } from '../parsedMenu';
 import type { ImportColumn } from './importColumn';
@@ -10,7 +11,11 @@ interface PriceSlot {
   labelIndexes: number[];
   /** The label that the column's header gives. */
   headerLabel: string;
+  /** Whether the header says that whole numbers are hundredths, as "price_cents" does. */
+  isInCents: boolean;
 }
+
+const CENT_HEADER = new RegExp(`(?:^|[\\s_(]|price)(?:${CENT_WORD_PATTERN}|p(?=\\)))\\)?$`, 'i');
 
 /** With one price column, every size column labels it. With several, each takes the one to its left. */
 export function listPriceSlots(
@@ -19,15 +24,23 @@ export function listPriceSlots(
 ): PriceSlot[] {
   const priceColumns = columns.filter(column => column.role === 'price');
   const sizeIndexes = columns.filter(column => column.role === 'size').map(column => column.index);
-  return priceColumns.map(column =>
-    priceColumns.length === 1
-      ? { priceIndex: column.index, labelIndexes: sizeIndexes, headerLabel: '' }
-      : {
-          priceIndex: column.index,
-          labelIndexes: sizeIndexes.filter(index => index === column.index - 1),
-          headerLabel: getHeaderLabel(column),
-        },
-  );
+  const isSingleColumn = priceColumns.length === 1;
+  return priceColumns.map(column => ({
+    priceIndex: column.index,
+    labelIndexes: isSingleColumn ? sizeIndexes : sizeIndexes.filter(index => index === column.index - 1),
+    headerLabel: isSingleColumn ? '' : getHeaderLabel(column),
+    isInCents: CENT_HEADER.test(column.header),
+  }));
+}
+
+function convertCentsCell(cell: string): string {
+  return /^\d+$/.test(cell) ? cell.padStart(3, '0').replace(/\d\d$/, '.$&') : cell;
+}
+
+/** A till writes 0.00 in the price columns that an item does not use. */
+export function removeUnusedPrices(prices: ParsedPrice[]): ParsedPrice[] {
+  const usedPrices = prices.filter(({ result }) => !result.isValid || result.priceCents !== 0);
+  return usedPrices.length > 0 ? usedPrices : prices.slice(0, 1);
 }
 
 export function readRowPrices(
@@ -35,12 +48,13 @@ export function readRowPrices(
   slots: PriceSlot[],
   priceFormat: PriceFormat,
 ): ParsedPrice[] {
-  return slots.flatMap(({ priceIndex, labelIndexes, headerLabel }) => {
+  return slots.flatMap(({ priceIndex, labelIndexes, headerLabel, isInCents }) => {
     const cellLabel = labelIndexes
       .map(index => cells[index] ?? '')
       .filter(cell => cell !== '')
       .join(' ');
-    const prices = parsePriceCell(cells[priceIndex] ?? '', priceFormat);
+    const priceCell = cells[priceIndex] ?? '';
+    const prices = parsePriceCell(isInCents ? convertCentsCell(priceCell) : priceCell, priceFormat);
     if (prices.length === 0 && cellLabel !== '')
       return [{ label: cellLabel, result: { isValid: true, priceCents: null }, source }];
     return prices.map(({ label, result }) => ({ label: label || cellLabel || headerLabel, result, source }));

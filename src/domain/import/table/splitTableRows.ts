@@ -4,7 +4,7 @@ import { parseHeader } from './parseHeader';
 import { isPriceCell } from './parsePriceCell';
 import { countValues, type Table, type TableRow } from './table';
 
-const MAX_TITLE_ROW_COUNT = 20;
+export const MAX_TITLE_ROW_COUNT = 20;
 const MAX_PRICED_TITLE_ROW_COUNT = 2;
 const PRICE_PLACEHOLDER = /^(?:[-?#].*|mp|poa|sq|tb[acd]|n\/?a|nan|free|varies|variable|market.*|ask.*)$/i;
 

@@ -1,7 +1,7 @@
 import { getMedian, getShare } from '../statistics';
 import { startsInLowerCase } from '../vocabulary/letterCase';
 import { getAmountCents } from './findAmounts';
-import { listLinePrices, type TextLine } from './textLine';
+import { isStandalonePrice, listLinePrices, type TextLine } from './textLine';
 
 const OUTLIER_RATIO = 10;
 const SIZE_HEADER_LOOKAHEAD = 6;
@@ -25,11 +25,6 @@ function isOutlier(line: TextLine, medianCents: number): boolean {
 /** "Chicken 65", which is a name if its price is on a line of its own. */
 function hasTrailingInteger(line: TextLine): boolean {
   return line.kind === 'item' && listLinePrices(line).length === 1 && FINAL_INTEGER.test(line.text);
-}
-
-function isStandalonePrice(line: TextLine | undefined): boolean {
-  const prices = line?.kind === 'prices' ? listLinePrices(line) : [];
-  return prices.length === 1 && prices[0]?.label === '';
 }
 
 /** "add bacon 2", below "Burger 12". In a text in lower case, only "+" marks an extra. */

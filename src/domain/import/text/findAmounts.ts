@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { listCurrencyAbbreviations } from '../../currencyMarks';
+import { CENT_WORD_PATTERN, getCurrencyWordPattern, listCurrencyAbbreviations } from '../../currencyMarks';
 import { parsePrice, type PriceResult } from '../../parsePrice';
 import { getPriceConventions, type PriceFormat } from '../../priceFormat';
 import { maskNonPrices } from './maskNonPrices';
@@ -27,14 +27,17 @@ function createMarkPattern(priceFormat: PriceFormat): string {
     .map(abbreviation => [...abbreviation].join('\\.?'))
     .join('|');
   const dollar = `(?<![${LATIN_LETTER}])(?:a|au|us|nz|c|ca|r|hk|nt|mx)\\$`;
-  return `(?:${dollar}|\\p{Sc}|(?<!\\p{L})(?:${abbreviations})(?!\\p{L})\\.?)`;
+  return `(?:${dollar}|€\\.(?= )|\\p{Sc}|(?<!\\p{L})(?:${abbreviations})(?!\\p{L})\\.?)`;
 }
 
 function createAmountPattern(priceFormat: PriceFormat): RegExp {
   const isGroupedBySpaces = /\s/.test(getPriceConventions(priceFormat).groupingSeparator);
   const mark = createMarkPattern(priceFormat);
   const digits = `(?:${isGroupedBySpaces ? '\\d{1,2}(?: \\d{3})+(?!\\d)|' : ''}\\d+)(?:[.,'’]\\d+)*`;
-  const number = `(?:${digits}|(?<![^ \\t$£])\\.\\d\\d)(?:€\\d\\d|[.,:/][-–—=]{1,2}(?!\\d)|k|p|c)?(?![.,]?\\d)`;
+  const wholeWords = `(?:${getCurrencyWordPattern(priceFormat)})(?: \\d\\d(?=$|\\t| \\())?`;
+  // "3 quid", "3 euros 50" and "75 cents", but not "2 pounds of wings" or "50 cent wings 6".
+  const words = ` ?(?:${wholeWords}|${CENT_WORD_PATTERN})(?! of | [a-z]\\D*[\\d.,]+$)`;
+  const number = `(?:\\d+[.,]?[⁰¹²³⁴-⁹]{2}|${digits}|(?<![^ \\t$£])\\.\\d\\d)(?:${words}|€\\d\\d?|[.,:/][-–—=]{1,2}(?!\\d)|k|p|c)?(?![.,]?\\d)`;
   // In "Combo 2 $12" and "Combo 2 kr 95" the mark belongs to the number after it.
   const suffix = `[ \\t]?${mark}(?!\\d| \\d[\\d.,]*(?![\\d.,]| ?${mark}))`;
   const start = `(?:${mark}[ \\t]?|(?<![${LATIN_LETTER}\\d]|\\d[.,]))`;

@@ -8,8 +8,10 @@ const BARE_PRICE_END =
   /^(?:\.?$| \([^()]*\)$| ?\/ ?[a-z]| (?:each|ea|pp|per|[Vv]egan|[Vv]egetarian|v|vg|gf)\b|(?:,? [A-Z]{1,3})+$)/;
 const FIELD_START = /(?:\t| [-–—/] |: )$/;
 const FIELD_END = /^(?:\t| [-–—/] )/;
-const ADD_ON = /[ \t(](?:add\b|\+ ?(?=[$£€]?\d))/i;
-const MAX_SIZE_PRICE_RATIO = 10;
+/** A second name and its price, beside the first in a page with two columns. */
+const NEXT_COLUMN = /^\t\p{Lu}[^\t\d]* \d+$/u;
+export const ADD_ON = /[ \t(](?:add\b|\+ ?(?=[$£€]?\d))/i;
+export const MAX_SIZE_PRICE_RATIO = 10;
 const MAX_UNSEPARATED_PRICE_RATIO = 1.5;
 
 function isInParentheses(text: string, { start }: Amount): boolean {
@@ -52,9 +54,14 @@ function groupAmounts(text: string, amounts: Amount[]): Amount[][] {
   return groups;
 }
 
-/** Returns whether the amount ends an entry of a list such as "Tea 2, Coffee 3". */
+/** Returns whether the amount ends an entry of a list such as "Tea 2, Coffee 3", or of a page's column. */
 function isListEntry(text: string, amount: Amount): boolean {
-  return amount.start > 0 && /^(?:$|(?:[,;]| [•·]) \D)/.test(text.slice(amount.end));
+  const textAfter = text.slice(amount.end);
+  if (amount.start === 0) return false;
+  return (
+    /^(?:$|(?:[,;]| [•·]) \D)/.test(textAfter) ||
+    (text[amount.start - 1] === ' ' && NEXT_COLUMN.test(textAfter))
+  );
 }
 
 function selectPrices(text: string, amounts: Amount[]): Amount[] {

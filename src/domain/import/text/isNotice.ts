@@ -3,8 +3,12 @@ import { listWordKeys, toWordKey } from '../vocabulary/wordKey';
 const CONTACT =
   /https?:|www\.|\w@\w+\.\w|\b(?:tel|telefon|telephone|phone|fax|call|whatsapp)\b\D{0,12}\d[\d ()/.-]{6}|\+\d[\d ()-]{9}|\(\d{3}\) ?\d{3}|\b0\d{2,4}[ /-]\d{3}/i;
 const SMALL_PRINT =
-  /\b(?:service charge|surcharge|gratuity|all prices|prices (?:include|are)|allergies|alle preise|prix nets|iva incluido|minimum order)\b/i;
+  /\b(?:service charge|surcharge|gratuity|all prices|prices (?:include|are)|allergies|alle preise|prix nets|iva incluido|minimum order|delivery fee|add to (?:cart|basket|bag|order))\b/i;
 const LEGEND = /^\(?(?:V|VG|VE|GF|DF)\)? ?[=:–-]? ?(?:veg|gluten|dairy)[a-z -]*(?:$|[,;|\t(]| [A-Z]{1,2}\b)/i;
+/** "1 = Farbstoff", a legend of allergens or additives. */
+const NUMBERED_LEGEND = /^\d\d? ?= ?\p{L}{2}/u;
+const PAGE_NUMBER = /\b(?:page|seite|página|pagina) \d\d?(?: ?(?:of|von|de|di|sur|\/) ?\d\d?)?$/i;
+const NOTICE_PATTERNS = [CONTACT, SMALL_PRINT, LEGEND, NUMBERED_LEGEND, PAGE_NUMBER];
 const TIME_RANGE =
   /\d{1,2}(?:[:.h]\d\d)? ?(?:am|pm|h)? ?(?:[-–—]|to|till|until|bis|à|a|tot) ?\d{1,2}(?![.,]?\d{3})/i;
 
@@ -28,7 +32,7 @@ function isOpeningHours(text: string): boolean {
   );
 }
 
-/** Returns whether a line gives opening hours, contact details, a legend or small print. */
+/** Returns whether a line gives opening hours, contact details, a legend, a page number or small print. */
 export function isNotice(text: string): boolean {
-  return CONTACT.test(text) || SMALL_PRINT.test(text) || LEGEND.test(text) || isOpeningHours(text);
+  return NOTICE_PATTERNS.some(pattern => pattern.test(text)) || isOpeningHours(text);
 }

@@ -28,7 +28,9 @@ function mergeLines(firstLine: TextLine, otherLines: TextLine[]): TextLine {
 }
 
 function hasSizeLabel(line: TextLine): boolean {
-  return listLinePrices(line)[0]?.label !== '';
+  const label = listLinePrices(line)[0]?.label ?? '';
+  // Alone on a line, "Piccolo" is a coffee and not the Italian size.
+  return label !== '' && label.toLowerCase() !== 'piccolo';
 }
 
 /** Returns the price lines below `lines[index]` that give further sizes of the same item. */

@@ -5,8 +5,8 @@ const INFORMAL_DECIMAL_MARKS = [
   /(?<=[$£€]\d\d?):(?=\d\d$)/,
   // "£2-50", but not a range such as "£15-20".
   /(?<=[$£€]1?\d)-(?=(?:00|50|75|95|99)$)/,
-  // "4'50 €", as written in Spain.
-  /(?<=\d)['’](?=\d\d(?: ?€)?$)/,
+  // "4'50 €", as written in Spain, and the British "4·50".
+  /(?<=\d)['’´·](?=\d\d(?: ?€)?$)/,
 ];
 
 /** Replaces an informal decimal mark in the price at the end of `text` with a period. */

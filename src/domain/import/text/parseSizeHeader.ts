@@ -20,9 +20,11 @@ export function parseSizeHeader(text: string): SizeHeader | null {
     label !== '';
     [rest, label] = splitTrailingLabel(title)
   ) {
-    // Between single spaces, "Half Pint" is two columns.
+    // Between single spaces, "Half Pint" is two columns and "0,3 l" is one.
     const words = label.split(' ');
-    labels.unshift(...(isSpaceSeparated && words.every(isSizeLabel) ? words : [label]));
+    labels.unshift(
+      ...(isSpaceSeparated && words.every(isSizeLabel) && !/\d l$/i.test(label) ? words : [label]),
+    );
     title = trimSeparators(rest);
   }
   return labels.length > 1 ? { title, labels } : null;

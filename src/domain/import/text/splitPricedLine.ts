@@ -23,6 +23,8 @@ function createEntry(texts: string[], prices: Amount[], labels: string[] = []): 
 
 function splitSinglePrice(head: string, tail: string, prices: Amount[]): LineEntry {
   if (tail === '' && isSizeLabel(head)) return createEntry([], prices, [head]);
+  // Delivery sites put a rating after the price: "$6.00 • 92% (45)".
+  if (head === '' && tail.includes('%') && !hasLetter(tail)) return createEntry([], prices);
   if (head === '' && isSizeLabel(tail) && startsInLowerCase(tail)) return createEntry([], prices, [tail]);
   return createEntry([head, tail], prices);
 }

@@ -32,3 +32,8 @@ export function listLinePrices(line: TextLine): LineEntry['prices'] {
     ? firstEntry.prices
     : line.entries.flatMap(entry => entry.prices);
 }
+
+export function isStandalonePrice(line: TextLine | undefined): boolean {
+  const prices = line?.kind === 'prices' ? listLinePrices(line) : [];
+  return prices.length === 1 && prices[0]?.label === '';
+}
