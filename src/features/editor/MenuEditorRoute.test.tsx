@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { performAccessibilityAction, pressButton, pressControl } from '../../../test/pressControl';
 import {
   createItems,
@@ -153,6 +155,28 @@ test('Publish opens the Publish sheet for the menu', async () => {
 
   expect(screen.getByText('Set up a TV to show Dinner on.')).toBeOnTheScreen();
 });
+
+// The navigator has no back swipe on Android.
+if (Platform.OS === 'ios') {
+  const isBackSwipeEnabled = () => screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled;
+
+  test('the back swipe is off while the item form is open', async () => {
+    await renderEditor();
+
+    await pressButton('Add item');
+
+    expect(isBackSwipeEnabled()).toBe(false);
+  });
+
+  test('the back swipe returns when the item form closes', async () => {
+    await renderEditor();
+    await pressButton('Add item');
+
+    await pressButton('Done');
+
+    expect(isBackSwipeEnabled()).toBe(true);
+  });
+}
 
 for (const buttonName of ['Style', /^Page settings/]) {
   defineAndroidTest(`Android’s Back closes the panel of ${buttonName} and stays in the editor`, async () => {
