@@ -2,6 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Adjustable } from './Adjustable';
+import { PercentText } from './PercentText';
 import { SliderTrack, THUMB_SIZE } from './SliderTrack';
 import { Text } from './Text';
 import { SPACING, TOUCH_TARGET_SIZE } from './tokens';
@@ -25,7 +26,7 @@ interface SliderProps {
 
 /** A row with a label, a slider and its value in percent. */
 export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: SliderProps): ReactElement {
-  const fontScale = Math.min(useLayout().fontScale, MAX_COMPACT_FONT_SCALE);
+  const { compactFontScale } = useLayout();
 
   function adjustValue(direction: 1 | -1): void {
     onChange(Math.min(max, Math.max(min, value + direction * step)));
@@ -38,7 +39,7 @@ export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: 
         aria-hidden
         weight="medium"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={{ minWidth: LABEL_WIDTH * fontScale }}
+        style={{ minWidth: LABEL_WIDTH * compactFontScale }}
       >
         {label}
       </Text>
@@ -67,17 +68,7 @@ export function Slider({ label, value, min, max, step, onChange, onChangeEnd }: 
         </View>
         <SliderTrack fraction={(value - min) / (max - min)} />
       </Adjustable>
-      <Text
-        aria-hidden
-        variant="callout"
-        color="textSecondary"
-        align="right"
-        isTabular
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={{ minWidth: VALUE_WIDTH * fontScale }}
-      >
-        {value}%
-      </Text>
+      <PercentText percent={value} minWidth={VALUE_WIDTH} />
     </View>
   );
 }

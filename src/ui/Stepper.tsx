@@ -51,7 +51,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const styles = useStyles();
   const triggerHaptic = useHaptics();
-  const { isLargeText } = useLayout();
+  const { compactFontScale } = useLayout();
   const [typing, setTyping] = useState<TypingState | null>(null);
 
   function stepTo(newValue: number): void {
@@ -109,7 +109,7 @@ export function Stepper({
         onFocus={startTyping}
         onChangeText={changeText}
         onBlur={finishTyping}
-        style={[styles.value, isLargeText && styles.largeValue]}
+        style={[styles.value, { width: VALUE_WIDTH * compactFontScale }]}
       />
       <StepperButton
         icon={Plus}
@@ -124,6 +124,5 @@ export function Stepper({
 
 const useStyles = createThemedStyles(colors => ({
   stepper: { flexDirection: 'row', borderRadius: RADIUS.round, backgroundColor: colors.fill },
-  value: { width: VALUE_WIDTH, minHeight: TOUCH_TARGET_SIZE, textAlign: 'center' },
-  largeValue: { width: VALUE_WIDTH * MAX_COMPACT_FONT_SCALE },
+  value: { minHeight: TOUCH_TARGET_SIZE, textAlign: 'center' },
 }));

@@ -7,7 +7,6 @@ import { SPACING } from './tokens';
 import { useLayout } from './useLayout';
 
 const COLUMN_COUNT = 3;
-const LARGE_TEXT_COLUMN_COUNT = 2;
 
 interface StyleGridProps {
   accessibilityLabel: string;
@@ -27,9 +26,8 @@ export function StyleGrid({
   onSelect,
   renderPicture,
 }: StyleGridProps): ReactElement {
-  const { contentWidth, isLargeText } = useLayout();
-  const landscapeColumnCount = isLargeText ? LARGE_TEXT_COLUMN_COUNT : COLUMN_COUNT;
-  const columnCount = isPortrait ? STYLE_IDS.length : landscapeColumnCount;
+  const { contentWidth } = useLayout();
+  const columnCount = isPortrait ? STYLE_IDS.length : COLUMN_COUNT;
   const gap = isPortrait ? SPACING.control : SPACING.group;
   const width = Math.floor((contentWidth - (columnCount - 1) * gap) / columnCount);
   return (

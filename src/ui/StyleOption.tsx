@@ -5,6 +5,7 @@ import { RadioOption } from './RadioOption';
 import { SelectionRing } from './SelectionRing';
 import { Text } from './Text';
 import { SPACING, TOUCH_TARGET_SIZE } from './tokens';
+import { MAX_COMPACT_FONT_SCALE } from './typography';
 
 interface StyleOptionProps {
   label: string;
@@ -44,6 +45,8 @@ export function StyleOption({
           color={isSelected ? 'textPrimary' : 'textSecondary'}
           align="center"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {label}
         </Text>

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
-import { MAX_FONT_SCALE } from './typography';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from './typography';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
 const MIN_REGULAR_CONTENT_WIDTH = 320;
@@ -15,6 +15,8 @@ interface Layout {
   bottomPadding: number;
   /** The factor by which body text is enlarged, for sizes that must follow it. */
   fontScale: number;
+  /** The same for text that is limited to `MAX_COMPACT_FONT_SCALE`. */
+  compactFontScale: number;
   /** True above 130% text size, where side-by-side layouts stack. */
   isLargeText: boolean;
   /** True on the narrowest phones, where rows and titles need a compact form. */
@@ -34,6 +36,7 @@ export function useLayout(): Layout {
     contentWidth,
     bottomPadding: Math.max(insets.bottom, isWide ? SPACING.section : SPACING.padding),
     fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+    compactFontScale: Math.min(fontScale, MAX_COMPACT_FONT_SCALE),
     isLargeText: fontScale > LARGE_TEXT_FONT_SCALE,
     isNarrow: contentWidth < MIN_REGULAR_CONTENT_WIDTH,
     isWide,

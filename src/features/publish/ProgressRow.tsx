@@ -6,17 +6,15 @@ import type { PublishState } from '../../network/publish/publishRun';
 import type { MenuPayload } from '../../protocol/menuPayload';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/Checkbox';
+import { PercentText } from '../../ui/PercentText';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { Text } from '../../ui/Text';
 import { getTvPictureWidth } from '../../ui/TvFrame';
-import { useLayout } from '../../ui/useLayout';
 import { MenuWipe } from './MenuWipe';
 import { PublishRowContent, ROW_THUMBNAIL_WIDTH } from './PublishRowContent';
 import { getStateText } from './rowText';
 import { ScreenThumbnail } from './ScreenThumbnail';
 import type { PublishEntry } from './usePublishSession';
 
-/** Keeps the progress bar's width constant as the percentage appears. */
 const PERCENT_WIDTH = 32;
 
 interface ProgressRowProps {
@@ -38,7 +36,6 @@ export function ProgressRow({
   isNetworkAvailable,
   onRetry,
 }: ProgressRowProps): ReactElement {
-  const { fontScale } = useLayout();
   const isActive = state?.status === 'queued' || state?.status === 'sending';
   const progress = state?.status === 'sending' ? state.progress : null;
   const transferFraction = progress && progress.step !== 'connecting' ? progress.fraction : null;
@@ -66,16 +63,10 @@ export function ProgressRow({
       trailing={
         <>
           {isActive && (
-            <Text
-              aria-hidden
-              variant="callout"
-              color="textSecondary"
-              align="right"
-              isTabular
-              style={{ minWidth: PERCENT_WIDTH * fontScale }}
-            >
-              {transferFraction === null ? '' : `${Math.round(transferFraction * 100)}%`}
-            </Text>
+            <PercentText
+              percent={transferFraction === null ? null : Math.round(transferFraction * 100)}
+              minWidth={PERCENT_WIDTH}
+            />
           )}
           {state?.status === 'done' && <Checkbox state="complete" />}
           {state?.status === 'failed' && (

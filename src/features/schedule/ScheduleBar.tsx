@@ -1,12 +1,13 @@
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { MINUTES_PER_DAY } from '../../domain/weekTime';
 import { Icon, ICON_SIZE } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/typography';
+import { useLayout } from '../../ui/useLayout';
 import { getAxisFraction, type MinuteSpan } from './weekAxis';
 
 const BAR_LABEL_INSET = 10;
@@ -29,13 +30,13 @@ interface ScheduleBarProps {
 /** One day's opening hours on the axis. A label that does not fit in the bar moves to the side with more space. */
 export function ScheduleBar({ span, axis, trackWidth, label, isToday }: ScheduleBarProps): ReactElement {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+  const { compactFontScale } = useLayout();
   const getX = (minute: number): number => getAxisFraction(axis, minute) * trackWidth;
 
   const left = getX(span.start);
   const width = Math.max(MIN_BAR_WIDTH, getX(span.end) - left);
   const overnightWidth = Math.max(0, getX(span.end) - getX(MINUTES_PER_DAY));
-  const textWidth = label.length * CHARACTER_WIDTH * fontScale;
+  const textWidth = label.length * CHARACTER_WIDTH * compactFontScale;
   const isLabelInside = textWidth + BAR_LABEL_INSET <= width - overnightWidth;
 
   // Where neither side is wide enough, the label covers the end of the bar and stays within the track.

@@ -35,7 +35,7 @@ export function EmptyScreenList({
         Let’s find your TV
       </Text>
       <TvSetupSteps />
-      <View style={styles.statusRow}>
+      <View style={[styles.statusRow, isLargeText && styles.statusColumn]}>
         {isScanning ? (
           <View style={styles.status}>
             <ScanIndicator size={isNarrow ? undefined : SCAN_INDICATOR_SIZE} />
@@ -66,5 +66,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOW.group,
   },
+  statusColumn: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control },
 }));

@@ -8,6 +8,7 @@ import { SelectionRing } from '../../ui/SelectionRing';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { BOARD_ASPECT_RATIO, OUTLINE_WIDTH, SPACING } from '../../ui/tokens';
+import { useHasNarrowRows } from '../../ui/useHasNarrowRows';
 import { MenuThumbnail } from '../menus/MenuThumbnail';
 import type { MenuReference } from '../status/ScreenStatus';
 
@@ -22,6 +23,7 @@ interface MenuOptionProps {
 
 export function MenuOption({ menu, width, isSelected, isPlaying, onPress }: MenuOptionProps): ReactElement {
   const styles = useStyles();
+  const isCaptionRow = !useHasNarrowRows();
   const name = menu?.name ?? 'No menu';
   const radius = getBoardRadius(width);
   return (
@@ -41,8 +43,8 @@ export function MenuOption({ menu, width, isSelected, isPlaying, onPress }: Menu
         )}
         {isSelected && <SelectionRing radius={radius} />}
       </View>
-      <View style={styles.caption}>
-        <Text variant="title3" numberOfLines={1} style={styles.name}>
+      <View style={isCaptionRow && styles.captionRow}>
+        <Text variant="title3" numberOfLines={1} style={isCaptionRow && styles.name}>
           {name}
         </Text>
         {isPlaying && (
@@ -65,6 +67,6 @@ const useStyles = createThemedStyles(colors => ({
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,
   },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.control },
   name: { flex: 1 },
 }));

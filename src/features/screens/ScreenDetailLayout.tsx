@@ -17,7 +17,7 @@ const TV_GLOW = '0 10px 48px #FFBA3B2E';
 interface ScreenDetailLayoutProps {
   screen: ScreenStatus;
   footer: ReactNode;
-  /** Floats above the footer. */
+  /** Sits above the footer, not over the panel, so that every control can still be reached. */
   snackbar: ReactNode;
   children: ReactNode;
 }
@@ -49,10 +49,10 @@ export function ScreenDetailLayout({
         </View>
         <View style={styles.panel}>{children}</View>
       </ScrollView>
-      <View>
-        <View style={styles.snackbar}>{snackbar}</View>
+      <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
+        {snackbar}
+        {footer}
       </View>
-      <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
     </RouteContainer>
   );
 }
@@ -76,8 +76,8 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.backgroundSheet,
   },
-  snackbar: { position: 'absolute', bottom: 0, left: SPACING.margin, right: SPACING.margin },
   footer: {
+    gap: SPACING.control,
     paddingHorizontal: SPACING.margin,
     paddingTop: SPACING.control,
     backgroundColor: colors.backgroundSheet,
