@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../ui/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../ui/tokens';
 import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
+import { useLayout } from '../../ui/useLayout';
 import { EditorNotices } from './EditorNotices';
 import { useEditorState } from './EditorSessionContext';
 import { ItemForm } from './item/ItemForm';
@@ -19,8 +19,8 @@ export const EditorPanels = memo(function EditorPanels(): ReactElement {
   const entranceStyle = useEntranceStyle();
   const panel = useEditorState(state => state.panel);
   const pageId = useEditorState(state => state.pageId);
-  const insets = useSafeAreaInsets();
-  const bottomPadding = useKeyboardHeight() > 0 ? 0 : insets.bottom;
+  const layout = useLayout();
+  const bottomPadding = useKeyboardHeight() > 0 ? 0 : layout.bottomPadding;
   const isListCovered = panel.kind !== 'pages';
 
   return (
