@@ -35,8 +35,8 @@ function createAmountPattern(priceFormat: PriceFormat): RegExp {
   const mark = createMarkPattern(priceFormat);
   const digits = `(?:${isGroupedBySpaces ? '\\d{1,2}(?: \\d{3})+(?!\\d)|' : ''}\\d+)(?:[.,'’]\\d+)*`;
   const wholeWords = `(?:${getCurrencyWordPattern(priceFormat)})(?: \\d\\d(?=$|\\t| \\())?`;
-  // "3 quid", "3 euros 50" and "75 cents", but not "2 pounds of wings" or "50 cent wings 6".
-  const words = ` ?(?:${wholeWords}|${CENT_WORD_PATTERN})(?! of | [a-z]\\D*[\\d.,]+$)`;
+  // "3 quid", "3 euros 50" and "75 cents", but not "2 pounds of wings", or "Wings 1 pound 9.50" with its own price.
+  const words = ` ?(?:${wholeWords}|${CENT_WORD_PATTERN})(?! of |.*\\d(?: ?\\p{Sc})?$)`;
   const number = `(?:\\d+[.,]?[⁰¹²³⁴-⁹]{2}|${digits}|(?<![^ \\t$£])\\.\\d\\d)(?:${words}|€\\d\\d?|[.,:/][-–—=]{1,2}(?!\\d)|k|p|c)?(?![.,]?\\d)`;
   // In "Combo 2 $12" and "Combo 2 kr 95" the mark belongs to the number after it.
   const suffix = `[ \\t]?${mark}(?!\\d| \\d[\\d.,]*(?![\\d.,]| ?${mark}))`;

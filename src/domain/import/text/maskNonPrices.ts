@@ -17,6 +17,8 @@ const NON_PRICE_PATTERNS = {
   range: /(?<![\d$£€¥.,])\d+[-–]\d+(?![\d.,])/g,
   rangeInSentence: /(?<![\d$£€¥.,])\d+ [-–] \d+(?=, | [a-z]{4})/g,
   ordinal: /(?:\b(?:no|nr|n°|nº|serves|feeds|since|est|page|kw|of)\.? ?|#)\d+(?![.,]?\d)/gi,
+  // These wine regions are also the names of currencies.
+  vintageBeforeRegion: /\b(?:19|20)\d\d(?= (?:Franken|Francs)\b)/g,
   multibuyCount: /(?<![\d$£€¥.,])\d+(?= for (?:[$£€]\d|\d+[.,]\d\d))/g,
   setMenuNumber: /\b(?:men[uüúy]|combo|set|for|für|pour|para) \d(?=[ \t].*\d)/gi,
 };
