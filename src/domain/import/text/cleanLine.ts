@@ -2,6 +2,7 @@ import { normalizeText } from '../../text';
 import { normalizeSpreadsheetNumbers } from '../normalizeSpreadsheetNumbers';
 import { stripEmphasis, stripHtml } from '../stripMarkup';
 import { normalizeDecimalMark } from './normalizeDecimalMark';
+import { removeSupersededPrices } from './removeSupersededPrices';
 import { SIZE_PLACEHOLDER } from './selectColumnLabels';
 
 export interface CleanLine {
@@ -14,8 +15,6 @@ export interface CleanLine {
 /** The date, time and sender before a message copied from WhatsApp, on iOS and on Android. */
 const CHAT_PREFIX =
   /^(?:\[[\d/.,: APMapm-]{9,26}\]|[\d/.]{6,10},? \d\d?:\d\d(?: [APap][Mm])? -) [^:]{1,30}: /;
-/** An amount that is struck through, or that an arrow replaces with another. */
-const SUPERSEDED_AMOUNT = /(~~?)[$£€]?\d[\d.,]* ?€?\1|(?<=\s)[$£€]?\d[\d.,]* ?€? ?(?:->|=>|→)(?= ?[$£€]?\d)/g;
 /** The slash of "3/$10", which means three for $10. */
 const MULTIBUY_SLASH = /(?<= \d\d?)\/(?=\$\d)/g;
 const MARKDOWN_HEADING = /^#{1,6}(?![#\d])\s*/;
@@ -44,14 +43,12 @@ function normalizeSeparators(text: string): string {
 
 /** Removes markup, bullets and numbering, and turns dot leaders, pipes and wide gaps into tabs. */
 export function cleanLine(lineText: string): CleanLine {
-  const markedText = stripHtml(lineText, '\t')
+  const messageText = stripHtml(lineText, '\t')
     .replace(/[\u00a0\u2000-\u200a\u202f]/g, ' ')
     .replace(/[\u200b\u200e\u2060\ufeff]/g, '')
     .replace('-\n', '')
-    .replace(CHAT_PREFIX, '')
-    .replace(SUPERSEDED_AMOUNT, '')
-    .replace(MULTIBUY_SLASH, ' for ')
-    .trim();
+    .replace(CHAT_PREFIX, '');
+  const markedText = removeSupersededPrices(messageText).replace(MULTIBUY_SLASH, ' for ').trim();
   const plainText = stripEmphasis(markedText.replace(MARKDOWN_HEADING, '').replace(BOLD_NAME_END, '\t'));
   const decoratedTitle = /\d/.test(plainText) ? undefined : DECORATED_HEADING.exec(plainText)?.[1];
   const listText = normalizeSeparators(decoratedTitle ?? plainText);
