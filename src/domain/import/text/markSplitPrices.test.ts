@@ -34,3 +34,20 @@ test('the price is ambiguous among prices with decimals', () => {
 test('the number of a set menu belongs to its name', () => {
   expect(summarizePages(importLines('Combo 2 12'))).toEqual(['Combo 2 | 1200']);
 });
+
+test.each([
+  ['French 75 14', 'French 75 | 1400'],
+  ['Macallan 18 28', 'Macallan 18 | 2800'],
+  ['Pizza No. 2. 12', 'Pizza No. 2. | 1200'],
+])('the last number of "%s" is the price, since no other price has such cents', (line, expectedItem) => {
+  expect(summarizePages(importLines([line, 'Negroni 9.50', 'Gin 6']))[0]).toBe(expectedItem);
+});
+
+test.each([
+  ['far above the other prices', ['Coffee 2 48', 'Tea 2.50']],
+  ['among prices with such cents', ['Coffee 2 12', 'Pie 8.47']],
+  ['with a leading zero', ['Coffee 2 07', 'Pie 8.50']],
+  ['after a currency mark', ['Coffee £2 12', 'Pie 8.50']],
+])('a last number %s is ambiguous', (_name, lines) => {
+  expect(summarizeSkippedLines(importLines(lines))).toEqual(['1 ambiguousPrice']);
+});
