@@ -11,11 +11,15 @@ function sortDistinctLines(skippedLines: SkippedLine[]): SkippedLine[] {
   return [...linesByKey.values()].sort((first, second) => first.lineNumber - second.lineNumber);
 }
 
+type ImportFormat = 'text' | 'table' | 'appExport';
+
 /** Applies the item and page limits to a parsed menu. The app's own export keeps its empty pages. */
-export function buildPages(menu: ParsedMenu, isAppExport: boolean): Omit<ImportResult, 'columns'> {
+export function buildPages(menu: ParsedMenu, format: ImportFormat): Omit<ImportResult, 'columns'> {
+  const isAppExport = format === 'appExport';
   const skippedLines = [...menu.skippedLines];
   const reportSkip: ReportSkip = (source, reason) => skippedLines.push({ ...source, reason });
-  if (!isAppExport) findUnusualPrices(menu.sections).forEach(source => reportSkip(source, 'unusualPrice'));
+  const unusualLines = isAppExport ? [] : findUnusualPrices(menu.sections, format === 'table');
+  unusualLines.forEach(source => reportSkip(source, 'unusualPrice'));
 
   const pages = menu.sections.flatMap(section => {
     const items = buildItems(section.items, reportSkip);

@@ -16,13 +16,14 @@ function parseLines(
   roleOverrides: ColumnRoleOverrides,
 ): ImportResult {
   const table = detectTable(lines, priceFormat);
-  if (table === null) return { ...buildPages(parseText(lines, priceFormat), false), columns: null };
+  if (table === null) return { ...buildPages(parseText(lines, priceFormat), 'text'), columns: null };
 
   const columns = table.columns.map(column => ({
     ...column,
     role: roleOverrides[column.index] ?? column.role,
   }));
-  return { ...buildPages(parseTable({ ...table, columns }, priceFormat), table.isAppExport), columns };
+  const menu = parseTable({ ...table, columns }, priceFormat);
+  return { ...buildPages(menu, table.isAppExport ? 'appExport' : 'table'), columns };
 }
 
 /** Reads a menu from free text or a delimited table. Never throws. */
