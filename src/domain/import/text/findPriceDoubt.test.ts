@@ -13,6 +13,8 @@ test.each([
 
 test.each([
   'Burger 12 (add bacon 2.50)',
+  'Salad £9 (with chicken £13)',
+  'Latte £3.50 - oat milk 50p extra',
   'Lager 5.90 / 3.10',
   'Fry-up - with 2 eggs 9',
   'Pie - serves 2 £18',
@@ -30,4 +32,8 @@ test.each(['LUNCH 12-3', 'serves 2-3', 'bottle 0.5l'])('"%s" is not a mistyped p
 
 test('a line with an extra amount is still imported', () => {
   expect(summarizePages(importLines('Cocoa £3 (was £3.50)'))).toEqual(['Cocoa | was £3.50 | 300']);
+});
+
+test.each(['Lunch 12-3', 'Breakfast 7-11', 'Ages 4-12'])('the heading "%s" is not listed', heading => {
+  expect(importLines(['Tea 2', '', heading, 'Pie 9']).skippedLines).toEqual([]);
 });

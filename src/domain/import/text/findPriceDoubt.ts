@@ -15,11 +15,15 @@ const SHORT_INTEGER = /^\d{1,3}$/;
 /** A final word that starts with a digit and has no letter but a mistyped one: "1.5O", "8e50", "2-50". */
 const FINAL_NUMERIC_WORD = /(?<=[ \t])\p{Sc}?\d[\p{N}\p{Sc}.,'’eEoOl-]*$/u;
 const RANGE = /^\d+-\d+$/;
+/** A range whose end reads as cents and not as an hour or an age. */
+const PRICE_LIKE_RANGE = /-(?:00|[3-9][059])$/;
+/** What introduces or follows the price of an option: "sub egg whites $2", "oat milk 50p extra". */
+const OPTION = /\b(?:sub|with|extra|supplement)\b/i;
 
 /** "Scone was £3 now £2.50" leaves an amount in the description. That of an extra is expected there. */
 function hasAmountInDescription({ description }: ParsedItem, priceFormat: PriceFormat): boolean {
   const [text = ''] = ` ${description}`.split(ADD_ON, 1);
-  if (isSizeLabel(description)) return false;
+  if (isSizeLabel(description) || OPTION.test(description)) return false;
   return findAmounts(text, priceFormat).some(
     ({ start, end, isExplicit }) =>
       isExplicit || (end === text.length && SHORT_INTEGER.test(text.slice(start))),
@@ -54,8 +58,9 @@ export function hasMistypedPrice(line: TextLine, priceFormat: PriceFormat): bool
   const match = line.kind === 'text' ? FINAL_NUMERIC_WORD.exec(line.text) : null;
   if (match === null || !isTitleLike(capitalizeText(line.text.slice(0, match.index - 1)))) return false;
   const [word] = match;
-  // A heading can end in a range: "LUNCH 12-3".
-  if (RANGE.test(word)) return !isExplicitHeading(line) && !/^(?:serves|feeds) /i.test(line.text);
+  // A heading can end in a range: "Lunch 12-3".
+  if (RANGE.test(word))
+    return PRICE_LIKE_RANGE.test(word) && !isExplicitHeading(line) && !/^(?:serves|feeds) /i.test(line.text);
   const isMasked = !/\d/.test(maskNonPrices(line.text).slice(match.index));
   return !isMasked && !parsePrice(word, priceFormat).isValid;
 }
