@@ -87,12 +87,14 @@ function isDelimiter(delimiter: string, lines: SourceLine[], priceFormat: PriceF
   if (delimitedRowCount * 2 < rows.length - MAX_TITLE_ROW_COUNT - 1) return false;
 
   const table = createTable(rows, priceFormat);
-  if (hasItemsAboveTable(table, priceFormat)) return false;
+  const hasKnownHeader = table.headerRow !== null && isKnownHeader(table.headerRow, priceFormat);
+  // The text parser splits fields at tabs and pipes only, so a CSV file stays a table.
+  const isCsv = hasKnownHeader && (delimiter === ',' || delimiter === ';');
+  if (!isCsv && hasItemsAboveTable(table, priceFormat)) return false;
   const isInsidePrices = isMajority(
     delimitedLines,
     ({ text }) => PUNCTUATED_PRICE.test(text) || (delimiter === ',' && NUMBER_WITH_COMMA.test(text)),
   );
-  const hasKnownHeader = table.headerRow !== null && isKnownHeader(table.headerRow, priceFormat);
   return (hasKnownHeader || !isInsidePrices) && isConsistentTable(table, priceFormat);
 }
 

@@ -177,3 +177,9 @@ test('a till with "Description" and "Dept" columns gives names and pages', () =>
 
   expect(summarizePages(result)).toEqual(['# Hot drinks', 'Latte | 320']);
 });
+
+test('a CSV file with prices in its title rows is read as a table', () => {
+  const result = importLines(['Lunch £15.00', 'Dinner £25.00', 'Name,Description,Price', 'Tea,Pot,2.00']);
+
+  expect(summarizePages(result)).toEqual(['Tea | Pot | 200']);
+});
