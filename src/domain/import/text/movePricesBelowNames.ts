@@ -1,3 +1,4 @@
+import { isDescriptionLike } from './lineHeuristics';
 import { isStandalonePrice, type TextLine } from './textLine';
 
 /**
@@ -10,6 +11,7 @@ export function movePricesBelowNames(lines: TextLine[]): TextLine[] {
   const hasPricesAboveNames =
     priceIndexes.length > 1 &&
     lines[firstIndex - 1]?.kind !== 'text' &&
+    !isDescriptionLike(lines[firstIndex + 1]?.text ?? '') &&
     priceIndexes.every(index => lines[index + 1]?.kind === 'text');
   if (!hasPricesAboveNames) return lines;
 

@@ -180,6 +180,19 @@ describe('several lines', () => {
     expect(summarizePages(importLines(lines))).toEqual(expectedSummary);
   });
 
+  test('a description does not take the price of a name that is not understood', () => {
+    const result = importLines([
+      'Soup, ask about allergies',
+      '£5',
+      'Served with bread',
+      'Pie',
+      '£9',
+      'Served with mash',
+    ]);
+
+    expect(summarizePages(result)).toEqual(['Pie | Served with mash | 900']);
+  });
+
   test('a calendar week is not a price', () => {
     const result = importLines(['Mittagstisch KW 3', 'Suppe 4,50'], 'de-DE EUR');
 
