@@ -39,6 +39,7 @@ test.each([
   ['French 75 14', 'French 75 | 1400'],
   ['Macallan 18 28', 'Macallan 18 | 2800'],
   ['Pizza No. 2. 12', 'Pizza No. 2. | 1200'],
+  ['Pizza No. 1. 10', 'Pizza No. 1. | 1000'],
 ])('the last number of "%s" is the price, since no other price has such cents', (line, expectedItem) => {
   expect(summarizePages(importLines([line, 'Negroni 9.50', 'Gin 6']))[0]).toBe(expectedItem);
 });

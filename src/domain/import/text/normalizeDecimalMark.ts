@@ -1,6 +1,6 @@
 const INFORMAL_DECIMAL_MARKS = [
-  // "Toast 2. 50": phone keyboards add a space after a period. "Pizza No. 2. 12" is not 2.12.
-  /(?<=\S[ \t][$£€]?\d\d?)\. (?=\d[059]$)/,
+  // "Toast 2. 50": phone keyboards add a space after a period. "Pizza No. 1. 10" is not 1.10.
+  /(?<=\S(?<!\bn[or]\.?)[ \t][$£€]?\d\d?)\. (?=\d[059]$)/i,
   // "£9:50"
   /(?<=[$£€]\d\d?):(?=\d\d$)/,
   // "£2-50", but not a range such as "£15-20".
