@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ColorToken } from './colors';
 import { useColors } from './theme';
@@ -16,8 +17,10 @@ interface GripIconProps {
 export function GripIcon({ size, color }: GripIconProps): ReactElement {
   const colors = useColors();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
       <Path d={DOTS_PATH} stroke={colors[color]} strokeWidth={DOT_DIAMETER} strokeLinecap="round" />
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TextField } from '../../ui/TextField';
+import { useLayout } from '../../ui/useLayout';
 import { ImportSourceEditor } from '../import/ImportSourceEditor';
 import type { ImportFlow } from '../import/useImportFlow';
 import { BlankMenuNote } from './BlankMenuNote';
@@ -24,14 +25,18 @@ interface NewMenuFieldsProps {
 }
 
 export function NewMenuFields({ form, flow }: NewMenuFieldsProps): ReactElement {
-  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_CAROUSEL_AND_KEYBOARD;
+  const isTooShortForKeyboard = useWindowDimensions().height < MIN_HEIGHT_FOR_CAROUSEL_AND_KEYBOARD;
+  const { isShort } = useLayout();
   const [isNameFocused, setIsNameFocused] = useState(false);
   const [isTextFocused, setIsTextFocused] = useState(false);
   // The text box takes all the height that the keyboard leaves.
   const isTextExpanded = form.mode === 'import' && isTextFocused && flow.source.isEditable && !form.nameError;
+  // The carousel is left out where it would push the name field or the Paste button out of view.
+  const isSpaceNeededForName = isNameFocused && isTooShortForKeyboard;
+  const isSpaceNeededForPaste = form.mode === 'import' && isShort;
   return (
     <>
-      {!isTextExpanded && !(isNameFocused && isShortWindow) && (
+      {!isTextExpanded && !isSpaceNeededForName && !isSpaceNeededForPaste && (
         <StyleCarousel draft={form.draft} onChange={form.setStyleId} />
       )}
       {!isTextExpanded && (
