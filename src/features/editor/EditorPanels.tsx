@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../ui/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../ui/tokens';
 import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
@@ -20,7 +21,10 @@ export const EditorPanels = memo(function EditorPanels(): ReactElement {
   const panel = useEditorState(state => state.panel);
   const pageId = useEditorState(state => state.pageId);
   const layout = useLayout();
-  const bottomPadding = useKeyboardHeight() > 0 ? 0 : layout.bottomPadding;
+  const insets = useSafeAreaInsets();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const bottomPadding = isKeyboardOpen ? 0 : insets.bottom;
+  const toolbarPadding = isKeyboardOpen ? SPACING.padding : layout.bottomPadding;
   const isListCovered = panel.kind !== 'pages';
 
   return (
@@ -39,9 +43,7 @@ export const EditorPanels = memo(function EditorPanels(): ReactElement {
           )}
         </Animated.View>
       )}
-      <EditorNotices
-        bottomOffset={Math.max(bottomPadding, SPACING.padding) + CONTROL_HEIGHT + SPACING.control}
-      />
+      <EditorNotices bottomOffset={toolbarPadding + CONTROL_HEIGHT + SPACING.control} />
     </View>
   );
 });
