@@ -5,19 +5,15 @@ import { MINUTES_PER_DAY } from '../../domain/weekTime';
 import { Icon, ICON_SIZE } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
-import { SPACING } from '../../ui/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/typography';
 import { useLayout } from '../../ui/useLayout';
+import { positionBarLabel } from './positionBarLabel';
 import { getAxisFraction, type MinuteSpan } from './weekAxis';
 
-const BAR_LABEL_INSET = 10;
 const BAR_HEIGHT = 38;
 const BAR_RADIUS = 11;
 const MIN_BAR_WIDTH = 6;
 const MIN_MOON_WIDTH = 16;
-
-/** The mean advance of a label's characters at the default text size, rounded up. */
-const CHARACTER_WIDTH = 6.5;
 
 interface ScheduleBarProps {
   span: MinuteSpan;
@@ -27,7 +23,7 @@ interface ScheduleBarProps {
   isToday: boolean;
 }
 
-/** One day's opening hours on the axis. A label that does not fit in the bar moves to the side with more space. */
+/** One day's opening hours on the axis. */
 export function ScheduleBar({ span, axis, trackWidth, label, isToday }: ScheduleBarProps): ReactElement {
   const styles = useStyles();
   const { compactFontScale } = useLayout();
@@ -36,16 +32,11 @@ export function ScheduleBar({ span, axis, trackWidth, label, isToday }: Schedule
   const left = getX(span.start);
   const width = Math.max(MIN_BAR_WIDTH, getX(span.end) - left);
   const overnightWidth = Math.max(0, getX(span.end) - getX(MINUTES_PER_DAY));
-  const textWidth = label.length * CHARACTER_WIDTH * compactFontScale;
-  const isLabelInside = textWidth + BAR_LABEL_INSET <= width - overnightWidth;
-
-  // Where neither side is wide enough, the label covers the end of the bar and stays within the track.
-  const clampOffset = (offset: number): number => Math.min(offset + SPACING.small, trackWidth - textWidth);
-  const outsidePosition =
-    trackWidth - left - width >= left
-      ? { left: clampOffset(left + width) }
-      : { right: clampOffset(trackWidth - left) };
-  const labelPosition = isLabelInside ? { left: left + BAR_LABEL_INSET } : outsidePosition;
+  const { lines, isInside, position } = positionBarLabel(
+    label,
+    { trackWidth, left, width, overnightWidth },
+    compactFontScale,
+  );
 
   return (
     <View style={styles.track}>
@@ -57,12 +48,12 @@ export function ScheduleBar({ span, axis, trackWidth, label, isToday }: Schedule
       <Text
         variant="footnote"
         weight="semibold"
-        color={isToday && isLabelInside ? 'onStatus' : 'textPrimary'}
-        numberOfLines={1}
+        color={isToday && isInside ? 'onStatus' : 'textPrimary'}
+        numberOfLines={lines.length}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={[styles.label, !isLabelInside && styles.outsideLabel, labelPosition]}
+        style={[styles.label, !isInside && styles.outsideLabel, position]}
       >
-        {label}
+        {lines.join('\n')}
       </Text>
     </View>
   );
