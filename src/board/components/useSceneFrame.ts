@@ -14,23 +14,25 @@ export function useSceneFrame(scene: Scene): SceneFrame | null {
   const { engine, idleQueue } = useBoardRuntime();
   const [frame, setFrame] = useState<SceneFrame | null>(null);
 
-  const recordScene = useEffectEvent((signal: AbortSignal) => {
+  /** Returns the function that cancels an asynchronous recording. */
+  const recordScene = useEffectEvent((): (() => void) | undefined => {
     idleQueue.postponeTasks();
     const picture = engine.tryRecordScene(scene);
-    if (picture) return setFrame({ scene, picture });
+    if (picture) {
+      setFrame({ scene, picture });
+      return undefined;
+    }
+
+    let isCancelled = false;
     engine.recordScene(scene).then(
-      loadedPicture =>
-        signal.aborted ? loadedPicture.dispose() : setFrame({ scene, picture: loadedPicture }),
+      loadedPicture => (isCancelled ? loadedPicture.dispose() : setFrame({ scene, picture: loadedPicture })),
       (error: unknown) => console.warn('Could not draw the board', error),
     );
+    return () => void (isCancelled = true);
   });
 
   // A layout effect commits the new picture before the frame in which the scene changed is painted.
-  useLayoutEffect(() => {
-    const controller = new AbortController();
-    recordScene(controller.signal);
-    return () => controller.abort();
-  }, [scene.contentKey, scene.transitionKey]);
+  useLayoutEffect(() => recordScene(), [scene.contentKey, scene.transitionKey]);
 
   return frame;
 }

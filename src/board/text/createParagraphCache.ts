@@ -23,13 +23,13 @@ interface ParagraphSpec {
   strokeWidth: number;
 }
 
-/** Returns a paragraph that stays valid until the next call, which may evict it. */
-type GetParagraph = (spec: ParagraphSpec) => SkParagraph;
+/** Returns a paragraph that is laid out at `width`. It stays valid until the next call, which may evict it. */
+type GetParagraph = (spec: ParagraphSpec, width: number) => SkParagraph;
 
 export function createParagraphCache(skia: SkiaApi, fontLibrary: FontLibrary): GetParagraph {
-  const paragraphs = new LRUCache<string, SkParagraph>({
+  const paragraphs = new LRUCache<string, { paragraph: SkParagraph; width: number | null }>({
     max: MAX_PARAGRAPH_COUNT,
-    dispose: paragraph => paragraph.dispose(),
+    dispose: ({ paragraph }) => paragraph.dispose(),
   });
 
   // Each builder creates a font collection, which is slow to fill and which CanvasKit never frees.
@@ -78,13 +78,16 @@ export function createParagraphCache(skia: SkiaApi, fontLibrary: FontLibrary): G
     });
   }
 
-  return spec => {
+  return (spec, width) => {
     const key = `${getFontKey(spec.font)} ${spec.locale} ${spec.align} ${spec.color} ${spec.strokeWidth} ${spec.text}`;
-    let paragraph = paragraphs.get(key);
-    if (!paragraph) {
-      paragraph = buildParagraph(spec);
-      paragraphs.set(key, paragraph);
+    let entry = paragraphs.get(key);
+    if (!entry) {
+      entry = { paragraph: buildParagraph(spec), width: null };
+      paragraphs.set(key, entry);
     }
-    return paragraph;
+    // Skia repeats part of the layout even for an unchanged width.
+    if (entry.width !== width) entry.paragraph.layout(width);
+    entry.width = width;
+    return entry.paragraph;
   };
 }

@@ -11,6 +11,8 @@ const MAX_KNOWN_BREAKS_COUNT = 64;
 /** Two letters or digits of an alphabet that puts spaces between words. */
 const WORD_INTERIOR = /^[\p{Lu}\p{Ll}\d]{2}$/u;
 
+type LayoutParagraph = (paragraphWidth: number) => SkParagraph;
+
 export function toParagraphWidth(widthInEm: number): number {
   return Math.round(widthInEm * REFERENCE_SIZE);
 }
@@ -20,8 +22,8 @@ function roundWidthDown(widthInEm: number): number {
   return Math.max(MIN_WIDTH, Math.floor(widthInEm * REFERENCE_SIZE) / REFERENCE_SIZE);
 }
 
-function measureLines(paragraph: SkParagraph, displayText: string, maxWidth: number): LineBreaks {
-  paragraph.layout(toParagraphWidth(maxWidth));
+function measureLines(layoutParagraph: LayoutParagraph, displayText: string, maxWidth: number): LineBreaks {
+  const paragraph = layoutParagraph(toParagraphWidth(maxWidth));
   const metrics = paragraph.getLineMetrics();
   const lines = metrics.map(line => ({
     width: line.width / REFERENCE_SIZE,
@@ -49,9 +51,9 @@ export function createShapedText(
   text: string,
   displayText: string,
   font: FontSpec,
-  getParagraph: () => SkParagraph,
+  layoutParagraph: LayoutParagraph,
 ): ShapedText {
-  const oneLine = measureLines(getParagraph(), displayText, UNLIMITED_WIDTH);
+  const oneLine = measureLines(layoutParagraph, displayText, UNLIMITED_WIDTH);
   const knownBreaks: LineBreaks[] = [];
 
   function breakLines(requestedWidth: number): LineBreaks {
@@ -60,7 +62,7 @@ export function createShapedText(
     for (const breaks of knownBreaks) {
       if (breaks.width <= maxWidth && maxWidth <= breaks.wrapWidth) return breaks;
     }
-    const measured = measureLines(getParagraph(), displayText, maxWidth);
+    const measured = measureLines(layoutParagraph, displayText, maxWidth);
     // A line that mixes fonts is taller than one that does not. Reserving that height for every line lets the
     // layout move words between lines without changing the height.
     const breaks = { ...measured, height: measured.lines.length * oneLine.height };

@@ -30,7 +30,9 @@ export function createTypesetters(skia: SkiaApi, fontLibrary: FontLibrary): (loc
     let shaped = shapedTexts.get(key);
     if (!shaped) {
       const spec = { text, font, locale, align: 'left', color: 'black', strokeWidth: 0 } as const;
-      shaped = createShapedText(text, getDisplayText(text, font, locale), font, () => getParagraph(spec));
+      shaped = createShapedText(text, getDisplayText(text, font, locale), font, width =>
+        getParagraph(spec, width),
+      );
       shapedTexts.set(key, shaped);
     }
     return shaped;
@@ -47,9 +49,8 @@ export function createTypesetters(skia: SkiaApi, fontLibrary: FontLibrary): (loc
     canvas.translate(box.x + (paint.offset?.x ?? 0), box.y + (paint.offset?.y ?? 0));
     canvas.scale(box.fontSize / REFERENCE_SIZE, box.fontSize / REFERENCE_SIZE);
     for (const strokeWidth of addedStroke > 0 ? [addedStroke, 0] : [0]) {
-      const paragraph = getParagraph({ text, font, locale, align, color: paint.color, strokeWidth });
-      paragraph.layout(paragraphWidth);
-      paragraph.paint(canvas, left, 0);
+      const spec = { text, font, locale, align, color: paint.color, strokeWidth };
+      getParagraph(spec, paragraphWidth).paint(canvas, left, 0);
     }
     canvas.restore();
   }
