@@ -33,7 +33,7 @@ export async function readBlob(path: string): Promise<Blob> {
 }
 
 /** Writes from `position` and keeps the bytes before it. */
-async function writeBlob(path: string, content: Blob, position = 0): Promise<void> {
+async function writeContent(path: string, content: Blob | BufferSource, position = 0): Promise<void> {
   if (device.getState().isStorageFull) throw new Error(`ENOSPC: ${path}`);
   const stream = await (await openFile(path, true)).createWritable({ keepExistingData: position > 0 });
   await stream.write({ type: 'write', position, data: content });
@@ -61,14 +61,14 @@ export const browserFileSystem: FileSystem = {
   documentsDirectory: '/documents',
   cacheDirectory: '/cache',
   readText: async path => (await readBlob(path)).text(),
-  writeText: (path, text) => writeBlob(path, new Blob([text])),
+  writeText: (path, text) => writeContent(path, new TextEncoder().encode(text)),
   readBytes: async path => readBlobBytes(await readBlob(path)),
   readByteRange: async (path, start, end) => readBlobBytes((await readBlob(path)).slice(start, end)),
-  writeBytes: (path, bytes) => writeBlob(path, createBlob(bytes)),
-  appendBytes: async (path, bytes) => writeBlob(path, createBlob(bytes), (await readBlob(path)).size),
+  writeBytes: (path, bytes) => writeContent(path, createBlob(bytes)),
+  appendBytes: async (path, bytes) => writeContent(path, createBlob(bytes), (await readBlob(path)).size),
   async copyFile(sourcePath, destinationPath) {
     await requireAbsent(destinationPath);
-    await writeBlob(destinationPath, await readBlob(sourcePath));
+    await writeContent(destinationPath, await readBlob(sourcePath));
   },
   async moveFile(sourcePath, destinationPath) {
     await requireAbsent(destinationPath);
@@ -103,6 +103,6 @@ export async function createAppDirectories(): Promise<void> {
 /** Stores `content` under a new name in the cache directory and returns its path. */
 export async function writeTemporaryFile(content: Blob): Promise<string> {
   const path = `${browserFileSystem.cacheDirectory}/${crypto.randomUUID()}`;
-  await writeBlob(path, content);
+  await writeContent(path, content);
   return path;
 }
