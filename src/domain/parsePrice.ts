@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { CENT_WORD_PATTERN, getCurrencyWordPattern, isCurrencyMark } from './currencyMarks';
 import { MAX_PRICE_CENTS } from './menuItem';
 import { getPriceConventions, type PriceConventions, type PriceFormat } from './priceFormat';
@@ -37,14 +38,23 @@ export function normalizePriceText(text: string): string {
     .trim();
 }
 
+/** The patterns of "3 euros 50" and "3 euros", by the alternation of currency words. An import parses every cell. */
+const currencyWordPatterns = new LRUCache<string, { infix: RegExp; suffix: RegExp }>({
+  max: 2,
+  memoMethod: wordPattern => ({
+    infix: new RegExp(`^(\\d+) ?(?:€|${wordPattern}) ?(\\d\\d)$`, 'i'),
+    suffix: new RegExp(`(?<=\\d) ?(?:${wordPattern})$`, 'i'),
+  }),
+});
+
 /** Rewrites "3€50", "3 quid", "3 euros 50", "80p" and "45k" as plain amounts. */
 function expandShorthand(text: string, priceFormat: PriceFormat): string {
   if (/^\D?[\d.,]+$/.test(text)) return text;
-  const currencyWord = `(?:${getCurrencyWordPattern(priceFormat)})`;
+  const { infix, suffix } = currencyWordPatterns.memo(getCurrencyWordPattern(priceFormat));
   return text
-    .replace(new RegExp(`^(\\d+) ?(?:€|${currencyWord}) ?(\\d\\d)$`, 'i'), '$1.$2')
+    .replace(infix, '$1.$2')
     .replace(/^(\d+)€(\d)$/, '$1.$2')
-    .replace(new RegExp(`(?<=\\d) ?${currencyWord}$`, 'i'), '')
+    .replace(suffix, '')
     .replace(/^(£\d+\.\d\d)p$/, '$1')
     .replace(CENT_AMOUNT, (_, cents: string) => `0.${cents.padStart(2, '0')}`)
     .replace(
