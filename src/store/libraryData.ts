@@ -82,9 +82,7 @@ function serializeMenu(menu: MenuDocument): string {
 /** `images` comes first, so that a truncated file still names the image files to keep. */
 export function serializeLibraryData({ images, menus, ...otherData }: LibraryData): string {
   const otherMembers = JSON.stringify({ formatVersion: FORMAT_VERSION, images, ...otherData }).slice(1, -1);
-  // One join copies the megabytes once. Concatenating a joined list would copy them twice.
-  const menuParts = menus.flatMap(menu => [',', serializeMenu(menu)]).slice(1);
-  return [`{${otherMembers},"menus":[`, ...menuParts, ']}'].join('');
+  return `{${otherMembers},"menus":[${menus.map(serializeMenu).join(',')}]}`;
 }
 
 export function parseLibraryData(text: string): LibraryParseResult {
