@@ -53,7 +53,6 @@ async function requireAbsent(path: string): Promise<void> {
   if ((await getFileSize(path)) !== null) throw new Error(`EEXIST: ${path}`);
 }
 
-const createBlob = (bytes: Uint8Array): Blob => new Blob([bytes.slice()]);
 const readBlobBytes = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer());
 
 /** Files in the origin private file system, which survives a reload. */
@@ -64,8 +63,8 @@ export const browserFileSystem: FileSystem = {
   writeText: (path, text) => writeContent(path, new TextEncoder().encode(text)),
   readBytes: async path => readBlobBytes(await readBlob(path)),
   readByteRange: async (path, start, end) => readBlobBytes((await readBlob(path)).slice(start, end)),
-  writeBytes: (path, bytes) => writeContent(path, createBlob(bytes)),
-  appendBytes: async (path, bytes) => writeContent(path, createBlob(bytes), (await readBlob(path)).size),
+  writeBytes: (path, bytes) => writeContent(path, bytes.slice()),
+  appendBytes: async (path, bytes) => writeContent(path, bytes.slice(), (await readBlob(path)).size),
   async copyFile(sourcePath, destinationPath) {
     await requireAbsent(destinationPath);
     await writeContent(destinationPath, await readBlob(sourcePath));
