@@ -31,3 +31,7 @@ export function createTextSchema(minLength: 0 | 1, maxLength: number): v.Generic
     ),
   );
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

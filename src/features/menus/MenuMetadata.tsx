@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { MenuDocument } from '../../domain/menuDocument';
+import { capitalizeText } from '../../domain/text';
 import { Text } from '../../ui/Text';
 import { formatRelativeTime } from '../../ui/timeText';
 import { useCurrentTime } from '../../ui/useCurrentTime';
@@ -16,7 +17,7 @@ interface MenuMetadataProps {
 export function MenuMetadata({ menu, isCompact = false }: MenuMetadataProps): ReactElement {
   const time = formatRelativeTime(menu.updatedAt, useCurrentTime());
   const isNarrow = useHasNarrowRows();
-  const editText = isCompact || isNarrow ? time.charAt(0).toUpperCase() + time.slice(1) : `Edited ${time}`;
+  const editText = isCompact || isNarrow ? capitalizeText(time) : `Edited ${time}`;
   return (
     <Text variant="footnote" color="textSecondary">
       {`${formatCount(menu.pages.length, 'page')} · ${editText}`}

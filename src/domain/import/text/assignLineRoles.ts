@@ -1,4 +1,5 @@
-import { capitalizeText, isTitleCase, isUpperCase } from '../vocabulary/letterCase';
+import { capitalizeText } from '../../text';
+import { isTitleCase, isUpperCase } from '../vocabulary/letterCase';
 import { isSectionTitle } from '../vocabulary/sectionTitles';
 import { detectTextConventions, isUpperCaseDescription, type TextConventions } from './detectTextConventions';
 import { splitNameAndDescription } from './splitNameAndDescription';

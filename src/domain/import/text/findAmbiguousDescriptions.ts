@@ -1,4 +1,5 @@
-import { capitalizeText, startsInLowerCase } from '../vocabulary/letterCase';
+import { capitalizeText } from '../../text';
+import { startsInLowerCase } from '../vocabulary/letterCase';
 import type { LineRole } from './assignLineRoles';
 import { isDescriptionUsual } from './detectTextConventions';
 import { isTitleLike } from './lineHeuristics';

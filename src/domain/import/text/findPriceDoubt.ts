@@ -2,7 +2,7 @@ import { parsePrice } from '../../parsePrice';
 import type { PriceFormat } from '../../priceFormat';
 import type { SkipReason } from '../importResult';
 import type { ParsedItem } from '../parsedMenu';
-import { capitalizeText } from '../vocabulary/letterCase';
+import { capitalizeText } from '../../text';
 import { isSizeLabel } from '../vocabulary/sizeLabels';
 import { findAmounts, getAmountCents } from './findAmounts';
 import { ADD_ON, MAX_SIZE_PRICE_RATIO } from './findPrices';

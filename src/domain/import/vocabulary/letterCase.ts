@@ -2,10 +2,6 @@ export function isUpperCase(text: string): boolean {
   return text === text.toUpperCase() && text !== text.toLowerCase();
 }
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 export function startsInLowerCase(text: string): boolean {
   const firstCharacter = text.charAt(0);
   return firstCharacter !== firstCharacter.toUpperCase();
